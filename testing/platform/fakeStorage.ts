@@ -29,6 +29,7 @@ export function createFakeStorage(): FakeStorage {
     getItem: async key => values.get(key) ?? null,
     setItem: (key, value) => setMany({ [key]: value }),
     removeItem: key => removeMany([key]),
+    getMany: async keys => Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
     setMany,
     removeMany,
     getAllKeys: async () => [...values.keys()],

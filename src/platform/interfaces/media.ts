@@ -54,6 +54,7 @@ export interface Recording {
 
 export interface Microphone {
   permission: Permission;
-  dictation: Dictation;
+  /** Null where the platform has no on-device recogniser. */
+  dictation: Dictation | null;
   startRecording(): Promise<Recording>;
 }
