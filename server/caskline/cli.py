@@ -1,6 +1,11 @@
 """The `caskline` command. Each domain's `commands.py` defines its subcommands."""
 
+import json
+from pathlib import Path
+
 import typer
+
+from caskline.domains import import_domain_modules, import_models
 
 app = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False, add_completion=False)
 
@@ -8,3 +13,16 @@ app = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False, add_comp
 @app.callback()
 def describe_cli() -> None:
     """Operate a Caskline server."""
+
+
+@app.command()
+def export_openapi(output_path: Path) -> None:
+    """Write the API's OpenAPI document to OUTPUT_PATH. Needs no database or secret."""
+    from caskline.main import app as api
+
+    output_path.write_text(json.dumps(api.openapi(), indent=2) + "\n", encoding="utf-8")
+
+
+import_models()
+for module in import_domain_modules("commands"):
+    app.add_typer(module.commands)

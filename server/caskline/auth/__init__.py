@@ -1,0 +1,1 @@
+"""Sign-in, sessions, passwords and e-mailed links."""

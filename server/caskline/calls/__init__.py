@@ -1,0 +1,1 @@
+"""Logged phone calls and follow-ups."""

@@ -1,0 +1,1 @@
+"""Suppliers, distributors and products."""

@@ -1,0 +1,55 @@
+"""The engine, and the one transaction that each request, job or command runs in."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from functools import cache
+from typing import Annotated
+
+from fastapi import Depends
+from sqlalchemy import URL, Engine, create_engine, make_url
+from sqlalchemy.orm import Session
+
+from caskline.core.settings import DatabaseSettings, load_settings
+
+POOL_SIZE = 10
+CONNECT_TIMEOUT_SECONDS = 5
+
+
+def get_database_url() -> URL:
+    url = make_url(load_settings(DatabaseSettings).database_url)
+    return url.set(drivername="postgresql+psycopg")
+
+
+@cache
+def get_engine() -> Engine:
+    return create_engine(
+        get_database_url(),
+        pool_size=POOL_SIZE,
+        max_overflow=POOL_SIZE,
+        pool_pre_ping=True,
+        hide_parameters=True,
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "options": "-c timezone=UTC -c jit=off",
+        },
+    )
+
+
+@contextmanager
+def begin_transaction() -> Iterator[Session]:
+    """Yield a session that commits on success and rolls back on an exception."""
+    with Session(get_engine(), expire_on_commit=False) as session:
+        yield session
+        session.commit()
+
+
+def provide_session() -> Iterator[Session]:
+    with begin_transaction() as session:
+        yield session
+
+
+# scope="function" commits before the response is sent. max_concurrency makes excess requests wait
+# on the event loop; waiting for the pool inside worker threads would exhaust the thread pool.
+DatabaseSession = Annotated[
+    Session, Depends(provide_session, scope="function", max_concurrency=POOL_SIZE)
+]

@@ -1,0 +1,56 @@
+"""The Celery application, and enqueueing that waits for the transaction to commit."""
+
+import logging
+from uuid import UUID
+
+from celery import Celery
+from kombu.exceptions import OperationalError as BrokerError
+from sqlalchemy import event
+from sqlalchemy.orm import Session, SessionTransaction
+
+from caskline.core.settings import get_settings
+
+logger = logging.getLogger(__name__)
+
+PENDING_JOBS_KEY = "pending_jobs"
+
+celery_app = Celery("caskline")
+celery_app.add_defaults(
+    lambda: {
+        "broker_url": get_settings().broker_url,
+        "broker_connection_retry_on_startup": True,
+        "broker_connection_max_retries": None,
+        "task_acks_late": True,
+        "task_ignore_result": True,
+        "worker_prefetch_multiplier": 1,
+        "timezone": "UTC",
+    }
+)
+
+
+def enqueue_job(session: Session, task_name: str, *arguments: UUID | str | int | None) -> None:
+    """Send the task after `session` commits. A UUID argument reaches the task as a string.
+
+    Tasks are addressed by name so that the API process never imports a worker's libraries.
+    """
+    session.connection()  # Begins the transaction whose end sends or discards the job.
+    values = [str(value) if isinstance(value, UUID) else value for value in arguments]
+    session.info.setdefault(PENDING_JOBS_KEY, []).append((task_name, values))
+
+
+@event.listens_for(Session, "after_commit")
+def send_pending_jobs(session: Session) -> None:
+    if session.in_nested_transaction():
+        return
+    for task_name, arguments in session.info.pop(PENDING_JOBS_KEY, []):
+        try:
+            celery_app.send_task(task_name, args=arguments)
+        except BrokerError:
+            # The write is committed, so the request succeeds; a periodic sweep enqueues again.
+            logger.exception("Could not enqueue task %s", task_name)
+
+
+@event.listens_for(Session, "after_transaction_end")
+def discard_pending_jobs(session: Session, transaction: SessionTransaction) -> None:
+    if transaction.parent is None:
+        session.info.pop(PENDING_JOBS_KEY, None)

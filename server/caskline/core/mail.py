@@ -1,0 +1,30 @@
+"""Outgoing e-mail over SMTP. Only the worker sends it."""
+
+import asyncio
+
+from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
+from pydantic import NameEmail
+
+from caskline.core.settings import get_settings
+
+SMTP_TIMEOUT_SECONDS = 20
+
+
+def send_mail(recipient: str, subject: str, text: str) -> None:
+    settings = get_settings()
+    connection = ConnectionConfig(
+        MAIL_SERVER=settings.smtp_host,
+        MAIL_PORT=settings.smtp_port,
+        MAIL_STARTTLS=settings.smtp_security == "starttls",
+        MAIL_SSL_TLS=settings.smtp_security == "tls",
+        MAIL_USERNAME=settings.smtp_username,
+        MAIL_PASSWORD=settings.smtp_password,
+        USE_CREDENTIALS=bool(settings.smtp_username),
+        MAIL_FROM=settings.mail_from,
+        MAIL_FROM_NAME="Caskline",
+        TIMEOUT=SMTP_TIMEOUT_SECONDS,
+    )
+    message = MessageSchema(
+        recipients=[NameEmail("", recipient)], subject=subject, body=text, subtype=MessageType.plain
+    )
+    asyncio.run(FastMail(connection).send_message(message))

@@ -1,0 +1,1 @@
+"""Pitchbooks, sell sheets and their presentation logs."""

@@ -1,0 +1,1 @@
+"""Imports of accounts, products and sales from files."""

@@ -1,0 +1,46 @@
+"""The API process: `uvicorn caskline.main:app`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.routing import APIRoute
+from pydantic.alias_generators import to_camel
+
+from caskline.core.error_handlers import ErrorResponse, install_error_handlers
+from caskline.core.settings import get_settings
+from caskline.domains import import_domain_modules, import_models
+
+# An upload route raises the limit with its own `APIRouter(max_body_size=...)`.
+MAX_JSON_BODY_BYTES = 1024 * 1024
+
+
+def build_operation_id(route: APIRoute) -> str:
+    return to_camel(route.name)
+
+
+@asynccontextmanager
+async def require_settings(_app: FastAPI) -> AsyncIterator[None]:
+    get_settings()
+    yield
+
+
+def create_app() -> FastAPI:
+    import_models()
+    api = FastAPI(
+        title="Caskline API",
+        version=version("caskline"),
+        lifespan=require_settings,
+        generate_unique_id_function=build_operation_id,
+        max_body_size=MAX_JSON_BODY_BYTES,
+        responses={"4XX": {"model": ErrorResponse, "description": "The request was rejected"}},
+        docs=None,
+    )
+    install_error_handlers(api)
+    for module in import_domain_modules("router"):
+        api.include_router(module.router)
+    return api
+
+
+app = create_app()

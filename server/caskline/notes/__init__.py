@@ -1,0 +1,1 @@
+"""Typed and dictated notes on accounts."""

@@ -1,0 +1,1 @@
+"""Orgs, their settings and their markets."""

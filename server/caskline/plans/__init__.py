@@ -1,0 +1,1 @@
+"""Week plans: planned visits and day notes."""

@@ -1,0 +1,1 @@
+"""Distributors' sales to accounts."""

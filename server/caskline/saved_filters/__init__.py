@@ -1,0 +1,1 @@
+"""Users' named account and dashboard filters."""

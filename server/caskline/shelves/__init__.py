@@ -1,0 +1,1 @@
+"""Shelf photos, their detections and share of shelf."""

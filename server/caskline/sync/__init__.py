@@ -1,0 +1,1 @@
+"""The change feed that keeps on-device replicas current."""

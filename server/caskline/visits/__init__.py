@@ -1,0 +1,1 @@
+"""Check-ins and check-outs at accounts."""
