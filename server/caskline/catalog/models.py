@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import ForeignKey, Identity, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from caskline.core.models import ChangeTracked, OrgRecord, build_change_index
@@ -30,6 +30,8 @@ class Distributor(ChangeTracked, OrgRecord):
 
     name: Mapped[str]
     active: Mapped[bool] = mapped_column(default=True)
+    # A compact id for packed sales rollups; not in the API.
+    rollup_key: Mapped[int] = mapped_column(Identity())
 
 
 class Product(ChangeTracked, OrgRecord):
@@ -44,3 +46,5 @@ class Product(ChangeTracked, OrgRecord):
     units_per_case: Mapped[int] = mapped_column(default=12)
     item_code: Mapped[str | None]
     active: Mapped[bool] = mapped_column(default=True, server_default="true")
+    # A compact id for packed sales rollups; not in the API.
+    rollup_key: Mapped[int] = mapped_column(Identity())

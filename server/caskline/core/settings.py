@@ -26,6 +26,7 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     broker_url: str = Field(validation_alias="REDIS_URL")
     media_directory: Path
+    dashboard_directory: Path
     web_url: str
     api_url: str
 

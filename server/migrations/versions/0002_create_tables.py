@@ -98,6 +98,7 @@ def upgrade() -> None:
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("rollup_key", sa.Integer(), sa.Identity(always=False), nullable=False),
         sa.Column(
             "change_xid",
             TransactionId(),
@@ -677,6 +678,7 @@ def upgrade() -> None:
         sa.Column("units_per_case", sa.Integer(), nullable=False),
         sa.Column("item_code", sa.Text(), nullable=True),
         sa.Column("active", sa.Boolean(), server_default="true", nullable=False),
+        sa.Column("rollup_key", sa.Integer(), sa.Identity(always=False), nullable=False),
         sa.Column(
             "change_xid",
             TransactionId(),
@@ -760,7 +762,8 @@ def upgrade() -> None:
             "search_text",
             sa.Text(),
             sa.Computed(
-                "normalize_text(name) || ' ' || regexp_replace(coalesce(phone, ''), '[^0-9]', '', 'g')",
+                "normalize_text(name) || ' ' "
+                "|| regexp_replace(coalesce(phone, ''), '[^0-9]', '', 'g')",
                 persisted=True,
             ),
             nullable=False,
