@@ -1,0 +1,34 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConfirm } from '../overlay/ConfirmDialog';
+
+/** Returns a function that resolves to true if the user agrees to discard unsaved input. */
+export function useConfirmDiscard() {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  return () =>
+    confirm({
+      title: t('common.form.discardTitle'),
+      message: t('common.form.discardMessage'),
+      confirmLabel: t('common.actions.discard'),
+      cancelLabel: t('common.actions.keepEditing'),
+      isDestructive: true,
+    });
+}
+
+/**
+ * Asks before the user leaves a screen while `isDirty` is true.
+ * Returns a function that disables the guard; call it before navigating after a save.
+ */
+export function useDiscardGuard(isDirty: boolean): () => void {
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  const isDisabledRef = useRef(false);
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (isDisabledRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+  return () => {
+    isDisabledRef.current = true;
+  };
+}

@@ -1,0 +1,95 @@
+import { createContext, useCallback, useContext, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SHADOWS, useTheme } from '../../theme';
+import { Button } from '../Button';
+import { IconTile } from '../IconTile';
+import { Text } from '../Text';
+import { SlideIn } from './SlideIn';
+
+const TONE_ICONS = {
+  success: 'check-circle-outline',
+  primary: 'information-outline',
+  warning: 'alert-outline',
+  danger: 'alert-circle-outline',
+} as const;
+
+export interface ToastOptions {
+  message: string;
+  tone?: keyof typeof TONE_ICONS;
+  onUndo?: () => void;
+  action?: { label: string; onPress: () => void };
+}
+
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 8000;
+/** Distance in dp from the bottom safe area, which clears a tab bar or an action bar. */
+const BOTTOM_OFFSET = 88;
+
+const styles = StyleSheet.create({ toast: { width: '100%', maxWidth: 480 } });
+
+export const ToastContext = createContext<((options: ToastOptions) => void) | null>(null);
+
+/** Returns a function that shows a toast in place of the current one. */
+export function useToast() {
+  const showToast = useContext(ToastContext);
+  if (!showToast) throw new Error('useToast requires an OverlayProvider ancestor.');
+  return showToast;
+}
+
+export function useToastState() {
+  const [toast, setToast] = useState<ToastOptions | null>(null);
+  const hideToast = useCallback(() => setToast(null), []);
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      hideToast,
+      toast.onUndo || toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast, hideToast]);
+  return { toast, showToast: setToast, hideToast };
+}
+
+export function Toast({
+  message,
+  tone = 'success',
+  onUndo,
+  action,
+  onHide,
+}: ToastOptions & { onHide: () => void }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const shownAction = onUndo ? { label: t('common.actions.undo'), onPress: onUndo } : action;
+  return (
+    <View
+      pointerEvents={shownAction ? 'box-none' : 'none'}
+      className="absolute inset-x-0 items-center px-4"
+      style={{ bottom: insets.bottom + BOTTOM_OFFSET }}
+    >
+      <SlideIn offset={16} style={styles.toast}>
+        <View
+          role="status"
+          className="min-h-[60px] flex-row items-center gap-3 rounded-2xl border border-l-[5px] border-border bg-card px-4 py-2"
+          style={[SHADOWS.floating, { borderLeftColor: colors[tone] }]}
+        >
+          <IconTile icon={TONE_ICONS[tone]} tone={tone} size="small" />
+          <Text className="flex-1">{message}</Text>
+          {shownAction && (
+            <Button
+              variant="text"
+              label={shownAction.label}
+              onPress={() => {
+                onHide();
+                shownAction.onPress();
+              }}
+            />
+          )}
+        </View>
+      </SlideIn>
+    </View>
+  );
+}

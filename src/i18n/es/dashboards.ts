@@ -1,0 +1,3 @@
+import type { dashboards as english } from '../en/dashboards';
+
+export const dashboards: typeof english = {};

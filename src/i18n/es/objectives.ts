@@ -1,0 +1,3 @@
+import type { objectives as english } from '../en/objectives';
+
+export const objectives: typeof english = {};

@@ -1,0 +1,3 @@
+import type { sales as english } from '../en/sales';
+
+export const sales: typeof english = {};

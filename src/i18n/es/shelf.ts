@@ -1,0 +1,3 @@
+import type { shelf as english } from '../en/shelf';
+
+export const shelf: typeof english = {};

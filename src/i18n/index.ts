@@ -1,0 +1,4 @@
+export * from './formatters';
+export * from './i18n';
+export * from './I18nProvider';
+export * from './useFormatters';
