@@ -6,12 +6,7 @@ from sqlalchemy import ForeignKey, Identity, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from caskline.core.models import JsonObject, OrgRecord, Timestamped
-
-
-class ImportKind(StrEnum):
-    ACCOUNTS = "accounts"
-    PRODUCTS = "products"
-    SALES = "sales"
+from caskline.imports.fields import ImportKind
 
 
 class ImportStatus(StrEnum):

@@ -1,0 +1,1 @@
+"""Suggestion of the field that each column of a file holds."""

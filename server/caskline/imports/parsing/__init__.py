@@ -1,0 +1,1 @@
+"""Conversion of a mapped table to typed rows and row-level issues, with no database."""
