@@ -42,6 +42,7 @@ export const common = {
     non_alc: 'Non-alcoholic',
   },
   navigation: {
+    goHome: 'Go to Home',
     openMenu: 'Open menu',
     signOut: 'Sign out',
     notifications: 'Notifications',
@@ -84,6 +85,8 @@ export const common = {
     tooLong: 'This is too long.',
   },
   states: {
+    deniedTitle: 'You do not have access',
+    deniedMessage: 'Ask your admin if you need this page.',
     errorTitle: 'That did not load',
     errorMessage: 'Something went wrong. Try again in a moment.',
     offlineTitle: 'Available when online',

@@ -44,6 +44,7 @@ export const common: typeof english = {
     non_alc: 'Sin alcohol',
   },
   navigation: {
+    goHome: 'Ir a Inicio',
     openMenu: 'Abrir menú',
     signOut: 'Cerrar sesión',
     notifications: 'Notificaciones',
@@ -86,6 +87,8 @@ export const common: typeof english = {
     tooLong: 'Es demasiado largo.',
   },
   states: {
+    deniedTitle: 'No tienes acceso',
+    deniedMessage: 'Habla con tu administrador si necesitas esta página.',
     errorTitle: 'No se pudo cargar',
     errorMessage: 'Algo salió mal. Inténtalo de nuevo en un momento.',
     offlineTitle: 'Disponible con conexión',

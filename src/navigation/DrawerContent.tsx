@@ -1,0 +1,115 @@
+import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Avatar, Button, Icon, joinClasses, Logo, Text } from '../components';
+import { useCurrentUser, useOrg } from '../hooks/useIdentity';
+import { useSignOut } from '../screens/auth/useSignOut';
+import { useBreakpoint } from '../theme';
+import { hasAccess } from './access';
+import { useOpenSection } from './hooks';
+import { ROUTES } from './routes';
+import { findSectionByTabName, SECTION_ICONS, SECTION_NAMES, type SectionName } from './sections';
+
+function BrandHeader() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="flex-row items-center gap-3 px-5 pb-2" style={{ paddingTop: insets.top + 20 }}>
+      <Logo size={38} />
+      <Text variant="title">{t('common.appName')}</Text>
+    </View>
+  );
+}
+
+function ProfileHeader() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const user = useCurrentUser();
+  const org = useOrg();
+  return (
+    <View className="bg-header px-5 pb-5" style={{ paddingTop: insets.top + 20 }}>
+      <Avatar name={user.name} variant="header" />
+      <Text variant="section" color="onBrand" numberOfLines={2} className="mt-3">
+        {user.name}
+      </Text>
+      <Text variant="secondary" color="onBrand" numberOfLines={2}>
+        {`${t(`common.roles.${user.role}`)} · ${org.name}`}
+      </Text>
+    </View>
+  );
+}
+
+interface DrawerItemProps {
+  section: SectionName;
+  isFocused: boolean;
+  onPress: () => void;
+}
+
+function DrawerItem({ section, isFocused, onPress }: DrawerItemProps) {
+  const { t } = useTranslation();
+  const color = isFocused ? 'primary' : 'foreground';
+  return (
+    <Pressable
+      role="link"
+      onPress={onPress}
+      className={joinClasses(
+        'min-h-12 flex-row items-center gap-3 rounded-2xl px-3.5 active:opacity-60',
+        isFocused ? 'bg-primary/12' : 'hover:bg-muted/5',
+      )}
+    >
+      <Icon name={SECTION_ICONS[section].idle} color={color} />
+      <Text variant="bodyStrong" color={color} className="flex-1">
+        {t(`common.navigation.sections.${section}`)}
+      </Text>
+    </Pressable>
+  );
+}
+
+export function DrawerContent({ state, navigation }: DrawerContentComponentProps) {
+  const { t } = useTranslation();
+  const { isWide } = useBreakpoint();
+  const insets = useSafeAreaInsets();
+  const user = useCurrentUser();
+  const signOut = useSignOut();
+  const openSection = useOpenSection();
+  const isHidden = useDrawerStatus() === 'closed' && !isWide;
+  const focusedSection =
+    findSectionByTabName(getFocusedRouteNameFromRoute(state.routes[0])) ?? 'Home';
+  const sections = SECTION_NAMES.filter(section => hasAccess(user, ROUTES[section].access));
+
+  return (
+    <View
+      role="navigation"
+      aria-hidden={isHidden}
+      className="flex-1"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      <ScrollView bounces={false}>
+        {isWide ? <BrandHeader /> : <ProfileHeader />}
+        <View className="p-3.5">
+          {sections.map(section => (
+            <DrawerItem
+              key={section}
+              section={section}
+              isFocused={section === focusedSection}
+              onPress={() => {
+                navigation.closeDrawer();
+                openSection(section);
+              }}
+            />
+          ))}
+        </View>
+      </ScrollView>
+      <View className="border-t border-border px-4 py-3">
+        <Button
+          variant="secondary"
+          icon="logout"
+          label={t('common.navigation.signOut')}
+          onPress={signOut}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../components';
+
+export function UnbuiltScreen({ route }: { route: { name: string } }) {
+  return <Screen title={route.name}>{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import type { RecordOf } from '../../../sync';
+
+export interface AccountProps {
+  account: RecordOf<'accounts'>;
+}

@@ -1,0 +1,12 @@
+import type { ListRowProps } from '../../../components';
+
+/** A row of an account's Activity tab. */
+export interface ActivityItem {
+  id: string;
+  occurredAt: string;
+  /** The tab adds the date and this user's name. */
+  userId: string | null;
+  row: Pick<ListRowProps, 'title' | 'icon' | 'tone' | 'trailing' | 'onPress'>;
+  /** Free text below the row's title, such as a note. */
+  text?: string | null;
+}

@@ -1,0 +1,5 @@
+import type { ActivityItem } from '../accounts/detail/ActivityItem';
+
+export function useCallActivity(_accountId: string): ActivityItem[] {
+  return [];
+}

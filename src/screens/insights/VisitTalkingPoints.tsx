@@ -1,0 +1,5 @@
+import type { VisitProps } from '../visits/VisitTask';
+
+export function VisitTalkingPoints(_props: VisitProps) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { RouteTable } from '../../navigation';
+
+export type ShelfParams = {};
+
+export const shelfRoutes: RouteTable<ShelfParams> = {};
