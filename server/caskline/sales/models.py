@@ -20,6 +20,7 @@ class Depletion(Base):
         PrimaryKeyConstraint("distributor_id", "line_key"),
         Index(None, "account_id", "date"),
         Index(None, "org_id", "date"),
+        Index(None, "distributor_id", "date"),
     )
 
     org_id: Mapped[UUID]

@@ -157,7 +157,10 @@ def _build_examples(accounts: pl.DataFrame, activity: FloatArray, day_index: int
     # The same probability if intervals are log-normal, given the days already idle.
     degrees_of_freedom = np.maximum(column["order_count"] - 2, 0)
     spread = np.sqrt(
-        (column["log_interval_variance"] * degrees_of_freedom + PRIOR_SPREAD**2 * PRIOR_SPREAD_WEIGHT)
+        (
+            column["log_interval_variance"] * degrees_of_freedom
+            + PRIOR_SPREAD**2 * PRIOR_SPREAD_WEIGHT
+        )
         / (degrees_of_freedom + PRIOR_SPREAD_WEIGHT)
     )
 
