@@ -136,7 +136,7 @@ export function SchematicMapView(props: MapViewProps) {
             className="h-11 w-11 items-center justify-center active:opacity-60"
             onPress={() => updateViewport(current => zoomViewport(current, factor))}
           >
-            <Text className="text-xl text-text">{symbol}</Text>
+            <Text className="text-xl text-foreground">{symbol}</Text>
           </Pressable>
         ))}
       </View>

@@ -43,7 +43,7 @@ export interface DictationSession {
 }
 
 export interface Dictation {
-  isAvailable(locale: string): Promise<boolean>;
+  isAvailable(): Promise<boolean>;
   start(locale: string, listener: DictationListener): Promise<DictationSession>;
 }
 

@@ -1,0 +1,44 @@
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Pdf, { type PdfRef } from 'react-native-pdf';
+
+import type { PdfViewProps } from '../interfaces/views';
+
+const FIT_BOTH_DIMENSIONS = 2;
+
+export function PdfView({ uri, pageNumber, onLoad, onPageChange, onPress, onError }: PdfViewProps) {
+  const pdfRef = useRef<PdfRef>(null);
+  // A change of the `page` prop redraws the document, which would interrupt a swipe.
+  const [initialPageNumber] = useState(pageNumber);
+  const visiblePageNumberRef = useRef(pageNumber);
+
+  useEffect(() => {
+    if (pageNumber !== visiblePageNumberRef.current) {
+      pdfRef.current?.setPage(pageNumber);
+    }
+  }, [pageNumber]);
+
+  return (
+    <Pdf
+      ref={pdfRef}
+      source={{ uri }}
+      page={initialPageNumber}
+      horizontal
+      enablePaging
+      fitPolicy={FIT_BOTH_DIMENSIONS}
+      trustAllCerts={false}
+      style={styles.pdf}
+      onLoadComplete={pageCount => onLoad(pageCount)}
+      onPageChanged={newPageNumber => {
+        visiblePageNumberRef.current = newPageNumber;
+        onPageChange(newPageNumber);
+      }}
+      onPageSingleTap={() => onPress?.()}
+      onError={onError}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pdf: { ...StyleSheet.absoluteFill, backgroundColor: 'transparent' },
+});
