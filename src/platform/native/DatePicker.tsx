@@ -48,7 +48,11 @@ export function DatePicker(props: DatePickerProps) {
       {isOpen && (
         <Modal transparent animationType="fade" supportedOrientations={['portrait', 'landscape']}>
           <View className="flex-1 items-center justify-center" onAccessibilityEscape={closePicker}>
-            <Pressable accessible={false} className="absolute inset-0 bg-scrim/50" onPress={closePicker} />
+            <Pressable
+              accessible={false}
+              className="absolute inset-0 bg-scrim/50"
+              onPress={closePicker}
+            />
             <View className="rounded-sheet bg-card p-3">
               <DateTimePicker
                 {...options}

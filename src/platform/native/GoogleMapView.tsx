@@ -12,7 +12,12 @@ function convertToNativeRegion({ lat, lng, latDelta, lngDelta }: MapRegion): Reg
   return { latitude: lat, longitude: lng, latitudeDelta: latDelta, longitudeDelta: lngDelta };
 }
 
-function convertToRegion({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): MapRegion {
+function convertToRegion({
+  latitude,
+  longitude,
+  latitudeDelta,
+  longitudeDelta,
+}: Region): MapRegion {
   return { lat: latitude, lng: longitude, latDelta: latitudeDelta, lngDelta: longitudeDelta };
 }
 

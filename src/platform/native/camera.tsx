@@ -62,7 +62,9 @@ export const photoLibrary: PhotoLibrary = {
       assetRepresentationMode: 'compatible',
     });
     if (response.errorCode) {
-      throw new Error(`The photo picker failed with ${response.errorCode}: ${response.errorMessage}`);
+      throw new Error(
+        `The photo picker failed with ${response.errorCode}: ${response.errorMessage}`,
+      );
     }
     const uri = response.assets?.[0]?.uri;
     return uri ? describeFile(convertToPath(uri)) : null;

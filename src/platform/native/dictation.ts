@@ -17,7 +17,10 @@ function isSilence({ error }: SpeechErrorEvent): boolean {
  * Android stops recognising at a pause, and iOS discards the text before one. A session therefore
  * commits each utterance at a pause and starts the recogniser again.
  */
-async function startSession(locale: string, listener: DictationListener): Promise<DictationSession> {
+async function startSession(
+  locale: string,
+  listener: DictationListener,
+): Promise<DictationSession> {
   let phase: 'listening' | 'restarting' | 'stopping' | 'ended' = 'listening';
   let hypothesis = '';
   let pauseTimer: ReturnType<typeof setTimeout> | undefined;
