@@ -1,0 +1,1 @@
+"""One module per family of measures. Each adds its sums to a report's `GroupedSums`."""

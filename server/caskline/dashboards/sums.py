@@ -1,0 +1,92 @@
+"""Adds up a report's measures for its totals and for each row of its breakdown."""
+
+from collections import defaultdict
+from collections.abc import Mapping, Sequence
+from itertools import count
+from typing import Any
+
+import numpy as np
+from sqlalchemy import Result
+
+from caskline.dashboards.records import Values, sum_by_index
+
+Columns = Mapping[str, Values]
+
+
+class ColumnBatches:
+    """Collects columns batch by batch. Every item of a column has a key."""
+
+    def __init__(self) -> None:
+        self.keys: list[str] = []
+        self._batches: defaultdict[str, list[Values]] = defaultdict(list)
+
+    def append(self, keys: Sequence[str], columns: Columns) -> None:
+        self.keys.extend(keys)
+        for name, values in columns.items():
+            self._batches[name].append(values)
+
+    def concatenate(self) -> Columns:
+        """Return the whole columns. Without any batch, each name gives an empty column."""
+        columns = {name: np.concatenate(batches) for name, batches in self._batches.items()}
+        return defaultdict(lambda: np.zeros(0), columns)
+
+
+class GroupedSums:
+    """Sums by measure name, in total and by group.
+
+    A group key holds the comma-separated ids of the groups that an item belongs to; only an
+    account with several distributors has more than one. The empty key is the unassigned group.
+    """
+
+    def __init__(self) -> None:
+        self.totals: dict[str, float] = {}
+        self._group_indexes: defaultdict[str, int] = defaultdict(count().__next__)
+        self._columns: dict[str, Values] = {}
+
+    def add(self, group_keys: Sequence[str], columns: Columns) -> None:
+        self.add_totals(columns)
+        self.add_groups(group_keys, columns)
+
+    def add_result(self, result: Result[*tuple[Any, ...]]) -> None:
+        """Add a query result whose first column is the group key and whose others are measures."""
+        _, *names = result.keys()
+        rows = result.all()
+        values = np.array([row[1:] for row in rows], np.float64).reshape(len(rows), len(names))
+        self.add([row[0] for row in rows], dict(zip(names, values.T, strict=True)))
+
+    def add_totals(self, columns: Columns) -> None:
+        self.totals.update({name: float(values.sum()) for name, values in columns.items()})
+
+    def add_groups(self, group_keys: Sequence[str], columns: Columns) -> None:
+        key_indexes: defaultdict[str, int] = defaultdict(count().__next__)
+        item_indexes = np.fromiter(map(key_indexes.__getitem__, group_keys), np.intp)
+        memberships = [
+            (key_index, self._group_indexes[group_id])
+            for key, key_index in key_indexes.items()
+            for group_id in key.split(",")
+        ]
+        member_indexes, group_indexes = np.array(memberships, np.intp).reshape(-1, 2).T
+        for name, values in columns.items():
+            key_sums = sum_by_index(item_indexes, values, len(key_indexes))
+            self._columns[name] = sum_by_index(group_indexes, key_sums[member_indexes], 0)
+
+    def list_groups(
+        self, sort_name: str, limit: int | None
+    ) -> tuple[dict[str, dict[str, float]], int]:
+        """Return the sums of the `limit` groups with the most `sort_name`, and the group count.
+
+        A group whose sums are all zero is left out.
+        """
+        group_ids = list(self._group_indexes)
+        names = [sort_name, *self._columns]
+        table = np.zeros((len(group_ids), len(names)))
+        for column_index, name in enumerate(names):
+            values = self._columns.get(name, np.zeros(0))
+            table[: len(values), column_index] = values
+        indexes = np.flatnonzero(table.any(axis=1))
+        largest = indexes[np.argsort(-table[indexes, 0], kind="stable")][:limit]
+        groups = {
+            group_ids[index]: dict(zip(names, table[index].tolist(), strict=True))
+            for index in largest
+        }
+        return groups, len(indexes)
