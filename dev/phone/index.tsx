@@ -1,0 +1,35 @@
+import { AppRegistry, Platform as System } from 'react-native';
+import { isEmulatorSync } from 'react-native-device-info';
+
+import appJson from '../../app.json';
+import { App } from '../../src/App';
+import type { AppConfig, Platform } from '../../src/platform';
+import { createNativePlatform } from '../../src/platform/native';
+import { createChosenLocation, DEMO_POSITION } from '../standIns/chosenLocation';
+import { SchematicMapView } from '../standIns/map/SchematicMapView';
+import { TestLogins } from '../standIns/TestLogins';
+
+// The ports of `npm run dev`. Android reaches them through `adb reverse`.
+const config: AppConfig = {
+  apiUrl: appJson.apiUrl || 'http://localhost:8000',
+  webUrl: appJson.webUrl || 'http://localhost:8001',
+};
+
+const googleMapsKey = appJson.googleMapsKeys[System.OS === 'ios' ? 'ios' : 'android'];
+const nativePlatform = createNativePlatform({ hasGoogleMapsKey: googleMapsKey !== '' });
+
+const emulatorStandIns: Partial<Platform> = {
+  location: createChosenLocation(nativePlatform.location, DEMO_POSITION),
+};
+
+const platform: Platform = {
+  ...nativePlatform,
+  ...(isEmulatorSync() && emulatorStandIns),
+  MapView: nativePlatform.MapView ?? SchematicMapView,
+};
+
+function DevelopmentApp() {
+  return <App platform={platform} config={config} signInAccessory={TestLogins} />;
+}
+
+AppRegistry.registerComponent(appJson.name, () => DevelopmentApp);

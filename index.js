@@ -1,0 +1,15 @@
+import { AppRegistry, Platform } from 'react-native';
+
+import appJson from './app.json';
+import { App } from './src/App';
+import { createNativePlatform } from './src/platform/native';
+
+const { name, apiUrl, webUrl, googleMapsKeys } = appJson;
+const platform = createNativePlatform({ hasGoogleMapsKey: googleMapsKeys[Platform.OS] !== '' });
+const config = { apiUrl, webUrl };
+
+function PhoneApp() {
+  return <App platform={platform} config={config} />;
+}
+
+AppRegistry.registerComponent(name, () => PhoneApp);

@@ -1,0 +1,82 @@
+"""Stores uploaded photos and serves stored files. Callers check the scope."""
+
+from dataclasses import dataclass
+from enum import StrEnum
+from typing import Any
+from uuid import UUID, uuid4
+
+from fastapi import UploadFile
+from fastapi.responses import StreamingResponse
+
+from caskline.core.errors import NotFoundError, PayloadTooLargeError
+from caskline.core.storage import get_storage
+from caskline.media.images import process_image
+
+MAX_PHOTO_BYTES = 25 * 1024 * 1024
+MULTIPART_OVERHEAD_BYTES = 64 * 1024
+MAX_PHOTO_BODY_BYTES = MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES
+
+# For a route's `responses`, beside `response_class=StreamingResponse`.
+FILE_RESPONSES: dict[int | str, dict[str, Any]] = {
+    200: {
+        "description": "The file's content",
+        "content": {"*/*": {"schema": {"type": "string", "format": "binary"}}},
+    },
+}
+
+
+class ImageVariant(StrEnum):
+    FULL = "full"
+    THUMBNAIL = "thumbnail"
+
+
+@dataclass(frozen=True)
+class StoredPhoto:
+    image_path: str
+    width: int
+    height: int
+
+
+def require_size_limit(upload: UploadFile, max_bytes: int) -> None:
+    if upload.size is not None and upload.size > max_bytes:
+        raise PayloadTooLargeError(f"File exceeds {max_bytes} bytes")
+
+
+def get_thumbnail_path(file_path: str) -> str:
+    return f"{file_path.rpartition('.')[0]}.thumbnail.jpg"
+
+
+def store_photo(org_id: UUID, upload: UploadFile) -> StoredPhoto:
+    require_size_limit(upload, MAX_PHOTO_BYTES)
+    image = process_image(upload.file)
+    # The name is not the record's id, so that an upload with a used id overwrites nothing.
+    image_path = f"{org_id}/photos/{uuid4()}.jpg"
+    storage = get_storage()
+    storage.save(image_path, image.content)
+    storage.save(get_thumbnail_path(image_path), image.thumbnail)
+    return StoredPhoto(image_path, image.width, image.height)
+
+
+def delete_stored_file(file_path: str) -> None:
+    """Delete a photo or a document, with its thumbnail."""
+    storage = get_storage()
+    storage.delete(file_path)
+    storage.delete(get_thumbnail_path(file_path))
+
+
+def build_file_response(
+    file_path: str, content_type: str, size_bytes: int | None = None
+) -> StreamingResponse:
+    storage = get_storage()
+    if not storage.exists(file_path):
+        raise NotFoundError("The record's file is missing from storage")
+    # The app keeps its own per-user copy; a browser's cache is shared by the device's users.
+    headers = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"}
+    if size_bytes is not None:
+        headers["Content-Length"] = str(size_bytes)
+    return StreamingResponse(storage.stream(file_path), media_type=content_type, headers=headers)
+
+
+def build_image_response(image_path: str, variant: ImageVariant) -> StreamingResponse:
+    path = get_thumbnail_path(image_path) if variant is ImageVariant.THUMBNAIL else image_path
+    return build_file_response(path, "image/jpeg")

@@ -1,0 +1,80 @@
+"""Turns an uploaded photo into an upright JPEG without metadata, and its thumbnail."""
+
+from dataclasses import dataclass
+from io import BytesIO
+from threading import BoundedSemaphore
+from typing import BinaryIO
+
+from PIL import Image, ImageOps, UnidentifiedImageError
+from pillow_heif import register_heif_opener
+
+from caskline.core.errors import InvalidInputError, PayloadTooLargeError, UnsupportedMediaTypeError
+
+MAX_PIXEL_COUNT = 64_000_000
+MAX_STORED_DIMENSION = 3072
+THUMBNAIL_DIMENSION = 480
+PHOTO_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
+
+# A decoded image of MAX_PIXEL_COUNT pixels takes 256 MB, so few are decoded at once.
+DECODER_SLOTS = BoundedSemaphore(2)
+
+register_heif_opener()
+
+
+@dataclass(frozen=True)
+class ProcessedImage:
+    content: bytes
+    thumbnail: bytes
+    width: int
+    height: int
+
+
+def process_image(source: BinaryIO, formats: tuple[str, ...] = PHOTO_FORMATS) -> ProcessedImage:
+    """Decode `source` by its content, whatever its declared type, and encode it again."""
+    try:
+        with Image.open(source, formats=formats) as original:
+            if original.width * original.height > MAX_PIXEL_COUNT:
+                raise Image.DecompressionBombError
+            with DECODER_SLOTS:
+                image = _normalize_image(original)
+    except Image.DecompressionBombError as error:
+        raise PayloadTooLargeError(
+            f"Image exceeds {MAX_PIXEL_COUNT} pixels", code="image_too_large"
+        ) from error
+    except UnidentifiedImageError as error:
+        raise UnsupportedMediaTypeError(f"File is not one of {', '.join(formats)}") from error
+    except (OSError, ValueError, EOFError, SyntaxError, RuntimeError) as error:
+        raise InvalidInputError("Image data is corrupt", code="corrupt_file") from error
+    return ProcessedImage(_encode_jpeg(image), create_thumbnail(image), *image.size)
+
+
+def create_thumbnail(image: Image.Image) -> bytes:
+    thumbnail = image.copy()
+    thumbnail.thumbnail((THUMBNAIL_DIMENSION, THUMBNAIL_DIMENSION))
+    return _encode_jpeg(thumbnail)
+
+
+def _normalize_image(image: Image.Image) -> Image.Image:
+    # A colour profile describes the source's mode, and is wrong after a conversion from another.
+    color_profile = image.info.get("icc_profile") if image.mode in {"RGB", "RGBA"} else None
+    if image.mode.startswith("I;16"):
+        # Pillow's conversion to 8 bits clips values instead of scaling them.
+        image = image.point(lambda value: value / 256).convert("L")
+    image.thumbnail((MAX_STORED_DIMENSION, MAX_STORED_DIMENSION), reducing_gap=1.0)
+    ImageOps.exif_transpose(image, in_place=True)
+
+    # A new image has no metadata, and its white ground replaces transparency.
+    result = Image.new("RGB", image.size, "white")
+    if image.has_transparency_data:
+        image = image.convert("RGBA")
+        result.paste(image, mask=image)
+    else:
+        result.paste(image.convert("RGB"))
+    result.info["icc_profile"] = color_profile
+    return result
+
+
+def _encode_jpeg(image: Image.Image) -> bytes:
+    buffer = BytesIO()
+    image.save(buffer, "JPEG", quality=88, icc_profile=image.info.get("icc_profile"))
+    return buffer.getvalue()
