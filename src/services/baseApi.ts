@@ -1,6 +1,6 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { toApiError, type ApiError } from './apiError';
-import type { ApiClient, ApiRequest } from './apiClient';
+import type { ApiClient, ApiRequest } from './ApiClient';
 
 /** Sends a request with the `ApiClient` that the store passes as its thunk extra argument. */
 const axiosBaseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (request, api) => {

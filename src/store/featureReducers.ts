@@ -1,0 +1,5 @@
+/** Feature state that is kept for the signed-in user across restarts. */
+export const persistedReducers = {};
+
+/** Feature state that is lost on restart. */
+export const transientReducers = {};

@@ -1,0 +1,8 @@
+export { createRecord, deleteRecord, updateRecord, type RecordChange } from './changes';
+export { saveDraft, selectDraft } from './drafts';
+export { enqueueWrite } from './enqueueWrite';
+export type { Collection, RecordOf } from './records';
+export { discardWrite, resolveToExistingRecord, retryWrite } from './repairWrites';
+export * from './selectors';
+export { realtimeEventReceived, syncRequested } from './syncSlice';
+export type { QueuedWrite, Upload, Write } from './writes';

@@ -1,0 +1,81 @@
+import { addListener } from '@reduxjs/toolkit';
+
+import type { Unsubscribe } from '../platform';
+import { generatedApi } from '../services/generatedApi';
+import { drainQueue } from './drainQueue';
+import { TAGS_BY_EVENT } from './eventTags';
+import { pullChanges } from './pullChanges';
+import { RetryingTask } from './RetryingTask';
+import type { SyncRootState } from './selectors';
+import { realtimeEventReceived, syncRequested, type SyncState } from './syncSlice';
+import type { SyncThunk } from './syncThunk';
+
+/** Keeps the queue draining and the replica current until the returned function is called. */
+export function startSync(): SyncThunk<Unsubscribe> {
+  return (dispatch, getState, { syncStorage, platform }) => {
+    const createTask = (task: () => Promise<boolean>) =>
+      new RetryingTask(task, error =>
+        platform.crashReporter.recordError(new Error(`Sync task failed: ${error}`)),
+      );
+    const pullTask = createTask(() => dispatch(pullChanges()));
+    const drainTasks = (['records', 'uploads'] as const).map(lane =>
+      createTask(async () => {
+        const isDrained = await dispatch(drainQueue(lane));
+        if (getState().sync.writes.some(write => write.status === 'accepted')) {
+          pullTask.schedule();
+        }
+        return isDrained;
+      }),
+    );
+    const reloadTask = createTask(async () => {
+      await syncStorage.reload({ dispatch, getState });
+      return true;
+    });
+    const networkTasks = [...drainTasks, pullTask];
+    const runAllNow = () => networkTasks.forEach(task => task.runNow());
+
+    const onChange = (
+      isMatch: (current: SyncState, previous: SyncState) => boolean,
+      effect: () => void,
+    ) =>
+      dispatch(
+        addListener.withTypes<SyncRootState>()({
+          predicate: (_action, current, previous) => isMatch(current.sync, previous.sync),
+          effect,
+        }),
+      );
+
+    const subscriptions = [
+      dispatch(addListener({ actionCreator: syncRequested, effect: runAllNow })),
+      dispatch(
+        addListener({
+          actionCreator: realtimeEventReceived,
+          effect: ({ payload: event }) => {
+            pullTask.runNow();
+            dispatch(generatedApi.util.invalidateTags(TAGS_BY_EVENT[event.type]));
+          },
+        }),
+      ),
+      onChange(
+        (current, previous) => current.writes !== previous.writes,
+        () => drainTasks.forEach(task => task.schedule()),
+      ),
+      // The pull is the probe: it retries for as long as the API is unreachable.
+      onChange(
+        (current, previous) => previous.isOnline && !current.isOnline,
+        () => pullTask.schedule(),
+      ),
+      onChange(
+        (current, previous) => previous.hasPullFailed && !current.hasPullFailed,
+        () => drainTasks.forEach(task => task.runNow()),
+      ),
+      syncStorage.subscribeToOtherTabs(() => reloadTask.schedule()),
+    ];
+    runAllNow();
+
+    return () => {
+      subscriptions.forEach(unsubscribe => unsubscribe());
+      [...networkTasks, reloadTask].forEach(task => task.stop());
+    };
+  };
+}
