@@ -1,19 +1,15 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 
 import { syncRequested } from '../sync';
 import { pullChanges } from '../sync/pullChanges';
 import { useAppDispatch } from './useAppStore';
 
-/** Returns the props of pull to refresh for a list of replicated records. */
-export function useSyncRefresh() {
+/** Returns the `onRefresh` of a screen of replicated records. It resolves when the pull ends. */
+export function useSyncRefresh(): () => Promise<unknown> {
   const dispatch = useAppDispatch();
-  const [refreshing, setRefreshing] = useState(false);
-  const onRefresh = useCallback(async () => {
-    setRefreshing(true);
+  return useCallback(() => {
     const pull = dispatch(pullChanges());
     dispatch(syncRequested());
-    await pull;
-    setRefreshing(false);
+    return pull;
   }, [dispatch]);
-  return { refreshing, onRefresh };
 }

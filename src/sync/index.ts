@@ -5,4 +5,5 @@ export type { Collection, RecordOf } from './records';
 export { discardWrite, resolveToExistingRecord, retryWrite } from './repairWrites';
 export * from './selectors';
 export { realtimeEventReceived, syncRequested } from './syncSlice';
+export { findOrphanedWrites } from './writeOrder';
 export type { QueuedWrite, Upload, Write } from './writes';

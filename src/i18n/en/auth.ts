@@ -1,1 +1,82 @@
-export const auth = {};
+export const auth = {
+email: "E-mail",
+password: "Password",
+newPassword: "New password",
+passwordHint: "Use at least {{count}} characters.",
+backToSignIn: "Back to sign in",
+storageError: "The data on this device could not be read. Nothing was changed or removed.",
+brand: {
+tagline: "Every account, visit and shelf in one place.",
+offline: "Plan, visit and take notes, with or without signal",
+shelf: "Turn a shelf photo into facings and share",
+insights: "Know the next best action at every account",
+},
+signIn: {
+title: "Welcome back",
+subtitle: "Sign in with your work e-mail.",
+submit: "Sign in",
+},
+lock: {
+title: "Session locked",
+subtitle: "Enter your password to pick up where you left off. Your work is saved.",
+submit: "Unlock",
+},
+forgotPassword: {
+link: "Forgot your password?",
+title: "Reset your password",
+message: "We will e-mail you a link to choose a new one.",
+submit: "Send link",
+sentTitle: "Check your e-mail",
+sentMessage: "If {{email}} has an account, a link is on its way.",
+},
+invitation: {
+title: "Join your team",
+subtitle: "Choose a password to finish setting up your account.",
+submit: "Accept invitation",
+},
+reset: {
+title: "Choose a new password",
+subtitle: "Your other devices will ask for it.",
+submit: "Save password",
+},
+changePassword: {
+title: "Change password",
+currentPassword: "Current password",
+otherDevices: "Your other devices will ask for the new password.",
+submit: "Save password",
+saved: "Password changed",
+},
+signOut: {
+title_one: "{{count}} change has not synced",
+title_other: "{{count}} changes have not synced",
+message_one: "It stays on this device and syncs the next time you sign in here.",
+message_other: "They stay on this device and sync the next time you sign in here.",
+confirm: "Sign out anyway",
+},
+update: {
+requiredTitle: "Update required",
+requiredMessage: "This version of Caskline is no longer supported. Your unsynced work stays on this device.",
+versions: "You have {{current}}. You need {{required}} or later.",
+available: "Version {{version}} is available",
+install: "Update",
+dismiss: "Dismiss update",
+},
+crash: {
+title: "Something went wrong",
+message: "Your saved work and drafts are safe.",
+restart: "Back to the app",
+},
+validation: {
+passwordRequired: "Enter your password.",
+passwordTooShort: "Use at least 10 characters.",
+},
+errors: {
+invalid_credentials: "That e-mail or password is not right.",
+invalid_password: "That password is not right.",
+suspended: "Account suspended, contact your admin",
+invalid_link: "This link has expired or was already used. Ask for a new one.",
+unlock_needs_connection: "Connect to the internet to unlock. Your work is saved.",
+sign_in_required: "Sign in again to continue.",
+session_expired: "Sign in again to continue.",
+},
+};

@@ -1,1 +1,28 @@
-export const notifications = {};
+export const notifications = {
+title: "Notifications",
+all: "All",
+types: {
+objective: "Objective",
+visit: "Visit",
+insight: "Insight",
+document: "Document",
+system: "System",
+},
+unreadType: "{{type}} • New",
+unreadOnly: "Unread only",
+date: "Date",
+anyDate: "Any date",
+periods: {
+today: "Today",
+week: "Last 7 days",
+month: "Last 30 days",
+},
+markRead: "Mark read",
+markOneRead: "Mark as read: {{title}}",
+markAllRead: "Mark all as read",
+clearFilters: "Clear filters",
+noMatchTitle: "Nothing matches",
+noMatchMessage: "No notification matches these filters.",
+emptyTitle: "You are all caught up",
+emptyMessage: "New objectives, insights and documents show up here.",
+};

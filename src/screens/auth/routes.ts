@@ -1,5 +1,5 @@
 import type { RouteTable } from '../../navigation';
-import { UnbuiltScreen } from '../../navigation/UnbuiltScreen';
+import { ChangePasswordScreen } from './ChangePasswordScreen';
 
 export type AuthParams = {
   ChangePassword: undefined;
@@ -7,7 +7,7 @@ export type AuthParams = {
 
 export const authRoutes: RouteTable<AuthParams> = {
   ChangePassword: {
-    component: UnbuiltScreen,
+    component: ChangePasswordScreen,
     path: 'profile/password',
     section: 'Profile',
     access: 'everyone',

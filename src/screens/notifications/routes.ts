@@ -1,5 +1,5 @@
 import type { RouteTable } from '../../navigation';
-import { UnbuiltScreen } from '../../navigation/UnbuiltScreen';
+import { NotificationsScreen } from './NotificationsScreen';
 
 export type NotificationsParams = {
   Notifications: undefined;
@@ -7,7 +7,7 @@ export type NotificationsParams = {
 
 export const notificationsRoutes: RouteTable<NotificationsParams> = {
   Notifications: {
-    component: UnbuiltScreen,
+    component: NotificationsScreen,
     path: 'notifications',
     section: 'Home',
     access: 'everyone',

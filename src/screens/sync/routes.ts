@@ -1,5 +1,5 @@
 import type { RouteTable } from '../../navigation';
-import { UnbuiltScreen } from '../../navigation/UnbuiltScreen';
+import { PendingChangesScreen } from './PendingChangesScreen';
 
 export type SyncParams = {
   PendingChanges: undefined;
@@ -7,7 +7,7 @@ export type SyncParams = {
 
 export const syncRoutes: RouteTable<SyncParams> = {
   PendingChanges: {
-    component: UnbuiltScreen,
+    component: PendingChangesScreen,
     path: 'pending-changes',
     section: 'Home',
     access: 'everyone',

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import type { SessionController } from '../features/auth/SessionController';
+import { usePreferences } from '../hooks/usePreferences';
+import { I18nProvider } from '../i18n';
+import { PlatformProvider, type Platform } from '../platform';
+import { ThemeProvider } from '../theme';
+import { PreferencesProvider } from './PreferencesContext';
+import { SessionControllerProvider } from './SessionContext';
+
+interface AppProvidersProps {
+  platform: Platform;
+  sessionController: SessionController;
+  children: ReactNode;
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });
+
+function AppearanceProviders({ children }: { children: ReactNode }) {
+  const { language, theme } = usePreferences();
+  return (
+    <I18nProvider language={language}>
+      <ThemeProvider preference={theme}>{children}</ThemeProvider>
+    </I18nProvider>
+  );
+}
+
+/** The contexts that exist whether or not a user is signed in. */
+export function AppProviders({ platform, sessionController, children }: AppProvidersProps) {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <PlatformProvider value={platform}>
+          <SessionControllerProvider value={sessionController}>
+            <PreferencesProvider>
+              <AppearanceProviders>{children}</AppearanceProviders>
+            </PreferencesProvider>
+          </SessionControllerProvider>
+        </PlatformProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { Provider as StoreProvider } from 'react-redux';
+
+import { joinClasses, OverlayProvider } from '../../components';
+import { SessionProvider, useSessionController } from '../../context/SessionContext';
+import type { Session } from '../../features/auth/SessionController';
+import { useAppSelector } from '../../hooks';
+import { AppNavigator } from '../../navigation/AppNavigator';
+import { selectHasReplica } from '../../sync';
+import { FirstSyncScreen } from '../sync/FirstSyncScreen';
+import { LockScreen } from './LockScreen';
+
+function Workspace() {
+  return useAppSelector(selectHasReplica) ? <AppNavigator /> : <FirstSyncScreen />;
+}
+
+/** The navigator stays mounted below the lock screen, so the current screen survives a lock. */
+export function SignedInApp({ session }: { session: Session }) {
+  const sessionController = useSessionController();
+  const { runtime, isLocked } = session;
+  return (
+    <StoreProvider store={runtime.store}>
+      <SessionProvider value={session}>
+        <View
+          aria-hidden={isLocked}
+          // In a browser, only an invisible subtree is out of the keyboard's reach.
+          className={joinClasses('flex-1', isLocked && 'web:invisible')}
+          onTouchStart={() => sessionController.recordActivity()}
+        >
+          <OverlayProvider isSuspended={isLocked}>
+            <Workspace />
+          </OverlayProvider>
+        </View>
+        {isLocked && (
+          <View style={StyleSheet.absoluteFill}>
+            <OverlayProvider>
+              <LockScreen />
+            </OverlayProvider>
+          </View>
+        )}
+      </SessionProvider>
+    </StoreProvider>
+  );
+}
