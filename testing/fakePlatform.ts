@@ -148,6 +148,7 @@ export function createFakePlatform(clientKind: Platform['clientKind'] = 'phone')
       getAppVersion: () => state.appVersion,
       getLocale: () => state.locale,
       openSettings: isPhone ? async () => {} : null,
+      reloadApp: isPhone ? null : () => {},
       subscribeToInput: () => () => {},
     },
     display: {

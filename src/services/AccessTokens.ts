@@ -37,6 +37,11 @@ export class AccessTokens {
     this.isRevoked = true;
   }
 
+  /** Returns the token in memory, without a refresh. */
+  peekToken(): string | null {
+    return this.token;
+  }
+
   async getToken(): Promise<string> {
     if (this.isRevoked) {
       throw new ApiRequestError(REVOKED_ERROR);

@@ -1,7 +1,7 @@
 import { isRejection, toApiError } from '../services/apiError';
 import type { ApiClient } from '../services/ApiClient';
 import { getBackoffDelayMs } from '../services/backoff';
-import type { GetChangesApiArg } from '../services/generatedApi';
+import type { ListChangesApiArg } from '../services/generatedApi';
 import { getPageEntries, type FeedPage, type ReplicaEntry } from './records';
 import { removeUploadFiles } from './removeUploadFiles';
 import { syncActions, type ReplicaUpdate } from './syncSlice';
@@ -16,7 +16,7 @@ async function fetchPage(
   cursor: string | null,
   maxAttempts: number,
 ): Promise<FeedPage> {
-  const params: GetChangesApiArg = { cursor: cursor ?? undefined, limit: PAGE_SIZE };
+  const params: ListChangesApiArg = { cursor: cursor ?? undefined, limit: PAGE_SIZE };
   for (let attempt = 1; ; attempt++) {
     try {
       return await apiClient.send<FeedPage>({ url: '/sync/changes', params });

@@ -1,6 +1,6 @@
-import type { GetChangesApiResponse } from '../services/generatedApi';
+import type { ListChangesApiResponse } from '../services/generatedApi';
 
-export type FeedPage = GetChangesApiResponse;
+export type FeedPage = ListChangesApiResponse;
 
 type FeedRecords = Required<FeedPage['records']>;
 

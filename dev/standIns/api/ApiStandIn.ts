@@ -1,7 +1,7 @@
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
 import type { Identity } from '../../../src/features/auth/identitySlice';
-import type { ConfigResponse } from '../../../src/services/generatedApi';
+import type { AppConfigRead } from '../../../src/services/generatedApi';
 import type { Network, SocketHandlers } from '../../../src/services/network';
 import type { RealtimeEvent } from '../../../src/services/RealtimeConnection';
 import { AuthStandIn } from './AuthStandIn';
@@ -17,7 +17,7 @@ export class ApiStandIn {
   readonly auth: AuthStandIn;
   /** Every request that the app sent, in order. */
   readonly requests: StandInRequest[] = [];
-  config: ConfigResponse = {
+  config: AppConfigRead = {
     minSupportedVersion: '1.0.0',
     latestVersion: '1.0.0',
     iosStoreUrl: 'https://ios-store.example.com/caskline',

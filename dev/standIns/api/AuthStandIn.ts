@@ -34,21 +34,21 @@ export class AuthStandIn {
   setSuspended(userId: string, isSuspended: boolean): void {
     if (isSuspended) {
       this.suspendedUserIds.add(userId);
-      this.endSession(userId, 'unauthorized');
+      this.endSession(userId, 'suspended');
     } else {
       this.suspendedUserIds.delete(userId);
     }
   }
 
   /** Returns undefined for a request that is not part of sign-in. */
-  handleRequest({ path, body }: StandInRequest): Reply | undefined {
+  handleRequest({ path, body, userId }: StandInRequest): Reply | undefined {
     switch (path) {
       case '/auth/login':
         return this.signIn(String(body.email), String(body.password));
       case '/auth/refresh':
         return this.refresh(String(body.userId));
       case '/auth/logout':
-        this.endSession(String(body.userId), 'unauthorized');
+        this.endSession(String(userId), 'session_revoked');
         return { status: 204 };
       default:
         return undefined;
@@ -71,7 +71,7 @@ export class AuthStandIn {
     const endCode = this.endCodesByUserId.get(userId);
     return endCode === null
       ? { body: this.issueTokens(userId) }
-      : createErrorReply(401, endCode ?? 'unauthorized');
+      : createErrorReply(401, endCode ?? 'session_revoked');
   }
 
   private issueTokens(userId: string) {

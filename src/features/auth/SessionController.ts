@@ -3,12 +3,14 @@ import { AppState, Keyboard } from 'react-native';
 import type { Unsubscribe } from '../../platform';
 import { AccessTokens } from '../../services/AccessTokens';
 import { isUnreachable, toApiError, type ApiError } from '../../services/apiError';
+import type { SignInRead } from '../../services/generatedApi';
 import { UserRuntime, type Environment } from '../../store/UserRuntime';
 import { selectIsOnline } from '../../sync';
 import { AuthClient } from './AuthClient';
 import { selectCurrentUser, selectOrg, type Identity } from './identitySlice';
 import { IdleClock } from './IdleClock';
 import { removeVerifier, storeVerifier, verifyPasswordOffline } from './offlineUnlock';
+import type { PasswordLink } from './passwordLinks';
 import { SessionStorage, type SessionFlags, type StoredSession } from './SessionStorage';
 
 const LOCK_CHECK_INTERVAL_MS = 2_000;
@@ -83,13 +85,12 @@ export class SessionController {
   }
 
   async signIn(email: string, password: string): Promise<void> {
-    const { user, org, accessToken } = await this.authClient.signIn(email, password);
-    const stored: StoredSession = { identity: { user, org }, isLocked: false, isExpired: false };
-    await this.idleClock.recordInput();
-    await this.sessionStorage.update(() => stored);
-    this.lastHeartbeatAt = Date.now();
-    await this.openSession(stored, accessToken);
-    this.updateVerifier(password);
+    await this.completeSignIn(await this.authClient.signIn(email, password), password);
+  }
+
+  /** Sets the password of an invitation or reset link, which also signs its user in. */
+  async redeemLink(link: PasswordLink, password: string): Promise<void> {
+    await this.completeSignIn(await this.authClient.redeemLink(link, password), password);
   }
 
   /** Signs in again. If the server is unreachable, a phone unlocks its local data instead. */
@@ -134,7 +135,7 @@ export class SessionController {
     if (!session) {
       return;
     }
-    this.authClient.signOut(session.userId).catch(this.reportError);
+    this.authClient.signOut(session.runtime.accessTokens.peekToken()).catch(this.reportError);
     await this.sessionStorage.update(() => null);
     this.closeSession('signedOut');
     await removeVerifier(this.environment.platform);
@@ -155,6 +156,15 @@ export class SessionController {
         session.runtime.apiClient.send({ url: '/auth/heartbeat', method: 'POST' }),
       ]);
     }
+  }
+
+  private async completeSignIn({ user, org, accessToken }: SignInRead, password: string) {
+    const stored: StoredSession = { identity: { user, org }, isLocked: false, isExpired: false };
+    await this.idleClock.recordInput();
+    await this.sessionStorage.update(() => stored);
+    this.lastHeartbeatAt = Date.now();
+    await this.openSession(stored, accessToken);
+    this.updateVerifier(password);
   }
 
   private lockIfDue(): void {

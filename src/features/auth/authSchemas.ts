@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-export const MIN_PASSWORD_LENGTH = 10;
-const MAX_PASSWORD_LENGTH = 256;
+export const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 200;
 
 const email = z.string().trim().pipe(z.email('common.validation.email'));
 const password = z.string().min(1, 'auth.validation.passwordRequired');

@@ -33,7 +33,7 @@ export async function removeVerifier({ secureStorage }: Platform): Promise<void>
   await secureStorage?.removeItem(VERIFIER_KEY);
 }
 
-/** Rejects with `invalid_password`, or with `unlock_needs_connection` if no verifier is usable. */
+/** Rejects with `wrong_password`, or with `unlock_needs_connection` if no verifier is usable. */
 export async function verifyPasswordOffline(
   { secureStorage, passwordHasher }: Platform,
   userId: string,
@@ -55,7 +55,7 @@ export async function verifyPasswordOffline(
   // Counted before the check, so that killing the app does not grant another attempt.
   await storeAttemptCount(verifier.attemptCount + 1);
   if (!(await passwordHasher.verifyPassword(password, verifier.hash))) {
-    throw createUnlockError('invalid_password');
+    throw createUnlockError('wrong_password');
   }
   await storeAttemptCount(0);
 }

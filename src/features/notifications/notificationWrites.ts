@@ -1,7 +1,7 @@
 import { updateRecord, type Write } from '../../sync';
 
-/** The server's limit on the ids of one request. */
-const MAX_IDS_PER_WRITE = 500;
+/** Keeps a write well within the request size limit and the size limit of a stored value. */
+const MAX_IDS_PER_WRITE = 1000;
 
 export function buildMarkReadWrites(notificationIds: string[]): Write[] {
   const writes: Write[] = [];
@@ -9,7 +9,7 @@ export function buildMarkReadWrites(notificationIds: string[]): Write[] {
     const ids = notificationIds.slice(start, start + MAX_IDS_PER_WRITE);
     writes.push({
       endpoint: 'markNotificationsRead',
-      args: { notificationIds: { ids } },
+      args: { notificationSelection: { ids } },
       subject: { collection: 'notifications', id: ids[0] },
       changes: ids.map(id => updateRecord('notifications', id, { read: true })),
     });

@@ -1,4 +1,6 @@
-import type { ConfigResponse } from '../../services/generatedApi';
+import type { AppConfigRead } from '../../services/generatedApi';
+
+type Versions = Pick<AppConfigRead, 'minSupportedVersion' | 'latestVersion'>;
 
 export type UpdateLevel = 'none' | 'available' | 'required';
 
@@ -16,10 +18,17 @@ export function compareVersions(left: string, right: string): number {
   return 0;
 }
 
-export function getUpdateLevel(
-  appVersion: string,
-  versions: Pick<ConfigResponse, 'minSupportedVersion' | 'latestVersion'>,
-): UpdateLevel {
+/** Returns the higher of each version, so that an org can raise the deployment's but not lower it. */
+export function mergeVersions(sources: (Versions | null)[]): Versions {
+  const getHighest = (name: keyof Versions) =>
+    sources.map(source => source?.[name] ?? '0').reduce((a, b) => (compareVersions(a, b) < 0 ? b : a));
+  return {
+    minSupportedVersion: getHighest('minSupportedVersion'),
+    latestVersion: getHighest('latestVersion'),
+  };
+}
+
+export function getUpdateLevel(appVersion: string, versions: Versions): UpdateLevel {
   if (compareVersions(appVersion, versions.minSupportedVersion) < 0) {
     return 'required';
   }

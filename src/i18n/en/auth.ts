@@ -68,11 +68,11 @@ restart: "Back to the app",
 },
 validation: {
 passwordRequired: "Enter your password.",
-passwordTooShort: "Use at least 10 characters.",
+passwordTooShort: "Use at least 8 characters.",
 },
 errors: {
 invalid_credentials: "That e-mail or password is not right.",
-invalid_password: "That password is not right.",
+wrong_password: "That password is not right.",
 suspended: "Account suspended, contact your admin",
 invalid_link: "This link has expired or was already used. Ask for a new one.",
 unlock_needs_connection: "Connect to the internet to unlock. Your work is saved.",

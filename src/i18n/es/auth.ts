@@ -70,11 +70,11 @@ restart: "Volver a la app",
 },
 validation: {
 passwordRequired: "Escribe tu contraseña.",
-passwordTooShort: "Usa al menos 10 caracteres.",
+passwordTooShort: "Usa al menos 8 caracteres.",
 },
 errors: {
 invalid_credentials: "El correo o la contraseña no son correctos.",
-invalid_password: "La contraseña no es correcta.",
+wrong_password: "La contraseña no es correcta.",
 suspended: "Cuenta suspendida, contacta a tu administrador",
 invalid_link: "Este enlace venció o ya se usó. Pide uno nuevo.",
 unlock_needs_connection: "Conéctate a internet para desbloquear. Tu trabajo está guardado.",

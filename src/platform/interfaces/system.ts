@@ -41,6 +41,8 @@ export interface Device {
   getLocale(): string;
   /** Opens the app's page in the system settings. Null where no such page exists. */
   openSettings: (() => Promise<void>) | null;
+  /** Loads the deployed version of the web client. Null on the phone, which updates in a store. */
+  reloadApp: (() => void) | null;
   /** Reports keyboard, pointer and wheel input in the browser. It never fires on the phone. */
   subscribeToInput(listener: () => void): Unsubscribe;
 }

@@ -23,6 +23,7 @@ export const device: Device = {
   getAppVersion: getVersion,
   getLocale: () => Intl.DateTimeFormat().resolvedOptions().locale,
   openSettings: () => Linking.openSettings(),
+  reloadApp: null,
   subscribeToInput: () => () => {},
 };
 

@@ -48,6 +48,7 @@ export function createDevice(appVersion: string): Device {
     getAppVersion: () => appVersion,
     getLocale: () => navigator.language,
     openSettings: null,
+    reloadApp: () => window.location.reload(),
     subscribeToInput: listener => listenOnWindow(INPUT_EVENT_TYPES, listener),
   };
 }

@@ -5,9 +5,9 @@ import { AppState, Linking, Platform } from 'react-native';
 import { EmptyState, Text } from '../../components';
 import { useSessionController, useSessionState } from '../../context/SessionContext';
 import { selectOrg } from '../../features/auth/identitySlice';
-import { getUpdateLevel } from '../../features/update/versions';
+import { getUpdateLevel, mergeVersions } from '../../features/update/versions';
 import { usePlatform } from '../../platform';
-import type { ConfigResponse } from '../../services/generatedApi';
+import type { AppConfigRead } from '../../services/generatedApi';
 import { CenteredPage } from '../auth/components/CenteredPage';
 
 interface AvailableUpdate {
@@ -19,10 +19,10 @@ interface AvailableUpdate {
 export const AvailableUpdateContext = createContext<AvailableUpdate | null>(null);
 
 /** Fetches the deployment's configuration at launch and on each return to the foreground. */
-function useDeploymentConfig(): ConfigResponse | null {
+function useDeploymentConfig(): AppConfigRead | null {
   const { authClient } = useSessionController();
   const { connectivity } = usePlatform();
-  const [config, setConfig] = useState<ConfigResponse | null>(null);
+  const [config, setConfig] = useState<AppConfigRead | null>(null);
   useEffect(() => {
     const fetchConfigIf = (shouldFetch: boolean) => {
       if (shouldFetch) {
@@ -57,13 +57,12 @@ function ignoreSubscription() {
 export function UpdateGate({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const { device } = usePlatform();
-  const { status } = useSessionState();
   const config = useDeploymentConfig();
   const org = useSignedInOrg();
 
   const appVersion = device.getAppVersion();
-  const versions = status === 'signedOut' ? config : org;
-  const level = versions ? getUpdateLevel(appVersion, versions) : 'none';
+  const versions = mergeVersions([config, org]);
+  const level = getUpdateLevel(appVersion, versions);
   const storeUrl = Platform.OS === 'ios' ? config?.iosStoreUrl : config?.androidStoreUrl;
   const install = device.reloadApp ?? (storeUrl ? () => Linking.openURL(storeUrl) : null);
 
@@ -79,7 +78,7 @@ export function UpdateGate({ children }: { children: ReactNode }) {
           <Text variant="secondary" className="text-center">
             {t('auth.update.versions', {
               current: appVersion,
-              required: versions?.minSupportedVersion,
+              required: versions.minSupportedVersion,
             })}
           </Text>
         </EmptyState>
@@ -87,7 +86,7 @@ export function UpdateGate({ children }: { children: ReactNode }) {
     );
   }
   const update =
-    versions && level === 'available' ? { version: versions.latestVersion, install } : null;
+    level === 'available' ? { version: versions.latestVersion, install } : null;
   return (
     <AvailableUpdateContext.Provider value={update}>{children}</AvailableUpdateContext.Provider>
   );
