@@ -1,3 +1,4 @@
+import { createListenerMiddleware } from '@reduxjs/toolkit';
 import type { AxiosInstance } from 'axios';
 import { AppState } from 'react-native';
 import { persistStore } from 'redux-persist';
@@ -9,6 +10,7 @@ import { ApiClient } from '../services/ApiClient';
 import { generatedApi } from '../services/generatedApi';
 import type { Network } from '../services/network';
 import { RealtimeConnection } from '../services/RealtimeConnection';
+import type { SyncRootState } from '../sync';
 import { startSync } from '../sync/startSync';
 import { SyncStorage } from '../sync/storage/SyncStorage';
 import { realtimeEventReceived, syncActions, syncRequested } from '../sync/syncSlice';
@@ -27,6 +29,7 @@ export class UserRuntime {
   readonly apiClient: ApiClient;
   private readonly syncStorage: SyncStorage;
   private readonly realtime: RealtimeConnection;
+  private readonly listeners = createListenerMiddleware<SyncRootState>();
   private subscriptions: Unsubscribe[] = [];
 
   constructor(
@@ -45,11 +48,8 @@ export class UserRuntime {
       files: platform.files,
       onReachabilityChange: isReachable => this.setOnline(isReachable),
     });
-    this.store = createStore(identity, storage, {
-      apiClient: this.apiClient,
-      syncStorage: this.syncStorage,
-      platform,
-    });
+    const services = { apiClient: this.apiClient, syncStorage: this.syncStorage, platform };
+    this.store = createStore(identity, storage, services, this.listeners);
     this.realtime = new RealtimeConnection({
       apiUrl,
       network,
@@ -76,7 +76,7 @@ export class UserRuntime {
       }
     });
     this.subscriptions = [
-      this.store.dispatch(startSync()),
+      this.store.dispatch(startSync(this.listeners)),
       () => appStateSubscription.remove(),
       // Connectivity is a hint. The outcome of the next request overrides it.
       this.environment.platform.connectivity.subscribe(isConnected => {

@@ -1,7 +1,7 @@
 import {
   combineReducers,
   configureStore,
-  createListenerMiddleware,
+  type ListenerMiddlewareInstance,
   type ThunkAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
@@ -11,6 +11,7 @@ import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import { identitySlice, type Identity } from '../features/auth/identitySlice';
 import type { KeyValueStorage } from '../platform';
 import { generatedApi } from '../services/generatedApi';
+import type { SyncRootState } from '../sync';
 import { syncSlice } from '../sync/syncSlice';
 import type { Services } from '../sync/syncThunk';
 import { persistedReducers, transientReducers } from './featureReducers';
@@ -26,7 +27,12 @@ const rootReducer = combineReducers({
 export type RootState = ReturnType<typeof rootReducer>;
 
 /** Creates one user's store. Nothing in it outlives that user's session in memory. */
-export function createStore(identity: Identity, storage: KeyValueStorage, services: Services) {
+export function createStore(
+  identity: Identity,
+  storage: KeyValueStorage,
+  services: Services,
+  listeners: ListenerMiddlewareInstance<SyncRootState>,
+) {
   const reducer = persistReducer<RootState>(
     {
       key: 'features',
@@ -48,7 +54,7 @@ export function createStore(identity: Identity, storage: KeyValueStorage, servic
         immutableCheck: false,
         serializableCheck: false,
       })
-        .prepend(createListenerMiddleware().middleware)
+        .prepend(listeners.middleware)
         .concat(generatedApi.middleware),
   });
   store.dispatch(identitySlice.actions.identityLoaded(identity));

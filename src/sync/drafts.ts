@@ -13,7 +13,9 @@ export function selectDraft<Value>(state: SyncRootState, key: string): Value | u
 export function saveDraft(key: string, value: unknown): SyncThunk {
   return async (dispatch, _getState, { syncStorage, platform }) => {
     dispatch(
-      value === undefined ? syncActions.draftRemoved(key) : syncActions.draftChanged({ key, value }),
+      value === undefined
+        ? syncActions.draftRemoved(key)
+        : syncActions.draftChanged({ key, value }),
     );
     try {
       await syncStorage.saveDraft(key, value);

@@ -34,7 +34,9 @@ function sendWrite({ id, request }: QueuedWrite): SyncThunk<Promise<ApiError | n
 function updateWrite(writeId: string, fields: Partial<QueuedWrite>): SyncThunk {
   return (dispatch, getState, { syncStorage }) =>
     syncStorage.commit({ dispatch, getState }, ({ writes }) => ({
-      savedWrites: writes.filter(({ id }) => id === writeId).map(write => ({ ...write, ...fields })),
+      savedWrites: writes
+        .filter(({ id }) => id === writeId)
+        .map(write => ({ ...write, ...fields })),
     }));
 }
 

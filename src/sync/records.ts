@@ -22,7 +22,11 @@ export type ReplicaEntry = [collection: string, id: string, record: AnyRecord | 
 
 export function getPageEntries(page: FeedPage): ReplicaEntry[] {
   // A record that left the scope and came back is in both lists, so deletions go first.
-  const deletions = page.deletions.map(({ collection, id }): ReplicaEntry => [collection, id, null]);
+  const deletions = page.deletions.map(({ collection, id }): ReplicaEntry => [
+    collection,
+    id,
+    null,
+  ]);
   const upserts = Object.entries<AnyRecord[]>(page.records).flatMap(([collection, records]) =>
     records.map((record): ReplicaEntry => [collection, record.id, record]),
   );

@@ -1,4 +1,4 @@
-import { addListener } from '@reduxjs/toolkit';
+import type { ListenerMiddlewareInstance } from '@reduxjs/toolkit';
 
 import type { Unsubscribe } from '../platform';
 import { generatedApi } from '../services/generatedApi';
@@ -11,7 +11,9 @@ import { realtimeEventReceived, syncRequested, type SyncState } from './syncSlic
 import type { SyncThunk } from './syncThunk';
 
 /** Keeps the queue draining and the replica current until the returned function is called. */
-export function startSync(): SyncThunk<Unsubscribe> {
+export function startSync(
+  listeners: ListenerMiddlewareInstance<SyncRootState>,
+): SyncThunk<Unsubscribe> {
   return (dispatch, getState, { syncStorage, platform }) => {
     const createTask = (task: () => Promise<boolean>) =>
       new RetryingTask(task, error =>
@@ -38,24 +40,20 @@ export function startSync(): SyncThunk<Unsubscribe> {
       isMatch: (current: SyncState, previous: SyncState) => boolean,
       effect: () => void,
     ) =>
-      dispatch(
-        addListener.withTypes<SyncRootState>()({
-          predicate: (_action, current, previous) => isMatch(current.sync, previous.sync),
-          effect,
-        }),
-      );
+      listeners.startListening({
+        predicate: (_action, current, previous) => isMatch(current.sync, previous.sync),
+        effect,
+      });
 
     const subscriptions = [
-      dispatch(addListener({ actionCreator: syncRequested, effect: runAllNow })),
-      dispatch(
-        addListener({
-          actionCreator: realtimeEventReceived,
-          effect: ({ payload: event }) => {
-            pullTask.runNow();
-            dispatch(generatedApi.util.invalidateTags(TAGS_BY_EVENT[event.type]));
-          },
-        }),
-      ),
+      listeners.startListening({ actionCreator: syncRequested, effect: runAllNow }),
+      listeners.startListening({
+        actionCreator: realtimeEventReceived,
+        effect: ({ payload: event }) => {
+          pullTask.runNow();
+          dispatch(generatedApi.util.invalidateTags(TAGS_BY_EVENT[event.type]));
+        },
+      }),
       onChange(
         (current, previous) => current.writes !== previous.writes,
         () => drainTasks.forEach(task => task.schedule()),

@@ -21,7 +21,9 @@ export function compareVersions(left: string, right: string): number {
 /** Returns the higher of each version, so that an org can raise the deployment's but not lower it. */
 export function mergeVersions(sources: (Versions | null)[]): Versions {
   const getHighest = (name: keyof Versions) =>
-    sources.map(source => source?.[name] ?? '0').reduce((a, b) => (compareVersions(a, b) < 0 ? b : a));
+    sources
+      .map(source => source?.[name] ?? '0')
+      .reduce((a, b) => (compareVersions(a, b) < 0 ? b : a));
   return {
     minSupportedVersion: getHighest('minSupportedVersion'),
     latestVersion: getHighest('latestVersion'),

@@ -35,7 +35,9 @@ export function useWriteDescription(write: QueuedWrite) {
   const fallbackKey = isUpload ? 'sync.kinds.upload' : 'sync.kinds.other';
   const kind = t(i18n.exists(kindKey) ? (kindKey as ParseKeys) : fallbackKey);
   const label = write.changes[0]?.type === 'delete' ? t('sync.kinds.removal', { kind }) : kind;
-  const texts = Object.values(getEditableValues(write)).filter(text => text && text !== accountName);
+  const texts = Object.values(getEditableValues(write)).filter(
+    text => text && text !== accountName,
+  );
   return {
     icon: ICONS_BY_COLLECTION[collection] ?? (isUpload ? 'image-outline' : 'pencil-outline'),
     overline: accountName ? label : undefined,

@@ -85,8 +85,7 @@ export function UpdateGate({ children }: { children: ReactNode }) {
       </CenteredPage>
     );
   }
-  const update =
-    level === 'available' ? { version: versions.latestVersion, install } : null;
+  const update = level === 'available' ? { version: versions.latestVersion, install } : null;
   return (
     <AvailableUpdateContext.Provider value={update}>{children}</AvailableUpdateContext.Provider>
   );

@@ -87,5 +87,7 @@ export async function removeUnusedSegments(
 ): Promise<void> {
   const usedKeys = new Set(getSegmentKeys(index.start, index.end));
   const keys = await storage.getAllKeys();
-  await storage.removeMany(keys.filter(key => key.startsWith(SEGMENT_PREFIX) && !usedKeys.has(key)));
+  await storage.removeMany(
+    keys.filter(key => key.startsWith(SEGMENT_PREFIX) && !usedKeys.has(key)),
+  );
 }

@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Card, Notice, Text, useConfirm } from '../../../components';
-import { getEditableValues, getLatestWritePerSubject } from '../../../features/pending/writeContent';
+import {
+  getEditableValues,
+  getLatestWritePerSubject,
+} from '../../../features/pending/writeContent';
 import {
   useAppDispatch,
   useAppStore,
