@@ -1,9 +1,11 @@
 """The Celery application, and enqueueing that waits for the transaction to commit."""
 
 import logging
+from datetime import timedelta
 from uuid import UUID
 
 from celery import Celery
+from celery.schedules import crontab
 from kombu.exceptions import OperationalError as BrokerError
 from sqlalchemy import event
 from sqlalchemy.orm import Session, SessionTransaction
@@ -14,9 +16,12 @@ logger = logging.getLogger(__name__)
 
 PENDING_JOBS_KEY = "pending_jobs"
 
+beat_schedule: dict[str, dict[str, object]] = {}
+
 celery_app = Celery("caskline")
 celery_app.add_defaults(
     lambda: {
+        "beat_schedule": beat_schedule,
         "broker_url": get_settings().broker_url,
         "broker_connection_retry_on_startup": True,
         "broker_connection_max_retries": None,
@@ -26,6 +31,11 @@ celery_app.add_defaults(
         "timezone": "UTC",
     }
 )
+
+
+def schedule_task(task_name: str, schedule: timedelta | crontab) -> None:
+    """Make Celery beat send the task periodically. Call it at the top level of a `tasks.py`."""
+    beat_schedule[task_name] = {"task": task_name, "schedule": schedule}
 
 
 def enqueue_job(session: Session, task_name: str, *arguments: UUID | str | int | None) -> None:

@@ -1,7 +1,7 @@
 from uuid import UUID, uuid4
 
 from sqlalchemy import UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, synonym
 
 from caskline.core.models import Base, ChangeTracked, OrgRecord, Timestamped, build_change_index
 
@@ -10,6 +10,7 @@ class Org(ChangeTracked, Timestamped, Base):
     __tablename__ = "orgs"
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    org_id: Mapped[UUID] = synonym("id")
     name: Mapped[str]
     session_timeout_min: Mapped[int] = mapped_column(default=30)
     # 0 disables automatic suspension.

@@ -1,0 +1,89 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from caskline.accounts import contacts, search, service, visibility
+from caskline.accounts.schemas import (
+    AccountCreate,
+    AccountQuery,
+    AccountRead,
+    AccountUpdate,
+    ContactCreate,
+    ContactQuery,
+    ContactRead,
+    ContactUpdate,
+)
+from caskline.auth.dependencies import CurrentScope, Idempotency
+from caskline.core.database import DatabaseSession
+from caskline.core.pagination import Page
+
+router = APIRouter(tags=["accounts"])
+
+
+@router.get("/accounts")
+def list_accounts(
+    query: Annotated[AccountQuery, Query()], session: DatabaseSession, scope: CurrentScope
+) -> Page[AccountRead]:
+    """Sort by name, by distance from `lat` and `lng`, or by last visit with the oldest first."""
+    return search.list_accounts(session, scope, query)
+
+
+@router.get("/accounts/{account_id}")
+def get_account(account_id: UUID, session: DatabaseSession, scope: CurrentScope) -> AccountRead:
+    return AccountRead.model_validate(visibility.get_account(session, scope, account_id))
+
+
+@router.post("/accounts", status_code=201)
+def create_account(
+    body: AccountCreate, session: DatabaseSession, scope: CurrentScope, idempotency: Idempotency
+) -> AccountRead:
+    account_id = idempotency.create_once(lambda: service.create_account(session, scope, body))
+    return get_account(account_id, session, scope)
+
+
+@router.patch("/accounts/{account_id}")
+def update_account(
+    account_id: UUID,
+    body: AccountUpdate,
+    session: DatabaseSession,
+    scope: CurrentScope,
+    idempotency: Idempotency,
+) -> AccountRead:
+    idempotency.apply_once(lambda: service.update_account(session, scope, account_id, body))
+    return get_account(account_id, session, scope)
+
+
+@router.get("/contacts")
+def list_contacts(
+    query: Annotated[ContactQuery, Query()], session: DatabaseSession, scope: CurrentScope
+) -> Page[ContactRead]:
+    return contacts.list_contacts(session, scope, query)
+
+
+@router.post("/contacts", status_code=201)
+def create_contact(
+    body: ContactCreate, session: DatabaseSession, scope: CurrentScope, idempotency: Idempotency
+) -> ContactRead:
+    contact_id = idempotency.create_once(lambda: contacts.create_contact(session, scope, body))
+    return ContactRead.model_validate(contacts.get_contact(session, scope, contact_id))
+
+
+@router.patch("/contacts/{contact_id}")
+def update_contact(
+    contact_id: UUID,
+    body: ContactUpdate,
+    session: DatabaseSession,
+    scope: CurrentScope,
+    idempotency: Idempotency,
+) -> ContactRead:
+    contact = contacts.get_contact(session, scope, contact_id)
+    idempotency.apply_once(lambda: body.apply_to(contact))
+    return ContactRead.model_validate(contact)
+
+
+@router.delete("/contacts/{contact_id}", status_code=204)
+def delete_contact(
+    contact_id: UUID, session: DatabaseSession, scope: CurrentScope, idempotency: Idempotency
+) -> None:
+    idempotency.apply_once(lambda: contacts.delete_contact(session, scope, contact_id))

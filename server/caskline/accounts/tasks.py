@@ -1,0 +1,4 @@
+from caskline.accounts.suppliers import refresh_supplier_ids
+from caskline.core.nightly import register_nightly_job
+
+register_nightly_job(refresh_supplier_ids)

@@ -1,0 +1,51 @@
+"""Scope filters for accounts and for the records that belong to them."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, or_, select
+from sqlalchemy.orm import Session, aliased
+
+from caskline.accounts.models import Account, AccountRecord
+from caskline.core.clock import get_current_time
+from caskline.core.scope import Scope, get_scoped_record
+
+REPLICATED_ACTIVITY_PERIOD = timedelta(days=90)
+
+
+def filter_visible_accounts(scope: Scope) -> ColumnElement[bool]:
+    return and_(Account.org_id == scope.org_id, scope.filter_market(Account.market_id))
+
+
+def filter_assigned_markets(scope: Scope, model: type[AccountRecord]) -> ColumnElement[bool]:
+    """Match rows of accounts in the user's own `marketIds`, for a manager too."""
+    account = aliased(Account)
+    market_ids = sorted(scope.assigned_market_ids)
+    return model.account_id.in_(select(account.id).where(account.market_id.in_(market_ids)))
+
+
+def filter_by_account(scope: Scope, model: type[AccountRecord]) -> ColumnElement[bool]:
+    """Match rows of `model` whose account the user can see."""
+    is_in_org = model.org_id == scope.org_id
+    return is_in_org if scope.is_manager else and_(is_in_org, filter_assigned_markets(scope, model))
+
+
+def filter_replicated_activity(
+    scope: Scope,
+    model: type[AccountRecord],
+    *,
+    user_id: SQLColumnExpression[UUID],
+    occurred_at: SQLColumnExpression[datetime],
+) -> ColumnElement[bool]:
+    """Match the last 90 days in the user's assigned markets, and a manager's own rows anywhere."""
+    is_relevant = filter_assigned_markets(scope, model)
+    if scope.is_manager:
+        is_relevant = or_(is_relevant, user_id == scope.user_id)
+    return and_(occurred_at >= get_current_time() - REPLICATED_ACTIVITY_PERIOD, is_relevant)
+
+
+def get_account(
+    session: Session, scope: Scope, account_id: UUID, *, for_update: bool = False
+) -> Account:
+    is_visible = scope.filter_market(Account.market_id)
+    return get_scoped_record(session, scope, Account, account_id, is_visible, for_update=for_update)

@@ -1,0 +1,60 @@
+"""Signed access and refresh tokens. Each names a session, which every request then checks."""
+
+import hashlib
+import secrets
+from dataclasses import dataclass
+from datetime import timedelta
+from typing import Literal
+from uuid import UUID
+
+from jose import ExpiredSignatureError, JWTError, jwt
+
+from caskline.core.clock import get_current_time
+from caskline.core.errors import UnauthorizedError
+from caskline.core.settings import get_settings
+
+TokenKind = Literal["access", "refresh"]
+
+ALGORITHM = "HS256"
+LIFETIMES: dict[TokenKind, timedelta] = {
+    "access": timedelta(minutes=15),
+    "refresh": timedelta(days=7),
+}
+
+
+@dataclass(frozen=True)
+class TokenClaims:
+    user_id: UUID
+    session_id: UUID
+
+
+def sign_token(kind: TokenKind, claims: TokenClaims) -> str:
+    payload = {
+        "aud": kind,
+        "sub": str(claims.user_id),
+        "sid": str(claims.session_id),
+        "jti": secrets.token_urlsafe(16),
+        "exp": get_current_time() + LIFETIMES[kind],
+    }
+    return jwt.encode(payload, get_settings().secret_key.get_secret_value(), ALGORITHM)
+
+
+def verify_token(kind: TokenKind, token: str, *, allow_expired: bool = False) -> TokenClaims:
+    try:
+        payload = jwt.decode(
+            token,
+            get_settings().secret_key.get_secret_value(),
+            [ALGORITHM],
+            audience=kind,
+            options={"require_aud": True, "verify_exp": not allow_expired},
+        )
+    except ExpiredSignatureError:
+        code = "token_expired" if kind == "access" else "session_expired"
+        raise UnauthorizedError(f"The {kind} token has expired", code=code) from None
+    except JWTError:
+        raise UnauthorizedError(f"The {kind} token is invalid") from None
+    return TokenClaims(user_id=UUID(payload["sub"]), session_id=UUID(payload["sid"]))
+
+
+def hash_token(token: str) -> str:
+    return hashlib.sha256(token.encode()).hexdigest()

@@ -1,0 +1,4 @@
+from caskline.core.nightly import register_nightly_job
+from caskline.notifications.service import delete_old_notifications
+
+register_nightly_job(delete_old_notifications)

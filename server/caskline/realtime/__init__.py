@@ -1,0 +1,1 @@
+"""The WebSocket that relays PostgreSQL notifications to signed-in clients."""

@@ -1,0 +1,1018 @@
+import { baseApi as api } from "./baseApi";
+export const addTagTypes = [
+  "accounts",
+  "auth",
+  "catalog",
+  "notes",
+  "notifications",
+  "operations",
+  "orgs",
+  "sync",
+  "users",
+  "visits",
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      listAccounts: build.query<ListAccountsApiResponse, ListAccountsApiArg>({
+        query: (queryArg) => ({
+          url: `/accounts`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+            search: queryArg.search,
+            marketId: queryArg.marketId,
+            distributorId: queryArg.distributorId,
+            supplierId: queryArg.supplierId,
+            ownerUserId: queryArg.ownerUserId,
+            channel: queryArg.channel,
+            tier: queryArg.tier,
+            notVisitedDays: queryArg.notVisitedDays,
+            archived: queryArg.archived,
+            sort: queryArg.sort,
+          },
+        }),
+        providesTags: ["accounts"],
+      }),
+      createAccount: build.mutation<
+        CreateAccountApiResponse,
+        CreateAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/accounts`,
+          method: "POST",
+          body: queryArg.accountCreate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["accounts"],
+      }),
+      getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
+        query: (queryArg) => ({ url: `/accounts/${queryArg.accountId}` }),
+        providesTags: ["accounts"],
+      }),
+      updateAccount: build.mutation<
+        UpdateAccountApiResponse,
+        UpdateAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/accounts/${queryArg.accountId}`,
+          method: "PATCH",
+          body: queryArg.accountUpdate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["accounts"],
+      }),
+      listContacts: build.query<ListContactsApiResponse, ListContactsApiArg>({
+        query: (queryArg) => ({
+          url: `/contacts`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            accountId: queryArg.accountId,
+          },
+        }),
+        providesTags: ["accounts"],
+      }),
+      createContact: build.mutation<
+        CreateContactApiResponse,
+        CreateContactApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contacts`,
+          method: "POST",
+          body: queryArg.contactCreate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["accounts"],
+      }),
+      updateContact: build.mutation<
+        UpdateContactApiResponse,
+        UpdateContactApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contacts/${queryArg.contactId}`,
+          method: "PATCH",
+          body: queryArg.contactUpdate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["accounts"],
+      }),
+      deleteContact: build.mutation<
+        DeleteContactApiResponse,
+        DeleteContactApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/contacts/${queryArg.contactId}`,
+          method: "DELETE",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["accounts"],
+      }),
+      login: build.mutation<LoginApiResponse, LoginApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/login`,
+          method: "POST",
+          body: queryArg.loginRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      refreshTokens: build.mutation<
+        RefreshTokensApiResponse,
+        RefreshTokensApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/refresh`,
+          method: "POST",
+          body: queryArg.refreshRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      logout: build.mutation<LogoutApiResponse, LogoutApiArg>({
+        query: () => ({ url: `/auth/logout`, method: "POST" }),
+        invalidatesTags: ["auth"],
+      }),
+      sendHeartbeat: build.mutation<
+        SendHeartbeatApiResponse,
+        SendHeartbeatApiArg
+      >({
+        query: () => ({ url: `/auth/heartbeat`, method: "POST" }),
+        invalidatesTags: ["auth"],
+      }),
+      changePassword: build.mutation<
+        ChangePasswordApiResponse,
+        ChangePasswordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/password`,
+          method: "POST",
+          body: queryArg.passwordChange,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      requestPasswordReset: build.mutation<
+        RequestPasswordResetApiResponse,
+        RequestPasswordResetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/password-resets`,
+          method: "POST",
+          body: queryArg.passwordResetRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      confirmPasswordReset: build.mutation<
+        ConfirmPasswordResetApiResponse,
+        ConfirmPasswordResetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/password-resets/confirm`,
+          method: "POST",
+          body: queryArg.passwordResetConfirmation,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      acceptInvitation: build.mutation<
+        AcceptInvitationApiResponse,
+        AcceptInvitationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/invitations/accept`,
+          method: "POST",
+          body: queryArg.invitationAcceptance,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      listSuppliers: build.query<ListSuppliersApiResponse, ListSuppliersApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/suppliers`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["catalog"],
+        },
+      ),
+      listDistributors: build.query<
+        ListDistributorsApiResponse,
+        ListDistributorsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/distributors`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["catalog"],
+      }),
+      listProducts: build.query<ListProductsApiResponse, ListProductsApiArg>({
+        query: (queryArg) => ({
+          url: `/products`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["catalog"],
+      }),
+      listNotes: build.query<ListNotesApiResponse, ListNotesApiArg>({
+        query: (queryArg) => ({
+          url: `/notes`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            accountId: queryArg.accountId,
+            visitId: queryArg.visitId,
+          },
+        }),
+        providesTags: ["notes"],
+      }),
+      createNote: build.mutation<CreateNoteApiResponse, CreateNoteApiArg>({
+        query: (queryArg) => ({
+          url: `/notes`,
+          method: "POST",
+          body: queryArg.noteCreate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["notes"],
+      }),
+      updateNote: build.mutation<UpdateNoteApiResponse, UpdateNoteApiArg>({
+        query: (queryArg) => ({
+          url: `/notes/${queryArg.noteId}`,
+          method: "PATCH",
+          body: queryArg.noteUpdate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["notes"],
+      }),
+      deleteNote: build.mutation<DeleteNoteApiResponse, DeleteNoteApiArg>({
+        query: (queryArg) => ({
+          url: `/notes/${queryArg.noteId}`,
+          method: "DELETE",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["notes"],
+      }),
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            type: queryArg["type"],
+            unreadOnly: queryArg.unreadOnly,
+            since: queryArg.since,
+            before: queryArg.before,
+          },
+        }),
+        providesTags: ["notifications"],
+      }),
+      markNotificationsRead: build.mutation<
+        MarkNotificationsReadApiResponse,
+        MarkNotificationsReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/read`,
+          method: "POST",
+          body: queryArg.notificationSelection,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["notifications"],
+      }),
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: ["operations"],
+      }),
+      getConfig: build.query<GetConfigApiResponse, GetConfigApiArg>({
+        query: () => ({ url: `/config` }),
+        providesTags: ["orgs"],
+      }),
+      listMarkets: build.query<ListMarketsApiResponse, ListMarketsApiArg>({
+        query: (queryArg) => ({
+          url: `/markets`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["orgs"],
+      }),
+      listChanges: build.query<ListChangesApiResponse, ListChangesApiArg>({
+        query: (queryArg) => ({
+          url: `/sync/changes`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["sync"],
+      }),
+      getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ["users"],
+      }),
+      updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "PATCH",
+          body: queryArg.profileUpdate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["users"],
+      }),
+      listUsers: build.query<ListUsersApiResponse, ListUsersApiArg>({
+        query: (queryArg) => ({
+          url: `/users`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["users"],
+      }),
+      listVisits: build.query<ListVisitsApiResponse, ListVisitsApiArg>({
+        query: (queryArg) => ({
+          url: `/visits`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            accountId: queryArg.accountId,
+            userId: queryArg.userId,
+            marketId: queryArg.marketId,
+            status: queryArg.status,
+            flaggedOnly: queryArg.flaggedOnly,
+            since: queryArg.since,
+            before: queryArg.before,
+          },
+        }),
+        providesTags: ["visits"],
+      }),
+      createVisit: build.mutation<CreateVisitApiResponse, CreateVisitApiArg>({
+        query: (queryArg) => ({
+          url: `/visits`,
+          method: "POST",
+          body: queryArg.visitCreate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["visits"],
+      }),
+      getVisit: build.query<GetVisitApiResponse, GetVisitApiArg>({
+        query: (queryArg) => ({ url: `/visits/${queryArg.visitId}` }),
+        providesTags: ["visits"],
+      }),
+      updateVisit: build.mutation<UpdateVisitApiResponse, UpdateVisitApiArg>({
+        query: (queryArg) => ({
+          url: `/visits/${queryArg.visitId}`,
+          method: "PATCH",
+          body: queryArg.visitUpdate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["visits"],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as generatedApi };
+export type ListAccountsApiResponse =
+  /** status 200 Successful Response */ PageAccountRead;
+export type ListAccountsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  lat?: number | null;
+  lng?: number | null;
+  search?: string;
+  marketId?: string[];
+  distributorId?: string[];
+  supplierId?: string[];
+  ownerUserId?: string[];
+  channel?: Channel[];
+  tier?: Tier[];
+  notVisitedDays?: number | null;
+  archived?: boolean;
+  sort?: AccountSort;
+};
+export type CreateAccountApiResponse =
+  /** status 201 Successful Response */ AccountRead;
+export type CreateAccountApiArg = {
+  "Idempotency-Key"?: string | null;
+  accountCreate: AccountCreate;
+};
+export type GetAccountApiResponse =
+  /** status 200 Successful Response */ AccountRead;
+export type GetAccountApiArg = {
+  accountId: string;
+};
+export type UpdateAccountApiResponse =
+  /** status 200 Successful Response */ AccountRead;
+export type UpdateAccountApiArg = {
+  accountId: string;
+  "Idempotency-Key"?: string | null;
+  accountUpdate: AccountUpdate;
+};
+export type ListContactsApiResponse =
+  /** status 200 Successful Response */ PageContactRead;
+export type ListContactsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  accountId?: string | null;
+};
+export type CreateContactApiResponse =
+  /** status 201 Successful Response */ ContactRead;
+export type CreateContactApiArg = {
+  "Idempotency-Key"?: string | null;
+  contactCreate: ContactCreate;
+};
+export type UpdateContactApiResponse =
+  /** status 200 Successful Response */ ContactRead;
+export type UpdateContactApiArg = {
+  contactId: string;
+  "Idempotency-Key"?: string | null;
+  contactUpdate: ContactUpdate;
+};
+export type DeleteContactApiResponse = unknown;
+export type DeleteContactApiArg = {
+  contactId: string;
+  "Idempotency-Key"?: string | null;
+};
+export type LoginApiResponse = /** status 200 Successful Response */ SignInRead;
+export type LoginApiArg = {
+  loginRequest: LoginRequest;
+};
+export type RefreshTokensApiResponse =
+  /** status 200 Successful Response */ TokensRead;
+export type RefreshTokensApiArg = {
+  refreshRequest: RefreshRequest;
+};
+export type LogoutApiResponse = unknown;
+export type LogoutApiArg = void;
+export type SendHeartbeatApiResponse = unknown;
+export type SendHeartbeatApiArg = void;
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  passwordChange: PasswordChange;
+};
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = {
+  passwordResetRequest: PasswordResetRequest;
+};
+export type ConfirmPasswordResetApiResponse =
+  /** status 200 Successful Response */ SignInRead;
+export type ConfirmPasswordResetApiArg = {
+  passwordResetConfirmation: PasswordResetConfirmation;
+};
+export type AcceptInvitationApiResponse =
+  /** status 200 Successful Response */ SignInRead;
+export type AcceptInvitationApiArg = {
+  invitationAcceptance: InvitationAcceptance;
+};
+export type ListSuppliersApiResponse =
+  /** status 200 Successful Response */ PageSupplierRead;
+export type ListSuppliersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListDistributorsApiResponse =
+  /** status 200 Successful Response */ PageDistributorRead;
+export type ListDistributorsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListProductsApiResponse =
+  /** status 200 Successful Response */ PageProductRead;
+export type ListProductsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListNotesApiResponse =
+  /** status 200 Successful Response */ PageNoteRead;
+export type ListNotesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  accountId?: string | null;
+  visitId?: string | null;
+};
+export type CreateNoteApiResponse =
+  /** status 201 Successful Response */ NoteRead;
+export type CreateNoteApiArg = {
+  "Idempotency-Key"?: string | null;
+  noteCreate: NoteCreate;
+};
+export type UpdateNoteApiResponse =
+  /** status 200 Successful Response */ NoteRead;
+export type UpdateNoteApiArg = {
+  noteId: string;
+  "Idempotency-Key"?: string | null;
+  noteUpdate: NoteUpdate;
+};
+export type DeleteNoteApiResponse = unknown;
+export type DeleteNoteApiArg = {
+  noteId: string;
+  "Idempotency-Key"?: string | null;
+};
+export type ListNotificationsApiResponse =
+  /** status 200 Successful Response */ PageNotificationRead;
+export type ListNotificationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  type?: NotificationType[];
+  unreadOnly?: boolean;
+  since?: string | null;
+  before?: string | null;
+};
+export type MarkNotificationsReadApiResponse = unknown;
+export type MarkNotificationsReadApiArg = {
+  "Idempotency-Key"?: string | null;
+  notificationSelection: NotificationSelection;
+};
+export type GetHealthApiResponse =
+  /** status 200 Successful Response */ HealthRead;
+export type GetHealthApiArg = void;
+export type GetConfigApiResponse =
+  /** status 200 Successful Response */ AppConfigRead;
+export type GetConfigApiArg = void;
+export type ListMarketsApiResponse =
+  /** status 200 Successful Response */ PageMarketRead;
+export type ListMarketsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListChangesApiResponse =
+  /** status 200 Successful Response */ ChangesPage;
+export type ListChangesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetMeApiResponse =
+  /** status 200 Successful Response */ ProfileRead;
+export type GetMeApiArg = void;
+export type UpdateMeApiResponse =
+  /** status 200 Successful Response */ UserRead;
+export type UpdateMeApiArg = {
+  "Idempotency-Key"?: string | null;
+  profileUpdate: ProfileUpdate;
+};
+export type ListUsersApiResponse =
+  /** status 200 Successful Response */ PageUserRead;
+export type ListUsersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListVisitsApiResponse =
+  /** status 200 Successful Response */ PageVisitRead;
+export type ListVisitsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  accountId?: string | null;
+  userId?: string | null;
+  marketId?: string | null;
+  status?: VisitStatus | null;
+  flaggedOnly?: boolean;
+  since?: string | null;
+  before?: string | null;
+};
+export type CreateVisitApiResponse =
+  /** status 201 Successful Response */ VisitRead;
+export type CreateVisitApiArg = {
+  "Idempotency-Key"?: string | null;
+  visitCreate: VisitCreate;
+};
+export type GetVisitApiResponse =
+  /** status 200 Successful Response */ VisitRead;
+export type GetVisitApiArg = {
+  visitId: string;
+};
+export type UpdateVisitApiResponse =
+  /** status 200 Successful Response */ VisitRead;
+export type UpdateVisitApiArg = {
+  visitId: string;
+  "Idempotency-Key"?: string | null;
+  visitUpdate: VisitUpdate;
+};
+export type Channel = "on_premise" | "off_premise";
+export type Tier = "A" | "B" | "C";
+export type LocationPrecision =
+  "exact" | "address" | "postal_code" | "city" | "market";
+export type AccountRead = {
+  id: string;
+  name: string;
+  channel: Channel;
+  tier: Tier;
+  address: string;
+  lat: number;
+  lng: number;
+  locationPrecision: LocationPrecision;
+  marketId: string;
+  distributorIds: string[];
+  supplierIds: string[];
+  ownerUserId: string | null;
+  lastVisitAt: string | null;
+  archived: boolean;
+  externalId: string | null;
+  licenseNumber: string | null;
+};
+export type PageAccountRead = {
+  items: AccountRead[];
+  nextCursor: string | null;
+};
+export type ErrorResponse = {
+  code: string;
+  message: string;
+  fields?: {
+    [key: string]: string;
+  } | null;
+  existingId?: string | null;
+};
+export type AccountSort = "name" | "distance" | "last_visit";
+export type AccountCreate = {
+  lat?: number | null;
+  lng?: number | null;
+  id?: string;
+  name: string;
+  channel: Channel;
+  tier: Tier;
+  address: string;
+  marketId: string;
+  distributorIds?: string[];
+  /** If omitted, the creating rep. */
+  ownerUserId?: string | null;
+  externalId?: string | null;
+  licenseNumber?: string | null;
+};
+export type AccountUpdate = {
+  lat?: number | null;
+  lng?: number | null;
+  name?: string | null;
+  channel?: Channel | null;
+  tier?: Tier | null;
+  address?: string | null;
+  marketId?: string | null;
+  distributorIds?: string[] | null;
+  ownerUserId?: string | null;
+  externalId?: string | null;
+  licenseNumber?: string | null;
+  archived?: boolean | null;
+};
+export type ContactRead = {
+  id: string;
+  accountId: string;
+  name: string;
+  title: string;
+  phone: string | null;
+  email: string | null;
+};
+export type PageContactRead = {
+  items: ContactRead[];
+  nextCursor: string | null;
+};
+export type ContactCreate = {
+  id?: string;
+  accountId: string;
+  name: string;
+  title?: string;
+  phone?: string | null;
+  email?: string | null;
+};
+export type ContactUpdate = {
+  name?: string | null;
+  title?: string | null;
+  phone?: string | null;
+  email?: string | null;
+};
+export type Role = "field" | "inside" | "executive";
+export type UserStatus = "invited" | "active" | "suspended";
+export type Language = "en" | "es";
+export type UserRead = {
+  id: string;
+  orgId: string;
+  email: string;
+  name: string;
+  role: Role;
+  isAdmin: boolean;
+  marketIds: string[];
+  status: UserStatus;
+  language: Language;
+  lastActiveAt: string | null;
+};
+export type OrgRead = {
+  id: string;
+  name: string;
+  sessionTimeoutMin: number;
+  suspendAfterDays: number;
+  minSupportedVersion: string;
+  latestVersion: string;
+  visitIntervalDaysA: number;
+  visitIntervalDaysB: number;
+  visitIntervalDaysC: number;
+};
+export type SignInRead = {
+  user: UserRead;
+  org: OrgRead;
+  accessToken: string;
+  /** Null for the web client, which gets a cookie. */
+  refreshToken: string | null;
+};
+export type ClientType = "phone" | "web";
+export type LoginRequest = {
+  email: string;
+  password: string;
+  client?: ClientType;
+};
+export type TokensRead = {
+  accessToken: string;
+  /** Null for the web client, which gets a cookie. */
+  refreshToken: string | null;
+};
+export type RefreshRequest = {
+  userId: string;
+  /** The web client sends a cookie. */
+  refreshToken?: string | null;
+};
+export type PasswordChange = {
+  currentPassword: string;
+  newPassword: string;
+};
+export type PasswordResetRequest = {
+  email: string;
+};
+export type PasswordResetConfirmation = {
+  token: string;
+  password: string;
+  client?: ClientType;
+};
+export type InvitationAcceptance = {
+  token: string;
+  password: string;
+  client?: ClientType;
+  name?: string | null;
+};
+export type SupplierRead = {
+  id: string;
+  name: string;
+  active: boolean;
+  isCompetitor: boolean;
+};
+export type PageSupplierRead = {
+  items: SupplierRead[];
+  nextCursor: string | null;
+};
+export type DistributorRead = {
+  id: string;
+  name: string;
+  active: boolean;
+};
+export type PageDistributorRead = {
+  items: DistributorRead[];
+  nextCursor: string | null;
+};
+export type Category = "beer" | "wine" | "spirits" | "rtd" | "non_alc";
+export type ProductRead = {
+  id: string;
+  supplierId: string;
+  brand: string;
+  name: string;
+  category: Category;
+  sizeMl: number;
+  unitsPerCase: number;
+  itemCode: string | null;
+  active: boolean;
+};
+export type PageProductRead = {
+  items: ProductRead[];
+  nextCursor: string | null;
+};
+export type NoteSource = "typed" | "voice";
+export type NoteRead = {
+  id: string;
+  accountId: string;
+  visitId: string | null;
+  userId: string;
+  text: string;
+  source: NoteSource;
+  createdAt: string;
+};
+export type PageNoteRead = {
+  items: NoteRead[];
+  nextCursor: string | null;
+};
+export type NoteCreate = {
+  id?: string;
+  accountId: string;
+  visitId?: string | null;
+  text: string;
+  source?: NoteSource;
+  /** The capture time. */
+  createdAt?: string;
+};
+export type NoteUpdate = {
+  text?: string | null;
+  source?: NoteSource | null;
+};
+export type NotificationType =
+  "objective" | "visit" | "insight" | "system" | "document";
+export type SubjectType =
+  | "account"
+  | "visit"
+  | "objective"
+  | "survey"
+  | "document"
+  | "insight"
+  | "import"
+  | "photo"
+  | "user";
+export type NotificationRead = {
+  id: string;
+  userId: string;
+  type: NotificationType;
+  code: string;
+  params: {
+    [key: string]: string | number | number;
+  };
+  title: string;
+  body: string;
+  subjectType: SubjectType | null;
+  subjectId: string | null;
+  read: boolean;
+  createdAt: string;
+};
+export type PageNotificationRead = {
+  items: NotificationRead[];
+  nextCursor: string | null;
+};
+export type NotificationSelection = {
+  ids: string[];
+};
+export type HealthRead = {
+  status: "ok";
+};
+export type AppConfigRead = {
+  minSupportedVersion: string;
+  latestVersion: string;
+  iosStoreUrl: string | null;
+  androidStoreUrl: string | null;
+};
+export type MarketRead = {
+  id: string;
+  name: string;
+  active: boolean;
+  timeZone: string;
+  centerLat: number;
+  centerLng: number;
+};
+export type PageMarketRead = {
+  items: MarketRead[];
+  nextCursor: string | null;
+};
+export type VisitStatus = "open" | "completed" | "abandoned";
+export type VisitRead = {
+  id: string;
+  accountId: string;
+  userId: string;
+  status: VisitStatus;
+  checkInAt: string;
+  checkInLat: number | null;
+  checkInLng: number | null;
+  checkInAccuracyM: number | null;
+  checkOutAt: string | null;
+  distanceM: number | null;
+  flagged: boolean;
+};
+export type ChangedRecords = {
+  accounts: AccountRead[];
+  contacts: ContactRead[];
+  suppliers: SupplierRead[];
+  distributors: DistributorRead[];
+  products: ProductRead[];
+  notes: NoteRead[];
+  notifications: NotificationRead[];
+  orgs: OrgRead[];
+  markets: MarketRead[];
+  users: UserRead[];
+  visits: VisitRead[];
+};
+export type CollectionName =
+  | "accounts"
+  | "contacts"
+  | "suppliers"
+  | "distributors"
+  | "products"
+  | "notes"
+  | "notifications"
+  | "orgs"
+  | "markets"
+  | "users"
+  | "visits";
+export type Deletion = {
+  collection: CollectionName;
+  id: string;
+};
+export type ChangesPage = {
+  records: ChangedRecords;
+  deletions: Deletion[];
+  nextCursor: string;
+  hasMore: boolean;
+  /** Rebuild the replica, starting from this page. */
+  reset: boolean;
+  /** On the first page of a full sync, the number of records on later pages. */
+  remainingCount: number | null;
+};
+export type ProfileRead = {
+  user: UserRead;
+  org: OrgRead;
+};
+export type ProfileUpdate = {
+  name?: string | null;
+  language?: Language | null;
+};
+export type PageUserRead = {
+  items: UserRead[];
+  nextCursor: string | null;
+};
+export type PageVisitRead = {
+  items: VisitRead[];
+  nextCursor: string | null;
+};
+export type VisitCreate = {
+  id?: string;
+  accountId: string;
+  checkInAt: string;
+  checkInLat?: number | null;
+  checkInLng?: number | null;
+  checkInAccuracyM?: number | null;
+};
+export type VisitUpdate = {
+  status: "completed" | "abandoned";
+  /** For a completed visit; the time of the request if omitted. */
+  checkOutAt?: string | null;
+};
+export const {
+  useListAccountsQuery,
+  useCreateAccountMutation,
+  useGetAccountQuery,
+  useUpdateAccountMutation,
+  useListContactsQuery,
+  useCreateContactMutation,
+  useUpdateContactMutation,
+  useDeleteContactMutation,
+  useLoginMutation,
+  useRefreshTokensMutation,
+  useLogoutMutation,
+  useSendHeartbeatMutation,
+  useChangePasswordMutation,
+  useRequestPasswordResetMutation,
+  useConfirmPasswordResetMutation,
+  useAcceptInvitationMutation,
+  useListSuppliersQuery,
+  useListDistributorsQuery,
+  useListProductsQuery,
+  useListNotesQuery,
+  useCreateNoteMutation,
+  useUpdateNoteMutation,
+  useDeleteNoteMutation,
+  useListNotificationsQuery,
+  useMarkNotificationsReadMutation,
+  useGetHealthQuery,
+  useGetConfigQuery,
+  useListMarketsQuery,
+  useListChangesQuery,
+  useGetMeQuery,
+  useUpdateMeMutation,
+  useListUsersQuery,
+  useListVisitsQuery,
+  useCreateVisitMutation,
+  useGetVisitQuery,
+  useUpdateVisitMutation,
+} = injectedRtkApi;
