@@ -2,11 +2,13 @@ import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "accounts",
   "auth",
+  "calls",
   "catalog",
   "notes",
   "notifications",
   "operations",
   "orgs",
+  "plans",
   "sync",
   "users",
   "visits",
@@ -197,6 +199,92 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["auth"],
       }),
+      listPhoneCalls: build.query<
+        ListPhoneCallsApiResponse,
+        ListPhoneCallsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/phone-calls`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            accountId: queryArg.accountId,
+          },
+        }),
+        providesTags: ["calls"],
+      }),
+      createPhoneCall: build.mutation<
+        CreatePhoneCallApiResponse,
+        CreatePhoneCallApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/phone-calls`,
+          method: "POST",
+          body: queryArg.phoneCallCreate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["calls"],
+      }),
+      getPhoneCall: build.query<GetPhoneCallApiResponse, GetPhoneCallApiArg>({
+        query: (queryArg) => ({ url: `/phone-calls/${queryArg.callId}` }),
+        providesTags: ["calls"],
+      }),
+      updatePhoneCall: build.mutation<
+        UpdatePhoneCallApiResponse,
+        UpdatePhoneCallApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/phone-calls/${queryArg.callId}`,
+          method: "PATCH",
+          body: queryArg.phoneCallUpdate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["calls"],
+      }),
+      listFollowUps: build.query<ListFollowUpsApiResponse, ListFollowUpsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/follow-ups`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["calls"],
+        },
+      ),
+      createFollowUp: build.mutation<
+        CreateFollowUpApiResponse,
+        CreateFollowUpApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/follow-ups`,
+          method: "POST",
+          body: queryArg.followUpCreate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["calls"],
+      }),
+      updateFollowUp: build.mutation<
+        UpdateFollowUpApiResponse,
+        UpdateFollowUpApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/follow-ups/${queryArg.followUpId}`,
+          method: "PATCH",
+          body: queryArg.followUpUpdate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["calls"],
+      }),
       listSuppliers: build.query<ListSuppliersApiResponse, ListSuppliersApiArg>(
         {
           query: (queryArg) => ({
@@ -324,6 +412,87 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["orgs"],
+      }),
+      listPlannedVisits: build.query<
+        ListPlannedVisitsApiResponse,
+        ListPlannedVisitsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/planned-visits`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+          },
+        }),
+        providesTags: ["plans"],
+      }),
+      listDayNotes: build.query<ListDayNotesApiResponse, ListDayNotesApiArg>({
+        query: (queryArg) => ({
+          url: `/day-notes`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+          },
+        }),
+        providesTags: ["plans"],
+      }),
+      addStop: build.mutation<AddStopApiResponse, AddStopApiArg>({
+        query: (queryArg) => ({
+          url: `/plan/${queryArg.date}/stops`,
+          method: "POST",
+          body: queryArg.plannedVisitCreate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["plans"],
+      }),
+      updateStop: build.mutation<UpdateStopApiResponse, UpdateStopApiArg>({
+        query: (queryArg) => ({
+          url: `/plan/${queryArg.date}/stops/${queryArg.accountId}`,
+          method: "PATCH",
+          body: queryArg.plannedVisitUpdate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["plans"],
+      }),
+      removeStop: build.mutation<RemoveStopApiResponse, RemoveStopApiArg>({
+        query: (queryArg) => ({
+          url: `/plan/${queryArg.date}/stops/${queryArg.accountId}`,
+          method: "DELETE",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["plans"],
+      }),
+      reorderDay: build.mutation<ReorderDayApiResponse, ReorderDayApiArg>({
+        query: (queryArg) => ({
+          url: `/plan/${queryArg.date}/order`,
+          method: "PUT",
+          body: queryArg.dayOrderUpdate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["plans"],
+      }),
+      saveDayNote: build.mutation<SaveDayNoteApiResponse, SaveDayNoteApiArg>({
+        query: (queryArg) => ({
+          url: `/plan/${queryArg.date}/note`,
+          method: "PUT",
+          body: queryArg.dayNoteUpdate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["plans"],
       }),
       listChanges: build.query<ListChangesApiResponse, ListChangesApiArg>({
         query: (queryArg) => ({
@@ -499,6 +668,50 @@ export type AcceptInvitationApiResponse =
 export type AcceptInvitationApiArg = {
   invitationAcceptance: InvitationAcceptance;
 };
+export type ListPhoneCallsApiResponse =
+  /** status 200 Successful Response */ PagePhoneCallRead;
+export type ListPhoneCallsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  accountId?: string | null;
+};
+export type CreatePhoneCallApiResponse =
+  /** status 201 Successful Response */ PhoneCallRead;
+export type CreatePhoneCallApiArg = {
+  "Idempotency-Key"?: string | null;
+  phoneCallCreate: PhoneCallCreate;
+};
+export type GetPhoneCallApiResponse =
+  /** status 200 Successful Response */ PhoneCallRead;
+export type GetPhoneCallApiArg = {
+  callId: string;
+};
+export type UpdatePhoneCallApiResponse =
+  /** status 200 Successful Response */ PhoneCallRead;
+export type UpdatePhoneCallApiArg = {
+  callId: string;
+  "Idempotency-Key"?: string | null;
+  phoneCallUpdate: PhoneCallUpdate;
+};
+export type ListFollowUpsApiResponse =
+  /** status 200 Successful Response */ PageFollowUpRead;
+export type ListFollowUpsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateFollowUpApiResponse =
+  /** status 201 Successful Response */ FollowUpRead;
+export type CreateFollowUpApiArg = {
+  "Idempotency-Key"?: string | null;
+  followUpCreate: FollowUpCreate;
+};
+export type UpdateFollowUpApiResponse =
+  /** status 200 Successful Response */ FollowUpRead;
+export type UpdateFollowUpApiArg = {
+  followUpId: string;
+  "Idempotency-Key"?: string | null;
+  followUpUpdate: FollowUpUpdate;
+};
 export type ListSuppliersApiResponse =
   /** status 200 Successful Response */ PageSupplierRead;
 export type ListSuppliersApiArg = {
@@ -569,6 +782,55 @@ export type ListMarketsApiResponse =
 export type ListMarketsApiArg = {
   cursor?: string | null;
   limit?: number;
+};
+export type ListPlannedVisitsApiResponse =
+  /** status 200 Successful Response */ PagePlannedVisitRead;
+export type ListPlannedVisitsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  startDate: string;
+  /** Inclusive. */
+  endDate: string;
+};
+export type ListDayNotesApiResponse =
+  /** status 200 Successful Response */ PageDayNoteRead;
+export type ListDayNotesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  startDate: string;
+  /** Inclusive. */
+  endDate: string;
+};
+export type AddStopApiResponse = unknown;
+export type AddStopApiArg = {
+  date: string;
+  "Idempotency-Key"?: string | null;
+  plannedVisitCreate: PlannedVisitCreate;
+};
+export type UpdateStopApiResponse = unknown;
+export type UpdateStopApiArg = {
+  date: string;
+  accountId: string;
+  "Idempotency-Key"?: string | null;
+  plannedVisitUpdate: PlannedVisitUpdate;
+};
+export type RemoveStopApiResponse = unknown;
+export type RemoveStopApiArg = {
+  date: string;
+  accountId: string;
+  "Idempotency-Key"?: string | null;
+};
+export type ReorderDayApiResponse = unknown;
+export type ReorderDayApiArg = {
+  date: string;
+  "Idempotency-Key"?: string | null;
+  dayOrderUpdate: DayOrderUpdate;
+};
+export type SaveDayNoteApiResponse = unknown;
+export type SaveDayNoteApiArg = {
+  date: string;
+  "Idempotency-Key"?: string | null;
+  dayNoteUpdate: DayNoteUpdate;
 };
 export type ListChangesApiResponse =
   /** status 200 Successful Response */ ChangesPage;
@@ -779,6 +1041,61 @@ export type InvitationAcceptance = {
   client?: ClientType;
   name?: string | null;
 };
+export type CallOutcome =
+  "connected" | "order_placed" | "voicemail" | "no_answer";
+export type PhoneCallRead = {
+  id: string;
+  accountId: string;
+  userId: string;
+  contactId: string | null;
+  outcome: CallOutcome;
+  calledAt: string;
+  durationSeconds: number | null;
+  note: string | null;
+};
+export type PagePhoneCallRead = {
+  items: PhoneCallRead[];
+  nextCursor: string | null;
+};
+export type PhoneCallCreate = {
+  id?: string;
+  accountId: string;
+  /** Stored as null if the account no longer has this contact. */
+  contactId?: string | null;
+  outcome: CallOutcome;
+  /** The capture time. */
+  calledAt?: string;
+  durationSeconds?: number | null;
+  note?: string | null;
+};
+export type PhoneCallUpdate = {
+  outcome?: CallOutcome | null;
+  durationSeconds?: number | null;
+  note?: string | null;
+};
+export type FollowUpRead = {
+  id: string;
+  accountId: string;
+  userId: string;
+  dueDate: string;
+  text: string;
+  completedAt: string | null;
+};
+export type PageFollowUpRead = {
+  items: FollowUpRead[];
+  nextCursor: string | null;
+};
+export type FollowUpCreate = {
+  id?: string;
+  accountId: string;
+  dueDate: string;
+  text?: string;
+};
+export type FollowUpUpdate = {
+  dueDate?: string | null;
+  text?: string | null;
+  completedAt?: string | null;
+};
 export type SupplierRead = {
   id: string;
   name: string;
@@ -896,6 +1213,48 @@ export type PageMarketRead = {
   items: MarketRead[];
   nextCursor: string | null;
 };
+export type PlannedVisitRead = {
+  id: string;
+  userId: string;
+  accountId: string;
+  date: string;
+  order: number;
+  note: string | null;
+};
+export type PagePlannedVisitRead = {
+  items: PlannedVisitRead[];
+  nextCursor: string | null;
+};
+export type DayNoteRead = {
+  id: string;
+  userId: string;
+  date: string;
+  text: string;
+};
+export type PageDayNoteRead = {
+  items: DayNoteRead[];
+  nextCursor: string | null;
+};
+export type PlannedVisitCreate = {
+  id?: string;
+  accountId: string;
+  note?: string | null;
+};
+export type PlannedVisitUpdate = {
+  /** Moves the stop to that day's end. */
+  date?: string | null;
+  note?: string | null;
+};
+export type DayOrderUpdate = {
+  /** Accounts without a stop are ignored; unlisted stops follow the listed ones. */
+  accountIds: string[];
+};
+export type DayNoteUpdate = {
+  /** Used if the day has no note yet. */
+  id?: string;
+  /** An empty text deletes the note. */
+  text: string;
+};
 export type VisitStatus = "open" | "completed" | "abandoned";
 export type VisitRead = {
   id: string;
@@ -913,6 +1272,8 @@ export type VisitRead = {
 export type ChangedRecords = {
   accounts: AccountRead[];
   contacts: ContactRead[];
+  phoneCalls: PhoneCallRead[];
+  followUps: FollowUpRead[];
   suppliers: SupplierRead[];
   distributors: DistributorRead[];
   products: ProductRead[];
@@ -920,12 +1281,16 @@ export type ChangedRecords = {
   notifications: NotificationRead[];
   orgs: OrgRead[];
   markets: MarketRead[];
+  plannedVisits: PlannedVisitRead[];
+  dayNotes: DayNoteRead[];
   users: UserRead[];
   visits: VisitRead[];
 };
 export type CollectionName =
   | "accounts"
   | "contacts"
+  | "phoneCalls"
+  | "followUps"
   | "suppliers"
   | "distributors"
   | "products"
@@ -933,6 +1298,8 @@ export type CollectionName =
   | "notifications"
   | "orgs"
   | "markets"
+  | "plannedVisits"
+  | "dayNotes"
   | "users"
   | "visits";
 export type Deletion = {
@@ -995,6 +1362,13 @@ export const {
   useRequestPasswordResetMutation,
   useConfirmPasswordResetMutation,
   useAcceptInvitationMutation,
+  useListPhoneCallsQuery,
+  useCreatePhoneCallMutation,
+  useGetPhoneCallQuery,
+  useUpdatePhoneCallMutation,
+  useListFollowUpsQuery,
+  useCreateFollowUpMutation,
+  useUpdateFollowUpMutation,
   useListSuppliersQuery,
   useListDistributorsQuery,
   useListProductsQuery,
@@ -1007,6 +1381,13 @@ export const {
   useGetHealthQuery,
   useGetConfigQuery,
   useListMarketsQuery,
+  useListPlannedVisitsQuery,
+  useListDayNotesQuery,
+  useAddStopMutation,
+  useUpdateStopMutation,
+  useRemoveStopMutation,
+  useReorderDayMutation,
+  useSaveDayNoteMutation,
   useListChangesQuery,
   useGetMeQuery,
   useUpdateMeMutation,
