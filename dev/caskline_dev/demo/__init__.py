@@ -1,0 +1,1 @@
+"""Generated demo data, dated relative to today. Every brand, outlet and person is fictional."""
