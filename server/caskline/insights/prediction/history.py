@@ -27,7 +27,7 @@ class PurchaseHistory:
     """
 
     purchases: pl.DataFrame
-    account_ids: list[str]
+    account_ids: pl.Series
     products: pl.DataFrame
     last_day: int
 
@@ -56,7 +56,7 @@ def build_history(lines: pl.DataFrame, products: pl.DataFrame, through: date) ->
             account=pl.col("account_id").rank("dense").cast(pl.Int32) - 1,
             product=pl.col("product_id").rank("dense").cast(pl.Int32) - 1,
         ).sort("day", "account", "product"),
-        account_ids=purchases["account_id"].unique().sort().to_list(),
+        account_ids=purchases["account_id"].unique().sort(),
         products=products.join(purchases, on="product_id", how="semi").sort("product_id"),
         last_day=to_day(through),
     )

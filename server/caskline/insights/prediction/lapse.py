@@ -33,36 +33,44 @@ STOPPED_LOGIT = -4
 PRIOR_SPREAD, PRIOR_SPREAD_WEIGHT = 0.5, 4
 
 
-def predict_lapse_risks(history: PurchaseHistory) -> pl.DataFrame:
+def predict_lapse_risks(
+    history: PurchaseHistory, through_days: NDArray[np.int32] | None = None
+) -> pl.DataFrame:
     """Return `account` and `lapse_risk` for every account with a purchase.
 
-    The model trains on earlier snapshots of `history`. Accounts that do not buy regularly, which
-    it does not train on, get the rule's probability.
+    `through_days` holds, per account, the last day for which its orders are known; the default is
+    `history.last_day`. The model trains on earlier snapshots of `history`. Accounts that do not buy
+    regularly, which it does not train on, get the rule's probability.
     """
+    frames = [pl.DataFrame(schema={"account": pl.Int32, "lapse_risk": pl.Float64})]
     if history.purchases.is_empty():
-        return pl.DataFrame(schema={"account": pl.Int32, "lapse_risk": pl.Float64})
+        return frames[0]
+    if through_days is None:
+        through_days = np.full(len(history.account_ids), history.last_day, dtype=np.int32)
     orders = history.purchases.group_by("account", "day", maintain_order=True).agg(
         pl.col("cases").sum(), line_count=pl.len()
     )
     activity = _compute_activity_index(orders, history)
 
-    def build_examples(accounts: pl.DataFrame, day: int) -> Examples:
-        return _build_examples(accounts, activity, day - history.first_day)
-
     batches = []
     for day in _list_snapshot_days(history):
         accounts = _summarize_accounts(history, orders, day).filter("is_regular")
-        batches.append((build_examples(accounts, day), _label_lapses(accounts, orders, day)))
+        accounts = accounts.filter(through_days[accounts["account"]] >= day + HORIZON_DAYS)
+        examples = _build_examples(accounts, activity, day - history.first_day)
+        batches.append((examples, _label_lapses(accounts, orders, day)))
     correction = fit_correction(batches, PENALTY)
 
-    accounts = _summarize_accounts(history, orders, history.last_day)
-    examples = build_examples(accounts, history.last_day)
-    risks = np.where(
-        accounts["is_regular"].to_numpy(),
-        predict_probabilities(examples, correction),
-        predict_probabilities(examples, None),
-    )
-    return accounts.select("account", lapse_risk=pl.Series(risks))
+    for day in np.unique(through_days).tolist():
+        accounts = _summarize_accounts(history, orders, day)
+        accounts = accounts.filter(through_days[accounts["account"]] == day)
+        examples = _build_examples(accounts, activity, day - history.first_day)
+        risks = np.where(
+            accounts["is_regular"].to_numpy(),
+            predict_probabilities(examples, correction),
+            predict_probabilities(examples, None),
+        )
+        frames.append(accounts.select("account", lapse_risk=pl.Series(risks)))
+    return pl.concat(frames).sort("account")
 
 
 def _list_snapshot_days(history: PurchaseHistory) -> range:

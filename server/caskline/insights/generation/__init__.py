@@ -1,0 +1,1 @@
+"""Finds candidate insights and stores the best of them. Only the worker loads it."""
