@@ -1,10 +1,10 @@
 import type { RouteTable } from '../../navigation';
-import { UnbuiltScreen } from '../../navigation/UnbuiltScreen';
+import { InsightsScreen } from './InsightsScreen';
 
 export type InsightsParams = {
   Insights: undefined;
 };
 
 export const insightsRoutes: RouteTable<InsightsParams> = {
-  Insights: { component: UnbuiltScreen, path: 'insights', section: 'Insights', access: 'everyone' },
+  Insights: { component: InsightsScreen, path: 'insights', section: 'Insights', access: 'everyone' },
 };

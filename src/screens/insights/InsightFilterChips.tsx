@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipRow, SelectChip } from '../../components';
+import type { InsightFilters } from '../../features/insights/insightsApi';
+import { useAccountOwnerId } from '../../features/insights/useTopInsights';
+import { useRecords } from '../../hooks/useRecords';
+import { useCountInsightsQuery, type InsightCode } from '../../services/generatedApi';
+import { INSIGHT_STYLES } from './insightStyles';
+
+interface InsightFilterChipsProps {
+  filters: InsightFilters;
+  onChange: (changes: InsightFilters) => void;
+}
+
+const CODES = Object.keys(INSIGHT_STYLES) as InsightCode[];
+const RESOLVED_STATUSES = ['done', 'dismissed'] as const;
+
+export function InsightFilterChips({ filters, onChange }: InsightFilterChipsProps) {
+  const { t } = useTranslation();
+  const ownerId = useAccountOwnerId();
+  const markets = useRecords('markets');
+  const { code: selectedCode, ...countFilters } = filters;
+  const counts = useCountInsightsQuery(countFilters).data?.items ?? [];
+  const getCount = (code: InsightCode) => counts.find(item => item.code === code)?.count;
+
+  return (
+    <>
+      <ChipRow>
+        <Chip
+          label={t('common.all')}
+          count={counts.reduce((sum, { count }) => sum + count, 0)}
+          isSelected={!selectedCode}
+          onPress={() => onChange({ code: undefined })}
+        />
+        {CODES.filter(code => getCount(code) || code === selectedCode).map(code => (
+          <Chip
+            key={code}
+            label={t(`insights.codes.${code}`)}
+            count={getCount(code)}
+            isSelected={code === selectedCode}
+            onPress={() => onChange({ code })}
+          />
+        ))}
+      </ChipRow>
+      <ChipRow>
+        {ownerId && (
+          <Chip
+            label={t('insights.filters.myAccounts')}
+            icon="account-outline"
+            isSelected={!!filters.ownerUserId}
+            onPress={() => onChange({ ownerUserId: filters.ownerUserId ? undefined : ownerId })}
+          />
+        )}
+        {markets.length > 1 && (
+          <SelectChip
+            label={t('insights.filters.market')}
+            options={markets
+              .map(market => ({ value: market.id, label: market.name }))
+              .sort((first, second) => first.label.localeCompare(second.label))}
+            value={filters.marketId ?? null}
+            onChange={marketId => onChange({ marketId: marketId ?? undefined })}
+          />
+        )}
+        {RESOLVED_STATUSES.map(status => (
+          <Chip
+            key={status}
+            label={t(`insights.filters.statuses.${status}`)}
+            isSelected={filters.status === status}
+            onPress={() => onChange({ status: filters.status === status ? undefined : status })}
+          />
+        ))}
+      </ChipRow>
+    </>
+  );
+}
