@@ -11,6 +11,7 @@ import { notificationsRoutes } from '../screens/notifications/routes';
 import { objectivesRoutes } from '../screens/objectives/routes';
 import { planRoutes } from '../screens/plan/routes';
 import { profileRoutes } from '../screens/profile/routes';
+import { salesRoutes } from '../screens/sales/routes';
 import { shelfRoutes } from '../screens/shelf/routes';
 import { surveysRoutes } from '../screens/surveys/routes';
 import { syncRoutes } from '../screens/sync/routes';
@@ -32,6 +33,7 @@ export const ROUTES: RouteTable<AppParams> = {
   ...objectivesRoutes,
   ...planRoutes,
   ...profileRoutes,
+  ...salesRoutes,
   ...shelfRoutes,
   ...surveysRoutes,
   ...syncRoutes,

@@ -12,6 +12,7 @@ import type { NotificationsParams } from '../screens/notifications/routes';
 import type { ObjectivesParams } from '../screens/objectives/routes';
 import type { PlanParams } from '../screens/plan/routes';
 import type { ProfileParams } from '../screens/profile/routes';
+import type { SalesParams } from '../screens/sales/routes';
 import type { ShelfParams } from '../screens/shelf/routes';
 import type { SurveysParams } from '../screens/surveys/routes';
 import type { SyncParams } from '../screens/sync/routes';
@@ -30,6 +31,7 @@ export type AppParams = AccountsParams &
   ObjectivesParams &
   PlanParams &
   ProfileParams &
+  SalesParams &
   ShelfParams &
   SurveysParams &
   SyncParams &

@@ -14,7 +14,6 @@ from caskline.insights.schemas import InsightCount, InsightFilter, InsightQuery,
 
 
 def list_insights(session: Session, scope: Scope, query: InsightQuery) -> Page[InsightRead]:
-    """Return open insights by score, and resolved ones from the most recently resolved."""
     statement = select(Insight).join(Account).where(*_build_conditions(scope, query))
     if query.code:
         statement = statement.where(Insight.code == query.code)

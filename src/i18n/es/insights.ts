@@ -1,10 +1,10 @@
 import type { insights as english } from '../en/insights';
 
 export const insights: typeof english = {
-  title: 'Sugerencias',
+  title: 'Ideas',
   nextBestActions: 'Próximas acciones',
   talkAbout: 'Temas para hablar',
-  seeAllLabel: 'Ver todas las sugerencias',
+  seeAllLabel: 'Ver todas las ideas',
   score: 'Puntaje {{score}}',
   days_one: '{{count}} día',
   days_other: '{{count}} días',
@@ -67,31 +67,32 @@ export const insights: typeof english = {
     label: '{{verb}}: {{action}}',
   },
   updated: {
-    new: 'Sugerencia reabierta.',
+    new: 'Idea reabierta.',
     done: 'Marcada como hecha.',
     dismissed: 'Descartada. Solo vuelve si cambian los datos.',
   },
   updateFailed: 'No se guardó. Inténtalo de nuevo.',
   updateOffline: 'No se guardó. Inténtalo cuando tengas señal.',
-  updateGone: 'Esta sugerencia ya no aplica.',
+  updateGone: 'Esta idea ya no aplica.',
   resolved: { done: 'Hecha el {{date}}', dismissed: 'Descartada el {{date}}' },
   filters: {
     myAccounts: 'Mis cuentas',
     market: 'Mercado',
+    allMarkets: 'Todos los mercados',
     statuses: { done: 'Hechas', dismissed: 'Descartadas' },
   },
   empty: {
-    title: 'Las sugerencias aparecen tras tus primeras visitas',
+    title: 'Las ideas aparecen tras tus primeras visitas',
     message:
       'Cada noche, Caskline revisa las visitas, las fotos de estantes y las ventas, y sugiere qué hacer.',
     action: 'Ir a cuentas',
     filteredTitle: 'Nada por aquí ahora',
-    filteredMessage: 'Ninguna sugerencia coincide con estos filtros.',
-    showAll: 'Ver todas las sugerencias',
+    filteredMessage: 'Ninguna idea coincide con estos filtros.',
+    showAll: 'Ver todas las ideas',
     accountTitle: 'Nada requiere atención aquí',
     accountMessage:
-      'Las sugerencias se actualizan cada noche, tras cada visita y cuando llegan ventas nuevas.',
+      'Las ideas se actualizan cada noche, tras cada visita y cuando llegan ventas nuevas.',
   },
   offlineMessage:
-    'Tus cuentas, tu plan y tus visitas siguen funcionando. Las sugerencias se cargan cuando tengas señal.',
+    'Tus cuentas, tu plan y tus visitas siguen funcionando. Las ideas se cargan cuando tengas señal.',
 };

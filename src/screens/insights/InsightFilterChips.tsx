@@ -53,10 +53,11 @@ export function InsightFilterChips({ filters, onChange }: InsightFilterChipsProp
         {markets.length > 1 && (
           <SelectChip
             label={t('insights.filters.market')}
+ emptyLabel={t('insights.filters.allMarkets')}
             options={markets
               .map(market => ({ value: market.id, label: market.name }))
               .sort((first, second) => first.label.localeCompare(second.label))}
-            value={filters.marketId ?? null}
+            value={filters.marketId}
             onChange={marketId => onChange({ marketId: marketId ?? undefined })}
           />
         )}
