@@ -36,7 +36,7 @@ def notify_top_insights(session: Session, org_id: UUID) -> None:
     for user_id, account_name, insight in rows.all():
         content = NotificationContent(
             type=NotificationType.INSIGHT,
-            code="top_insight",
+            code=insight.code,
             params={**insight.params, "accountName": account_name},
             title=f"{account_name}: {insight.action}",
             body=insight.reason,

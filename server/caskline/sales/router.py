@@ -12,6 +12,8 @@ router = APIRouter(tags=["sales"])
 
 
 @router.get("/accounts/{account_id}/sales")
-def get_account_sales(account_id: UUID, session: DatabaseSession, scope: CurrentScope) -> AccountSales:
+def get_account_sales(
+    account_id: UUID, session: DatabaseSession, scope: CurrentScope
+) -> AccountSales:
     account = get_account(session, scope, account_id)
     return AccountSales(summary=summarize_account_sales(session, account))

@@ -55,6 +55,15 @@ export const insights = {
     reason: 'This objective ends on {{date}} and is not done here yet.',
     summary: 'Objective ends {{date}}',
   },
+  notifications: {
+lapse_risk: {title: '{{accountName}} may stop buying', body: 'No order since {{lastOrderDate}}.'},
+reorder_late: {title: '{{accountName}} is late to reorder', body: '{{productName}} was last ordered on {{lastOrderDate}}.'},
+new_placement: {title: 'Pitch {{productName}} at {{accountName}}', body: '{{peerBuyerCount}} of the {{peerCount}} most similar accounts buy it.'},
+lost_placement: {title: '{{accountName}} dropped {{productName}}', body: 'It was last ordered on {{lastOrderDate}}.'},
+shelf_share_falling: {title: '{{brand}} lost facings at {{accountName}}', body: 'Down from {{previousFacings}} to {{facings}} since {{previousDate}}.'},
+visit_overdue: {title: '{{accountName}} is overdue for a visit', body: 'The last visit was on {{lastVisitDate}}.'},
+objective_ending: {title: 'An objective is still open at {{accountName}}', body: '{{objectiveTitle}} ends on {{endDate}}.'},
+},
   actions: {
     addToPlan: 'Add to plan',
     done: 'Done',

@@ -6,7 +6,7 @@ export const notifications: typeof english = {
   types: {
     objective: 'Objetivo',
     visit: 'Visita',
-    insight: 'Recomendación',
+    insight: 'Idea',
     document: 'Documento',
     system: 'Sistema',
   },

@@ -62,7 +62,7 @@ export const sync: typeof english = {
     surveyResponses: 'Encuesta',
     presentationLogs: 'Presentación',
     savedFilters: 'Filtro guardado',
-    insights: 'Recomendación',
+    insights: 'Idea',
     upload: 'Foto',
     other: 'Cambio',
     removal: 'Eliminación: {{kind}}',

@@ -34,7 +34,11 @@ def test_similar_accounts_outweigh_popularity() -> None:
 
 
 def test_product_bought_long_ago_is_not_new() -> None:
-    lines = [*list_market_lines(), *list_orders("cantina", "tequila"), ("cantina", "mezcal", 600, 1)]
+    lines = [
+        *list_market_lines(),
+        *list_orders("cantina", "tequila"),
+        ("cantina", "mezcal", 600, 1),
+    ]
 
     assert "mezcal" not in recommend_for("cantina", lines)
 
