@@ -4,11 +4,13 @@ export const addTagTypes = [
   "auth",
   "calls",
   "catalog",
+  "insights",
   "notes",
   "notifications",
   "operations",
   "orgs",
   "plans",
+  "sales",
   "sync",
   "users",
   "visits",
@@ -320,6 +322,46 @@ const injectedRtkApi = api
         }),
         providesTags: ["catalog"],
       }),
+      listInsights: build.query<ListInsightsApiResponse, ListInsightsApiArg>({
+        query: (queryArg) => ({
+          url: `/insights`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            status: queryArg.status,
+            accountId: queryArg.accountId,
+            marketId: queryArg.marketId,
+            ownerUserId: queryArg.ownerUserId,
+            code: queryArg.code,
+          },
+        }),
+        providesTags: ["insights"],
+      }),
+      countInsights: build.query<CountInsightsApiResponse, CountInsightsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/insights/counts`,
+            params: {
+              status: queryArg.status,
+              accountId: queryArg.accountId,
+              marketId: queryArg.marketId,
+              ownerUserId: queryArg.ownerUserId,
+            },
+          }),
+          providesTags: ["insights"],
+        },
+      ),
+      updateInsight: build.mutation<
+        UpdateInsightApiResponse,
+        UpdateInsightApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/insights/${queryArg.insightId}`,
+          method: "PATCH",
+          body: queryArg.insightUpdate,
+        }),
+        invalidatesTags: ["insights"],
+      }),
       listNotes: build.query<ListNotesApiResponse, ListNotesApiArg>({
         query: (queryArg) => ({
           url: `/notes`,
@@ -493,6 +535,13 @@ const injectedRtkApi = api
           },
         }),
         invalidatesTags: ["plans"],
+      }),
+      getAccountSales: build.query<
+        GetAccountSalesApiResponse,
+        GetAccountSalesApiArg
+      >({
+        query: (queryArg) => ({ url: `/accounts/${queryArg.accountId}/sales` }),
+        providesTags: ["sales"],
       }),
       listChanges: build.query<ListChangesApiResponse, ListChangesApiArg>({
         query: (queryArg) => ({
@@ -730,6 +779,31 @@ export type ListProductsApiArg = {
   cursor?: string | null;
   limit?: number;
 };
+export type ListInsightsApiResponse =
+  /** status 200 Successful Response */ PageInsightRead;
+export type ListInsightsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  status?: InsightStatus;
+  accountId?: string | null;
+  marketId?: string | null;
+  ownerUserId?: string | null;
+  code?: InsightCode | null;
+};
+export type CountInsightsApiResponse =
+  /** status 200 Successful Response */ InsightCounts;
+export type CountInsightsApiArg = {
+  status?: InsightStatus;
+  accountId?: string | null;
+  marketId?: string | null;
+  ownerUserId?: string | null;
+};
+export type UpdateInsightApiResponse =
+  /** status 200 Successful Response */ InsightRead;
+export type UpdateInsightApiArg = {
+  insightId: string;
+  insightUpdate: InsightUpdate;
+};
 export type ListNotesApiResponse =
   /** status 200 Successful Response */ PageNoteRead;
 export type ListNotesApiArg = {
@@ -831,6 +905,11 @@ export type SaveDayNoteApiArg = {
   date: string;
   "Idempotency-Key"?: string | null;
   dayNoteUpdate: DayNoteUpdate;
+};
+export type GetAccountSalesApiResponse =
+  /** status 200 Successful Response */ AccountSales;
+export type GetAccountSalesApiArg = {
+  accountId: string;
 };
 export type ListChangesApiResponse =
   /** status 200 Successful Response */ ChangesPage;
@@ -1131,6 +1210,123 @@ export type PageProductRead = {
   items: ProductRead[];
   nextCursor: string | null;
 };
+export type InsightCode =
+  | "lapse_risk"
+  | "reorder_late"
+  | "new_placement"
+  | "lost_placement"
+  | "shelf_share_falling"
+  | "visit_overdue"
+  | "objective_ending";
+export type LapseRiskFacts = {
+  intervalDays: number;
+  idleDays: number;
+  lastOrderDate: string;
+  salesThroughDate: string;
+  code: "lapse_risk";
+  risk: number;
+  monthlyCases: number;
+};
+export type LostPlacementFacts = {
+  intervalDays: number;
+  idleDays: number;
+  lastOrderDate: string;
+  salesThroughDate: string;
+  productId: string;
+  productName: string;
+  code: "lost_placement";
+  monthlyCases: number;
+};
+export type NewPlacementFacts = {
+  code: "new_placement";
+  productId: string;
+  productName: string;
+  peerCount: number;
+  peerBuyerCount: number;
+  monthlyCases: number;
+};
+export type ObjectiveEndingFacts = {
+  code: "objective_ending";
+  objectiveId: string;
+  objectiveTitle: string;
+  endDate: string;
+};
+export type ReorderLateFacts = {
+  intervalDays: number;
+  idleDays: number;
+  lastOrderDate: string;
+  salesThroughDate: string;
+  productId: string;
+  productName: string;
+  code: "reorder_late";
+  lastOrderCases: number;
+};
+export type ShelfShareFallingFacts = {
+  code: "shelf_share_falling";
+  photoId: string;
+  brand: string;
+  facings: number;
+  previousFacings: number;
+  share: number;
+  previousShare: number;
+  previousDate: string;
+};
+export type VisitOverdueFacts = {
+  code: "visit_overdue";
+  tier: string;
+  intervalDays: number;
+  idleDays: number;
+  lastVisitDate: string;
+};
+export type InsightStatus = "new" | "dismissed" | "done";
+export type InsightRead = {
+  id: string;
+  accountId: string;
+  userId: string | null;
+  code: InsightCode;
+  params:
+    | ({
+        code: "lapse_risk";
+      } & LapseRiskFacts)
+    | ({
+        code: "lost_placement";
+      } & LostPlacementFacts)
+    | ({
+        code: "new_placement";
+      } & NewPlacementFacts)
+    | ({
+        code: "objective_ending";
+      } & ObjectiveEndingFacts)
+    | ({
+        code: "reorder_late";
+      } & ReorderLateFacts)
+    | ({
+        code: "shelf_share_falling";
+      } & ShelfShareFallingFacts)
+    | ({
+        code: "visit_overdue";
+      } & VisitOverdueFacts);
+  action: string;
+  reason: string;
+  score: number;
+  status: InsightStatus;
+  createdAt: string;
+  resolvedAt: string | null;
+};
+export type PageInsightRead = {
+  items: InsightRead[];
+  nextCursor: string | null;
+};
+export type InsightCount = {
+  code: InsightCode;
+  count: number;
+};
+export type InsightCounts = {
+  items: InsightCount[];
+};
+export type InsightUpdate = {
+  status: InsightStatus;
+};
 export type NoteSource = "typed" | "voice";
 export type NoteRead = {
   id: string;
@@ -1255,6 +1451,43 @@ export type DayNoteUpdate = {
   /** An empty text deletes the note. */
   text: string;
 };
+export type PeriodSales = {
+  dayCount: number;
+  cases: number;
+  lastYearCases: number;
+  amount: number;
+  lastYearAmount: number;
+  productCount: number;
+};
+export type MonthSales = {
+  /** The first day of the month. */
+  month: string;
+  cases: number;
+  lastYearCases: number;
+};
+export type PlacementChange = "new" | "lost";
+export type ProductSales = {
+  productId: string;
+  productName: string;
+  /** Net cases in the 12 months of `months`. */
+  cases: number;
+  lastOrderDate: string;
+  lastOrderCases: number;
+  /** Null with fewer than three orders. */
+  intervalDays: number | null;
+  isLate: boolean;
+  placementChange: PlacementChange | null;
+};
+export type SalesSummary = {
+  salesThroughDate: string;
+  recent: PeriodSales;
+  months: MonthSales[];
+  products: ProductSales[];
+};
+export type AccountSales = {
+  /** Null when the account has no sales lines. */
+  summary: SalesSummary | null;
+};
 export type VisitStatus = "open" | "completed" | "abandoned";
 export type VisitRead = {
   id: string;
@@ -1372,6 +1605,9 @@ export const {
   useListSuppliersQuery,
   useListDistributorsQuery,
   useListProductsQuery,
+  useListInsightsQuery,
+  useCountInsightsQuery,
+  useUpdateInsightMutation,
   useListNotesQuery,
   useCreateNoteMutation,
   useUpdateNoteMutation,
@@ -1388,6 +1624,7 @@ export const {
   useRemoveStopMutation,
   useReorderDayMutation,
   useSaveDayNoteMutation,
+  useGetAccountSalesQuery,
   useListChangesQuery,
   useGetMeQuery,
   useUpdateMeMutation,

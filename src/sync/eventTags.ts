@@ -5,6 +5,6 @@ import type { RealtimeEvent } from '../services/RealtimeConnection';
 export const TAGS_BY_EVENT: Record<RealtimeEvent['type'], (typeof addTagTypes)[number][]> = {
   'data.changed': [],
   'notification.created': [],
-  'insight.updated': [],
+  'insight.updated': ['insights', 'sales'],
   'photo.status': [],
 };

@@ -11,7 +11,9 @@ from caskline.orgs.service import create_org
 from caskline_dev.demo.accounts import seed_accounts
 from caskline_dev.demo.catalog import seed_catalog
 from caskline_dev.demo.context import Demo
+from caskline_dev.demo.insights import seed_insights
 from caskline_dev.demo.notifications import seed_notifications
+from caskline_dev.demo.sales import seed_sales
 from caskline_dev.demo.team import seed_empty_org, seed_team
 from caskline_dev.demo.visits import seed_visits
 
@@ -20,7 +22,10 @@ STEPS: list[Callable[[Demo], None]] = [
     seed_catalog,
     seed_accounts,
     seed_visits,
+    seed_sales,
     seed_notifications,
+    # Last, because it reads sales, visits, shelf photos and objectives.
+    seed_insights,
 ]
 
 

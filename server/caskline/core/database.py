@@ -3,8 +3,9 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from functools import cache
-from typing import Annotated
+from typing import Annotated, cast
 
+import psycopg
 from fastapi import Depends
 from sqlalchemy import URL, Engine, create_engine, make_url
 from sqlalchemy.orm import Session
@@ -41,6 +42,11 @@ def begin_transaction() -> Iterator[Session]:
     with Session(get_engine(), expire_on_commit=False) as session:
         yield session
         session.commit()
+
+
+def get_driver_connection(session: Session) -> psycopg.Connection:
+    """Return the psycopg connection of the session's transaction, for `COPY`."""
+    return cast(psycopg.Connection, session.connection().connection.driver_connection)
 
 
 def provide_session() -> Iterator[Session]:

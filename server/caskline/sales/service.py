@@ -48,7 +48,7 @@ def summarize_account_sales(session: Session, account: Account) -> SalesSummary 
     sales = [
         DailySale(
             product_id=product_id,
-            date=date,
+            sale_date=date,
             volume_ml=units * products[product_id].size_ml,
             amount_cents=int(amount_cents),
             through_date=max(through_dates[key] for key in distributor_ids),

@@ -34,7 +34,7 @@ class DailySale(NamedTuple):
     """One product's net sales on one date."""
 
     product_id: UUID
-    date: date
+    sale_date: date
     volume_ml: int
     amount_cents: int
     # The last date known from the distributor that delivered it.
@@ -63,7 +63,7 @@ def summarize_sales(
     product_sales = [
         _summarize_product(products[product_id], items, months[0], through_date)
         for product_id, items in sales_by_product.items()
-        if any(sale.volume_ml > 0 and sale.date >= months[0] for sale in items)
+        if any(sale.volume_ml > 0 and sale.sale_date >= months[0] for sale in items)
     ]
     return SalesSummary(
         sales_through_date=through_date,
@@ -74,7 +74,7 @@ def summarize_sales(
 
 
 def _select_between(sales: Iterable[DailySale], start: date, end: date) -> list[DailySale]:
-    return [sale for sale in sales if start <= sale.date <= end]
+    return [sale for sale in sales if start <= sale.sale_date <= end]
 
 
 def _sum_cases(sales: Iterable[DailySale]) -> float:
@@ -91,13 +91,15 @@ def _summarize_months(
     last_year_end = subtract_year(through_date)
     sales_by_month = defaultdict(list)
     for sale in sales:
-        sales_by_month[sale.date.replace(day=1)].append(sale)
+        sales_by_month[sale.sale_date.replace(day=1)].append(sale)
     return [
         MonthSales(
             month=month,
             cases=_sum_cases(sales_by_month[month]),
             last_year_cases=_sum_cases(
-                sale for sale in sales_by_month[subtract_year(month)] if sale.date <= last_year_end
+                sale
+                for sale in sales_by_month[subtract_year(month)]
+                if sale.sale_date <= last_year_end
             ),
         )
         for month in months
@@ -126,13 +128,13 @@ def _summarize_product(
 ) -> ProductSales:
     orders = [sale for sale in sales if sale.volume_ml > 0]
     last_order = orders[-1]
-    interval_days = _compute_usual_interval([order.date for order in orders])
-    idle_days = (last_order.through_date - last_order.date).days
+    interval_days = _compute_usual_interval([order.sale_date for order in orders])
+    idle_days = (last_order.through_date - last_order.sale_date).days
     return ProductSales(
         product_id=product.id,
         product_name=format_product_label(product),
         cases=_sum_cases(_select_between(sales, start, through_date)),
-        last_order_date=last_order.date,
+        last_order_date=last_order.sale_date,
         last_order_cases=_sum_cases([last_order]),
         interval_days=interval_days,
         is_late=interval_days is not None

@@ -56,14 +56,35 @@ export const insights = {
     summary: 'Objective ends {{date}}',
   },
   notifications: {
-lapse_risk: {title: '{{accountName}} may stop buying', body: 'No order since {{lastOrderDate}}.'},
-reorder_late: {title: '{{accountName}} is late to reorder', body: '{{productName}} was last ordered on {{lastOrderDate}}.'},
-new_placement: {title: 'Pitch {{productName}} at {{accountName}}', body: '{{peerBuyerCount}} of the {{peerCount}} most similar accounts buy it.'},
-lost_placement: {title: '{{accountName}} dropped {{productName}}', body: 'It was last ordered on {{lastOrderDate}}.'},
-shelf_share_falling: {title: '{{brand}} lost facings at {{accountName}}', body: 'Down from {{previousFacings}} to {{facings}} since {{previousDate}}.'},
-visit_overdue: {title: '{{accountName}} is overdue for a visit', body: 'The last visit was on {{lastVisitDate}}.'},
-objective_ending: {title: 'An objective is still open at {{accountName}}', body: '{{objectiveTitle}} ends on {{endDate}}.'},
-},
+    lapse_risk: {
+      title: '{{accountName}} may stop buying',
+      body: 'No order since {{lastOrderDate}}.',
+    },
+    reorder_late: {
+      title: '{{accountName}} is late to reorder',
+      body: '{{productName}} was last ordered on {{lastOrderDate}}.',
+    },
+    new_placement: {
+      title: 'Pitch {{productName}} at {{accountName}}',
+      body: '{{peerBuyerCount}} of the {{peerCount}} most similar accounts buy it.',
+    },
+    lost_placement: {
+      title: '{{accountName}} dropped {{productName}}',
+      body: 'It was last ordered on {{lastOrderDate}}.',
+    },
+    shelf_share_falling: {
+      title: '{{brand}} lost facings at {{accountName}}',
+      body: 'Down from {{previousFacings}} to {{facings}} since {{previousDate}}.',
+    },
+    visit_overdue: {
+      title: '{{accountName}} is overdue for a visit',
+      body: 'The last visit was on {{lastVisitDate}}.',
+    },
+    objective_ending: {
+      title: 'An objective is still open at {{accountName}}',
+      body: '{{objectiveTitle}} ends on {{endDate}}.',
+    },
+  },
   actions: {
     addToPlan: 'Add to plan',
     done: 'Done',
@@ -89,7 +110,8 @@ objective_ending: {title: 'An objective is still open at {{accountName}}', body:
   },
   empty: {
     title: 'Insights appear after your first visits',
-    message: 'Caskline looks at visits, shelf photos and sales every night and suggests what to do next.',
+    message:
+      'Caskline looks at visits, shelf photos and sales every night and suggests what to do next.',
     action: 'Go to accounts',
     filteredTitle: 'Nothing here right now',
     filteredMessage: 'No insight matches these filters.',
@@ -97,5 +119,6 @@ objective_ending: {title: 'An objective is still open at {{accountName}}', body:
     accountTitle: 'Nothing needs attention here',
     accountMessage: 'Insights refresh every night, after each visit and when new sales arrive.',
   },
-  offlineMessage: 'Your accounts, plan and visits keep working. Insights load when you have signal.',
+  offlineMessage:
+    'Your accounts, plan and visits keep working. Insights load when you have signal.',
 };

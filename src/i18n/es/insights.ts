@@ -59,14 +59,35 @@ export const insights: typeof english = {
     summary: 'El objetivo termina el {{date}}',
   },
   notifications: {
-lapse_risk: {title: '{{accountName}} podría dejar de comprar', body: 'Sin pedidos desde el {{lastOrderDate}}.'},
-reorder_late: {title: '{{accountName}} tiene un pedido atrasado', body: 'Pidió {{productName}} por última vez el {{lastOrderDate}}.'},
-new_placement: {title: 'Ofrece {{productName}} en {{accountName}}', body: 'Lo compran {{peerBuyerCount}} de las {{peerCount}} cuentas más parecidas.'},
-lost_placement: {title: '{{accountName}} dejó de pedir {{productName}}', body: 'Lo pidió por última vez el {{lastOrderDate}}.'},
-shelf_share_falling: {title: '{{brand}} perdió frentes en {{accountName}}', body: 'Bajó de {{previousFacings}} a {{facings}} desde el {{previousDate}}.'},
-visit_overdue: {title: '{{accountName}} tiene una visita atrasada', body: 'La última visita fue el {{lastVisitDate}}.'},
-objective_ending: {title: 'Queda un objetivo abierto en {{accountName}}', body: '{{objectiveTitle}} termina el {{endDate}}.'},
-},
+    lapse_risk: {
+      title: '{{accountName}} podría dejar de comprar',
+      body: 'Sin pedidos desde el {{lastOrderDate}}.',
+    },
+    reorder_late: {
+      title: '{{accountName}} tiene un pedido atrasado',
+      body: 'Pidió {{productName}} por última vez el {{lastOrderDate}}.',
+    },
+    new_placement: {
+      title: 'Ofrece {{productName}} en {{accountName}}',
+      body: 'Lo compran {{peerBuyerCount}} de las {{peerCount}} cuentas más parecidas.',
+    },
+    lost_placement: {
+      title: '{{accountName}} dejó de pedir {{productName}}',
+      body: 'Lo pidió por última vez el {{lastOrderDate}}.',
+    },
+    shelf_share_falling: {
+      title: '{{brand}} perdió frentes en {{accountName}}',
+      body: 'Bajó de {{previousFacings}} a {{facings}} desde el {{previousDate}}.',
+    },
+    visit_overdue: {
+      title: '{{accountName}} tiene una visita atrasada',
+      body: 'La última visita fue el {{lastVisitDate}}.',
+    },
+    objective_ending: {
+      title: 'Queda un objetivo abierto en {{accountName}}',
+      body: '{{objectiveTitle}} termina el {{endDate}}.',
+    },
+  },
   actions: {
     addToPlan: 'Añadir al plan',
     done: 'Hecho',

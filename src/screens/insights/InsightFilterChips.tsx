@@ -53,7 +53,7 @@ export function InsightFilterChips({ filters, onChange }: InsightFilterChipsProp
         {markets.length > 1 && (
           <SelectChip
             label={t('insights.filters.market')}
- emptyLabel={t('insights.filters.allMarkets')}
+            emptyLabel={t('insights.filters.allMarkets')}
             options={markets
               .map(market => ({ value: market.id, label: market.name }))
               .sort((first, second) => first.label.localeCompare(second.label))}

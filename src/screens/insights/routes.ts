@@ -6,5 +6,10 @@ export type InsightsParams = {
 };
 
 export const insightsRoutes: RouteTable<InsightsParams> = {
-  Insights: { component: InsightsScreen, path: 'insights', section: 'Insights', access: 'everyone' },
+  Insights: {
+    component: InsightsScreen,
+    path: 'insights',
+    section: 'Insights',
+    access: 'everyone',
+  },
 };

@@ -41,7 +41,12 @@ function MonthlyCasesCard({ summary, onOpen }: { summary: SalesSummary; onOpen: 
             tone={PRODUCT_FLAG_TONES[flag]}
           />
         ))}
-        <Button variant="text" label={t('sales.openDetails')} onPress={onOpen} className="ml-auto" />
+        <Button
+          variant="text"
+          label={t('sales.openDetails')}
+          onPress={onOpen}
+          className="ml-auto"
+        />
       </View>
     </Card>
   );

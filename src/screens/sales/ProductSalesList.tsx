@@ -46,7 +46,11 @@ function ProductRow({ product }: { product: ProductSales }) {
       {flags.length > 0 && (
         <View className="mt-1.5 flex-row flex-wrap gap-1.5">
           {flags.map(flag => (
-            <Tag key={flag} label={t(`sales.productTags.${flag}`)} tone={PRODUCT_FLAG_TONES[flag]} />
+            <Tag
+              key={flag}
+              label={t(`sales.productTags.${flag}`)}
+              tone={PRODUCT_FLAG_TONES[flag]}
+            />
           ))}
         </View>
       )}
@@ -59,7 +63,9 @@ export function ProductSalesList({ products }: { products: readonly ProductSales
   const [selectedFlag, setSelectedFlag] = useState<ProductFlag | null>(null);
   const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const flagCounts = countProductFlags(products);
-  const matches = products.filter(product => !selectedFlag || hasProductFlag(product, selectedFlag));
+  const matches = products.filter(
+    product => !selectedFlag || hasProductFlag(product, selectedFlag),
+  );
 
   return (
     <>

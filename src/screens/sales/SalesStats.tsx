@@ -44,7 +44,9 @@ export function AmountStat({ period }: { period: PeriodSales }) {
       icon="cash-multiple"
       tone="gold"
       details={[
-        change ? { ...change, label: t('sales.againstLastYear') } : { label: t('sales.noLastYear') },
+        change
+          ? { ...change, label: t('sales.againstLastYear') }
+          : { label: t('sales.noLastYear') },
       ]}
     />
   );

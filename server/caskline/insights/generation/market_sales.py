@@ -3,15 +3,14 @@
 import io
 from dataclasses import dataclass
 from datetime import date, timedelta
-from typing import cast
 from uuid import UUID
 
 import polars as pl
-import psycopg
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from caskline.catalog.models import Distributor, Product, Supplier
+from caskline.core.database import get_driver_connection
 from caskline.insights.prediction.history import PurchaseHistory, build_history
 from caskline.orgs.models import Market
 from caskline.sales.measures import ML_PER_CASE, get_distributor_through_dates
@@ -129,7 +128,7 @@ def _copy_lines(
         "start_date": end_date - timedelta(days=HISTORY_DAYS),
         "end_date": end_date,
     }
-    connection = cast(psycopg.Connection, session.connection().connection.driver_connection)
+    connection = get_driver_connection(session)
     buffer = io.BytesIO()
     with connection.cursor() as cursor, cursor.copy(COPY_LINES, parameters) as copy:
         for block in copy:

@@ -1,5 +1,7 @@
 """The probability that an account places no order in the next 60 days."""
 
+import math
+
 import numpy as np
 import polars as pl
 from numpy.typing import NDArray
@@ -104,7 +106,7 @@ def _summarize_accounts(history: PurchaseHistory, orders: pl.DataFrame, day: int
     intervals = pl.col("day").diff()
 
     def decay(half_life: int) -> pl.Expr:
-        return (age * (-np.log(2) / half_life)).exp()
+        return (age * (-math.log(2) / half_life)).exp()
 
     by_order = (
         orders.filter(age >= 0)
