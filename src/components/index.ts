@@ -29,6 +29,7 @@ export * from './Notice';
 export * from './Option';
 export * from './overlay/ActionMenu';
 export * from './overlay/ConfirmDialog';
+export * from './overlay/FullScreenLayer';
 export * from './overlay/OverlayProvider';
 export * from './overlay/Sheet';
 export * from './overlay/Toast';

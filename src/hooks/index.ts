@@ -6,6 +6,7 @@ export * from './useEnqueueWrite';
 export * from './useErrorMessage';
 export * from './useIdentity';
 export * from './useIsOnline';
+export * from './usePermission';
 export * from './usePreferences';
 export * from './useRealtimeEvent';
 export * from './useRecords';

@@ -4,7 +4,9 @@ export const addTagTypes = [
   "auth",
   "calls",
   "catalog",
+  "documents",
   "insights",
+  "media",
   "notes",
   "notifications",
   "operations",
@@ -14,6 +16,7 @@ export const addTagTypes = [
   "sync",
   "users",
   "visits",
+  "voice",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -322,6 +325,108 @@ const injectedRtkApi = api
         }),
         providesTags: ["catalog"],
       }),
+      createDocument: build.mutation<
+        CreateDocumentApiResponse,
+        CreateDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/documents`,
+          method: "POST",
+          body: queryArg.documentCreate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["documents"],
+      }),
+      listDocuments: build.query<ListDocumentsApiResponse, ListDocumentsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/documents`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              supplierId: queryArg.supplierId,
+              marketId: queryArg.marketId,
+            },
+          }),
+          providesTags: ["documents"],
+        },
+      ),
+      updateDocument: build.mutation<
+        UpdateDocumentApiResponse,
+        UpdateDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/documents/${queryArg.documentId}`,
+          method: "PATCH",
+          body: queryArg.documentUpdate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["documents"],
+      }),
+      deleteDocument: build.mutation<
+        DeleteDocumentApiResponse,
+        DeleteDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/documents/${queryArg.documentId}`,
+          method: "DELETE",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["documents"],
+      }),
+      getDocumentFile: build.query<
+        GetDocumentFileApiResponse,
+        GetDocumentFileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/documents/${queryArg.documentId}/file`,
+        }),
+        providesTags: ["documents"],
+      }),
+      getDocumentThumbnail: build.query<
+        GetDocumentThumbnailApiResponse,
+        GetDocumentThumbnailApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/documents/${queryArg.documentId}/thumbnail`,
+        }),
+        providesTags: ["documents"],
+      }),
+      listPresentationLogs: build.query<
+        ListPresentationLogsApiResponse,
+        ListPresentationLogsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/presentation-logs`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            visitId: queryArg.visitId,
+            documentId: queryArg.documentId,
+          },
+        }),
+        providesTags: ["documents"],
+      }),
+      createPresentationLog: build.mutation<
+        CreatePresentationLogApiResponse,
+        CreatePresentationLogApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/presentation-logs`,
+          method: "POST",
+          body: queryArg.presentationLogCreate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["documents"],
+      }),
       listInsights: build.query<ListInsightsApiResponse, ListInsightsApiArg>({
         query: (queryArg) => ({
           url: `/insights`,
@@ -361,6 +466,32 @@ const injectedRtkApi = api
           body: queryArg.insightUpdate,
         }),
         invalidatesTags: ["insights"],
+      }),
+      createEvidencePhoto: build.mutation<
+        CreateEvidencePhotoApiResponse,
+        CreateEvidencePhotoApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/evidence-photos`,
+          method: "POST",
+          body: queryArg.evidencePhotoCreate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["media"],
+      }),
+      getEvidencePhotoImage: build.query<
+        GetEvidencePhotoImageApiResponse,
+        GetEvidencePhotoImageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/evidence-photos/${queryArg.photoId}/image`,
+          params: {
+            variant: queryArg.variant,
+          },
+        }),
+        providesTags: ["media"],
       }),
       listNotes: build.query<ListNotesApiResponse, ListNotesApiArg>({
         query: (queryArg) => ({
@@ -621,6 +752,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["visits"],
       }),
+      transcribeRecording: build.mutation<
+        TranscribeRecordingApiResponse,
+        TranscribeRecordingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/transcribe`,
+          method: "POST",
+          body: queryArg.transcriptionCreate,
+        }),
+        invalidatesTags: ["voice"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -779,6 +921,56 @@ export type ListProductsApiArg = {
   cursor?: string | null;
   limit?: number;
 };
+export type CreateDocumentApiResponse =
+  /** status 201 Successful Response */ DocumentRead;
+export type CreateDocumentApiArg = {
+  "Idempotency-Key"?: string | null;
+  documentCreate: DocumentCreate;
+};
+export type ListDocumentsApiResponse =
+  /** status 200 Successful Response */ PageDocumentRead;
+export type ListDocumentsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  supplierId?: string | null;
+  marketId?: string | null;
+};
+export type UpdateDocumentApiResponse =
+  /** status 200 Successful Response */ DocumentRead;
+export type UpdateDocumentApiArg = {
+  documentId: string;
+  "Idempotency-Key"?: string | null;
+  documentUpdate: DocumentUpdate;
+};
+export type DeleteDocumentApiResponse = unknown;
+export type DeleteDocumentApiArg = {
+  documentId: string;
+  "Idempotency-Key"?: string | null;
+};
+export type GetDocumentFileApiResponse =
+  /** status 200 The file's content */ Blob;
+export type GetDocumentFileApiArg = {
+  documentId: string;
+};
+export type GetDocumentThumbnailApiResponse =
+  /** status 200 The file's content */ Blob;
+export type GetDocumentThumbnailApiArg = {
+  documentId: string;
+};
+export type ListPresentationLogsApiResponse =
+  /** status 200 Successful Response */ PagePresentationLogRead;
+export type ListPresentationLogsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  visitId?: string | null;
+  documentId?: string | null;
+};
+export type CreatePresentationLogApiResponse =
+  /** status 201 Successful Response */ PresentationLogRead;
+export type CreatePresentationLogApiArg = {
+  "Idempotency-Key"?: string | null;
+  presentationLogCreate: PresentationLogCreate;
+};
 export type ListInsightsApiResponse =
   /** status 200 Successful Response */ PageInsightRead;
 export type ListInsightsApiArg = {
@@ -803,6 +995,18 @@ export type UpdateInsightApiResponse =
 export type UpdateInsightApiArg = {
   insightId: string;
   insightUpdate: InsightUpdate;
+};
+export type CreateEvidencePhotoApiResponse =
+  /** status 201 Successful Response */ EvidencePhotoRead;
+export type CreateEvidencePhotoApiArg = {
+  "Idempotency-Key"?: string | null;
+  evidencePhotoCreate: EvidencePhotoCreate;
+};
+export type GetEvidencePhotoImageApiResponse =
+  /** status 200 The file's content */ Blob;
+export type GetEvidencePhotoImageApiArg = {
+  photoId: string;
+  variant?: ImageVariant;
 };
 export type ListNotesApiResponse =
   /** status 200 Successful Response */ PageNoteRead;
@@ -962,6 +1166,11 @@ export type UpdateVisitApiArg = {
   visitId: string;
   "Idempotency-Key"?: string | null;
   visitUpdate: VisitUpdate;
+};
+export type TranscribeRecordingApiResponse =
+  /** status 200 Successful Response */ TranscriptionRead;
+export type TranscribeRecordingApiArg = {
+  transcriptionCreate: TranscriptionCreate;
 };
 export type Channel = "on_premise" | "off_premise";
 export type Tier = "A" | "B" | "C";
@@ -1210,6 +1419,59 @@ export type PageProductRead = {
   items: ProductRead[];
   nextCursor: string | null;
 };
+export type DocumentKind = "pitchbook" | "sell_sheet" | "other";
+export type DocumentRead = {
+  id: string;
+  title: string;
+  kind: DocumentKind;
+  contentType: string;
+  sizeBytes: number;
+  pageCount: number;
+  supplierId: string | null;
+  marketIds: string[];
+  archived: boolean;
+  createdAt: string;
+};
+export type DocumentCreate = {
+  id?: string;
+  title: string;
+  kind: DocumentKind;
+  supplierId?: string | null;
+  /** Empty means every market. */
+  marketIds?: string[];
+  file: Blob;
+};
+export type PageDocumentRead = {
+  items: DocumentRead[];
+  nextCursor: string | null;
+};
+export type DocumentUpdate = {
+  title?: string | null;
+  kind?: DocumentKind | null;
+  supplierId?: string | null;
+  marketIds?: string[] | null;
+};
+export type PresentationLogRead = {
+  id: string;
+  documentId: string;
+  visitId: string;
+  accountId: string;
+  userId: string;
+  seconds: number;
+  presentedAt: string;
+};
+export type PagePresentationLogRead = {
+  items: PresentationLogRead[];
+  nextCursor: string | null;
+};
+export type PresentationLogCreate = {
+  id?: string;
+  documentId: string;
+  visitId: string;
+  seconds: number;
+  /** The start time. */
+  presentedAt?: string;
+};
 export type InsightCode =
   | "lapse_risk"
   | "reorder_late"
@@ -1327,6 +1589,20 @@ export type InsightCounts = {
 export type InsightUpdate = {
   status: InsightStatus;
 };
+export type EvidencePhotoRead = {
+  id: string;
+  accountId: string;
+  userId: string;
+  width: number;
+  height: number;
+  createdAt: string;
+};
+export type EvidencePhotoCreate = {
+  id?: string;
+  accountId: string;
+  file: Blob;
+};
+export type ImageVariant = "full" | "thumbnail";
 export type NoteSource = "typed" | "voice";
 export type NoteRead = {
   id: string;
@@ -1510,6 +1786,8 @@ export type ChangedRecords = {
   suppliers: SupplierRead[];
   distributors: DistributorRead[];
   products: ProductRead[];
+  documents: DocumentRead[];
+  presentationLogs: PresentationLogRead[];
   notes: NoteRead[];
   notifications: NotificationRead[];
   orgs: OrgRead[];
@@ -1527,6 +1805,8 @@ export type CollectionName =
   | "suppliers"
   | "distributors"
   | "products"
+  | "documents"
+  | "presentationLogs"
   | "notes"
   | "notifications"
   | "orgs"
@@ -1578,6 +1858,14 @@ export type VisitUpdate = {
   /** For a completed visit; the time of the request if omitted. */
   checkOutAt?: string | null;
 };
+export type TranscriptionRead = {
+  text: string;
+};
+export type TranscriptionCreate = {
+  file: Blob;
+  /** A BCP 47 tag. */
+  language?: string;
+};
 export const {
   useListAccountsQuery,
   useCreateAccountMutation,
@@ -1605,9 +1893,19 @@ export const {
   useListSuppliersQuery,
   useListDistributorsQuery,
   useListProductsQuery,
+  useCreateDocumentMutation,
+  useListDocumentsQuery,
+  useUpdateDocumentMutation,
+  useDeleteDocumentMutation,
+  useGetDocumentFileQuery,
+  useGetDocumentThumbnailQuery,
+  useListPresentationLogsQuery,
+  useCreatePresentationLogMutation,
   useListInsightsQuery,
   useCountInsightsQuery,
   useUpdateInsightMutation,
+  useCreateEvidencePhotoMutation,
+  useGetEvidencePhotoImageQuery,
   useListNotesQuery,
   useCreateNoteMutation,
   useUpdateNoteMutation,
@@ -1633,4 +1931,5 @@ export const {
   useCreateVisitMutation,
   useGetVisitQuery,
   useUpdateVisitMutation,
+  useTranscribeRecordingMutation,
 } = injectedRtkApi;

@@ -1,5 +1,7 @@
+import { downloadsSlice } from '../features/downloads/downloadsSlice';
+
 /** Feature state that is kept for the signed-in user across restarts. */
 export const persistedReducers = {};
 
 /** Feature state that is lost on restart. */
-export const transientReducers = {};
+export const transientReducers = { downloads: downloadsSlice.reducer };

@@ -1,3 +1,23 @@
 import type { photos as english } from '../en/photos';
 
-export const photos: typeof english = {};
+export const photos: typeof english = {
+  reload: 'La foto no se cargó. Reintentar',
+  camera: {
+    takePhoto: 'Tomar foto',
+    chooseFromLibrary: 'Elegir de la galería',
+    openSettings: 'Permitir la cámara en Ajustes',
+    deniedTitle: 'El acceso a la cámara está desactivado',
+    unavailableTitle: 'La cámara no está disponible',
+    libraryInstead: 'Puedes usar una foto de tu galería.',
+  },
+  field: { add: 'Agregar una foto', retake: 'Repetir', photoOf: 'Foto: {{label}}' },
+  upload: {
+    waiting: 'Se subirá con conexión',
+    uploading: 'Subiendo',
+    rejected: 'No se subió. Reintentar',
+  },
+  errors: {
+    image_too_large: 'Esta imagen supera los 64 megapíxeles. Usa una más pequeña.',
+    corrupt_file: 'Este archivo está dañado o protegido con contraseña. Usa otra copia.',
+  },
+};
