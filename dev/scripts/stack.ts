@@ -67,6 +67,11 @@ export function requireServerEnvironment(): void {
   }
 }
 
+/** Builds the page that the API serves to the Dashboards screen. */
+export function buildDashboardPage(stack: Stack): void {
+  runStep(stack, 'npm run --silent build:dashboard -- --logLevel error');
+}
+
 export function listServerProcesses(stack: Stack): StackProcess[] {
   const celery = `${PYTHON} -m celery --quiet --app caskline_dev.worker:app`;
   return [

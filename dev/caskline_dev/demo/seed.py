@@ -9,10 +9,12 @@ from sqlalchemy.orm import Session
 from caskline.accounts.suppliers import refresh_supplier_ids
 from caskline.orgs.service import create_org
 from caskline_dev.demo.accounts import seed_accounts
+from caskline_dev.demo.calls import seed_calls
 from caskline_dev.demo.catalog import seed_catalog
 from caskline_dev.demo.context import Demo
 from caskline_dev.demo.insights import seed_insights
 from caskline_dev.demo.notifications import seed_notifications
+from caskline_dev.demo.plans import seed_plans
 from caskline_dev.demo.sales import seed_sales
 from caskline_dev.demo.team import seed_empty_org, seed_team
 from caskline_dev.demo.visits import seed_visits
@@ -23,6 +25,8 @@ STEPS: list[Callable[[Demo], None]] = [
     seed_accounts,
     seed_visits,
     seed_sales,
+    seed_plans,
+    seed_calls,
     seed_notifications,
     # Last, because it reads sales, visits, shelf photos and objectives.
     seed_insights,

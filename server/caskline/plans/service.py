@@ -70,11 +70,15 @@ def get_next_order(stops: dict[UUID, PlannedVisit]) -> int:
     return max((stop.order for stop in stops.values()), default=-1) + 1
 
 
+def merge_notes(*notes: str | None) -> str | None:
+    return "\n".join(dict.fromkeys(filter(None, notes))) or None
+
+
 def add_stop(session: Session, scope: Scope, day: date, body: PlannedVisitCreate) -> None:
     get_account(session, scope, body.account_id)
     stops = load_day(session, scope, day)
     if existing_stop := stops.get(body.account_id):
-        existing_stop.note = existing_stop.note or body.note
+        existing_stop.note = merge_notes(existing_stop.note, body.note)
         return
     session.add(
         PlannedVisit(
@@ -103,7 +107,7 @@ def move_stop(session: Session, scope: Scope, stop: PlannedVisit, target_day: da
     """Append `stop` to `target_day`, or merge it into that day's stop at the same account."""
     target_stops = load_day(session, scope, target_day)
     if existing_stop := target_stops.get(stop.account_id):
-        existing_stop.note = existing_stop.note or stop.note
+        existing_stop.note = merge_notes(existing_stop.note, stop.note)
         session.delete(stop)
     else:
         stop.order = get_next_order(target_stops)

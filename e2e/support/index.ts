@@ -1,0 +1,28 @@
+import { test as baseTest, expect, type Page } from '@playwright/test';
+import type { Credentials } from './api';
+import { createTestOrg, type TestOrg } from './testOrg';
+
+export { expect };
+export * from './api';
+export * from './server';
+export * from './testOrg';
+
+export const test = baseTest.extend<{ org: TestOrg }>({
+  /** A new org for this test alone. */
+  org: async ({}, provide) => provide(await createTestOrg()),
+});
+
+/** Opens `path`, signs in through the form and waits for the first sync to end. */
+export async function signIn(page: Page, { email, password }: Credentials, path = '/') {
+  await page.goto(path);
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  const headerButton = page.getByRole('button', { name: /^(Notifications|Back$)/ }).first();
+  await expect(headerButton).toBeVisible({ timeout: 45_000 });
+}
+
+/** Returns the buttons whose whole accessible name is `name`. */
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
