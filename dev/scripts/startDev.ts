@@ -3,7 +3,6 @@ import { mkdirSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import testLogins from '../testLogins.json';
 import {
-  buildDashboardPage,
   createStack,
   DATABASE_URL,
   listServerProcesses,
@@ -32,7 +31,6 @@ function printTestLogins(): void {
 requireServerEnvironment();
 mkdirSync(stack.dataDirectory, { recursive: true });
 runStep(stack, `${PYTHON} -m caskline_dev.prepare_database ${options.reset ? '--reset' : ''}`);
-buildDashboardPage(stack);
 
 startProcesses(stack, [
   ...listServerProcesses(stack),

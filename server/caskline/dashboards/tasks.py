@@ -1,10 +1,10 @@
 """Refreshes rollups in the background, so that a report seldom has any to rebuild."""
 
-from caskline.core.database import begin_transaction
-from caskline.core.jobs import celery_app
-from caskline.dashboards.rollups import list_stale_org_ids, refresh_rollups
+from datetime import timedelta
 
-REFRESH_INTERVAL_SECONDS = 60
+from caskline.core.database import begin_transaction
+from caskline.core.jobs import celery_app, schedule_task
+from caskline.dashboards.rollups import list_stale_org_ids, refresh_rollups
 
 
 @celery_app.task(name="dashboards.refresh_stale_rollups")
@@ -16,4 +16,4 @@ def refresh_stale_rollups() -> None:
             refresh_rollups(session, org_id)
 
 
-celery_app.add_periodic_task(REFRESH_INTERVAL_SECONDS, refresh_stale_rollups.s())
+schedule_task("dashboards.refresh_stale_rollups", timedelta(minutes=1))
