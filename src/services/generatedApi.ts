@@ -4,6 +4,8 @@ export const addTagTypes = [
   "auth",
   "calls",
   "catalog",
+  "dashboards",
+  "reports",
   "documents",
   "insights",
   "media",
@@ -13,6 +15,7 @@ export const addTagTypes = [
   "orgs",
   "plans",
   "sales",
+  "savedFilters",
   "sync",
   "users",
   "visits",
@@ -325,6 +328,143 @@ const injectedRtkApi = api
         }),
         providesTags: ["catalog"],
       }),
+      getDashboardEmbed: build.query<
+        GetDashboardEmbedApiResponse,
+        GetDashboardEmbedApiArg
+      >({
+        query: () => ({ url: `/dashboards/embed` }),
+        providesTags: ["dashboards"],
+      }),
+      createReportToken: build.mutation<
+        CreateReportTokenApiResponse,
+        CreateReportTokenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/dashboards/tokens`,
+          method: "POST",
+          body: queryArg.reportTokenRequest,
+        }),
+        invalidatesTags: ["dashboards"],
+      }),
+      getOverviewReport: build.query<
+        GetOverviewReportApiResponse,
+        GetOverviewReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/overview`,
+          params: {
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+            groupBy: queryArg.groupBy,
+            marketId: queryArg.marketId,
+            supplierId: queryArg.supplierId,
+            distributorId: queryArg.distributorId,
+            repId: queryArg.repId,
+            channel: queryArg.channel,
+            tier: queryArg.tier,
+            category: queryArg.category,
+            brand: queryArg.brand,
+            section: queryArg.section,
+            caseUnit: queryArg.caseUnit,
+          },
+        }),
+        providesTags: ["reports"],
+      }),
+      getSalesReport: build.query<
+        GetSalesReportApiResponse,
+        GetSalesReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/sales`,
+          params: {
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+            groupBy: queryArg.groupBy,
+            marketId: queryArg.marketId,
+            supplierId: queryArg.supplierId,
+            distributorId: queryArg.distributorId,
+            repId: queryArg.repId,
+            channel: queryArg.channel,
+            tier: queryArg.tier,
+            category: queryArg.category,
+            brand: queryArg.brand,
+            section: queryArg.section,
+            caseUnit: queryArg.caseUnit,
+          },
+        }),
+        providesTags: ["reports"],
+      }),
+      getShelfReport: build.query<
+        GetShelfReportApiResponse,
+        GetShelfReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/shelf`,
+          params: {
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+            groupBy: queryArg.groupBy,
+            marketId: queryArg.marketId,
+            supplierId: queryArg.supplierId,
+            distributorId: queryArg.distributorId,
+            repId: queryArg.repId,
+            channel: queryArg.channel,
+            tier: queryArg.tier,
+            category: queryArg.category,
+            brand: queryArg.brand,
+            section: queryArg.section,
+            caseUnit: queryArg.caseUnit,
+          },
+        }),
+        providesTags: ["reports"],
+      }),
+      getExecutionReport: build.query<
+        GetExecutionReportApiResponse,
+        GetExecutionReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/execution`,
+          params: {
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+            groupBy: queryArg.groupBy,
+            marketId: queryArg.marketId,
+            supplierId: queryArg.supplierId,
+            distributorId: queryArg.distributorId,
+            repId: queryArg.repId,
+            channel: queryArg.channel,
+            tier: queryArg.tier,
+            category: queryArg.category,
+            brand: queryArg.brand,
+            section: queryArg.section,
+            caseUnit: queryArg.caseUnit,
+          },
+        }),
+        providesTags: ["reports"],
+      }),
+      getTeamReport: build.query<GetTeamReportApiResponse, GetTeamReportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reports/team`,
+            params: {
+              startDate: queryArg.startDate,
+              endDate: queryArg.endDate,
+              groupBy: queryArg.groupBy,
+              marketId: queryArg.marketId,
+              supplierId: queryArg.supplierId,
+              distributorId: queryArg.distributorId,
+              repId: queryArg.repId,
+              channel: queryArg.channel,
+              tier: queryArg.tier,
+              category: queryArg.category,
+              brand: queryArg.brand,
+              section: queryArg.section,
+              caseUnit: queryArg.caseUnit,
+            },
+          }),
+          providesTags: ["reports"],
+        },
+      ),
       createDocument: build.mutation<
         CreateDocumentApiResponse,
         CreateDocumentApiArg
@@ -674,6 +814,46 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/accounts/${queryArg.accountId}/sales` }),
         providesTags: ["sales"],
       }),
+      listSavedFilters: build.query<
+        ListSavedFiltersApiResponse,
+        ListSavedFiltersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-filters`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["savedFilters"],
+      }),
+      createSavedFilter: build.mutation<
+        CreateSavedFilterApiResponse,
+        CreateSavedFilterApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-filters`,
+          method: "POST",
+          body: queryArg.savedFilterCreate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["savedFilters"],
+      }),
+      deleteSavedFilter: build.mutation<
+        DeleteSavedFilterApiResponse,
+        DeleteSavedFilterApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-filters/${queryArg.filterId}`,
+          method: "DELETE",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["savedFilters"],
+      }),
       listChanges: build.query<ListChangesApiResponse, ListChangesApiArg>({
         query: (queryArg) => ({
           url: `/sync/changes`,
@@ -921,6 +1101,99 @@ export type ListProductsApiArg = {
   cursor?: string | null;
   limit?: number;
 };
+export type GetDashboardEmbedApiResponse =
+  /** status 200 Successful Response */ DashboardEmbed;
+export type GetDashboardEmbedApiArg = void;
+export type CreateReportTokenApiResponse =
+  /** status 200 Successful Response */ ReportToken;
+export type CreateReportTokenApiArg = {
+  reportTokenRequest: ReportTokenRequest;
+};
+export type GetOverviewReportApiResponse =
+  /** status 200 Successful Response */ OverviewReportRead;
+export type GetOverviewReportApiArg = {
+  startDate: string;
+  endDate: string;
+  groupBy?: Dimension;
+  marketId?: string | null;
+  supplierId?: string | null;
+  distributorId?: string | "none" | null;
+  repId?: string | "none" | null;
+  channel?: Channel | null;
+  tier?: Tier | null;
+  category?: Category | null;
+  brand?: string | null;
+  section?: ShelfSection | null;
+  caseUnit?: CaseUnit;
+};
+export type GetSalesReportApiResponse =
+  /** status 200 Successful Response */ SalesReport;
+export type GetSalesReportApiArg = {
+  startDate: string;
+  endDate: string;
+  groupBy?: Dimension;
+  marketId?: string | null;
+  supplierId?: string | null;
+  distributorId?: string | "none" | null;
+  repId?: string | "none" | null;
+  channel?: Channel | null;
+  tier?: Tier | null;
+  category?: Category | null;
+  brand?: string | null;
+  section?: ShelfSection | null;
+  caseUnit?: CaseUnit;
+};
+export type GetShelfReportApiResponse =
+  /** status 200 Successful Response */ ShelfReportRead;
+export type GetShelfReportApiArg = {
+  startDate: string;
+  endDate: string;
+  groupBy?: Dimension;
+  marketId?: string | null;
+  supplierId?: string | null;
+  distributorId?: string | "none" | null;
+  repId?: string | "none" | null;
+  channel?: Channel | null;
+  tier?: Tier | null;
+  category?: Category | null;
+  brand?: string | null;
+  section?: ShelfSection | null;
+  caseUnit?: CaseUnit;
+};
+export type GetExecutionReportApiResponse =
+  /** status 200 Successful Response */ ExecutionReportRead;
+export type GetExecutionReportApiArg = {
+  startDate: string;
+  endDate: string;
+  groupBy?: Dimension;
+  marketId?: string | null;
+  supplierId?: string | null;
+  distributorId?: string | "none" | null;
+  repId?: string | "none" | null;
+  channel?: Channel | null;
+  tier?: Tier | null;
+  category?: Category | null;
+  brand?: string | null;
+  section?: ShelfSection | null;
+  caseUnit?: CaseUnit;
+};
+export type GetTeamReportApiResponse =
+  /** status 200 Successful Response */ TeamReportRead;
+export type GetTeamReportApiArg = {
+  startDate: string;
+  endDate: string;
+  groupBy?: Dimension;
+  marketId?: string | null;
+  supplierId?: string | null;
+  distributorId?: string | "none" | null;
+  repId?: string | "none" | null;
+  channel?: Channel | null;
+  tier?: Tier | null;
+  category?: Category | null;
+  brand?: string | null;
+  section?: ShelfSection | null;
+  caseUnit?: CaseUnit;
+};
 export type CreateDocumentApiResponse =
   /** status 201 Successful Response */ DocumentRead;
 export type CreateDocumentApiArg = {
@@ -1114,6 +1387,23 @@ export type GetAccountSalesApiResponse =
   /** status 200 Successful Response */ AccountSales;
 export type GetAccountSalesApiArg = {
   accountId: string;
+};
+export type ListSavedFiltersApiResponse =
+  /** status 200 Successful Response */ PageSavedFilterRead;
+export type ListSavedFiltersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateSavedFilterApiResponse =
+  /** status 201 Successful Response */ SavedFilterRead;
+export type CreateSavedFilterApiArg = {
+  "Idempotency-Key"?: string | null;
+  savedFilterCreate: SavedFilterCreate;
+};
+export type DeleteSavedFilterApiResponse = unknown;
+export type DeleteSavedFilterApiArg = {
+  filterId: string;
+  "Idempotency-Key"?: string | null;
 };
 export type ListChangesApiResponse =
   /** status 200 Successful Response */ ChangesPage;
@@ -1418,6 +1708,370 @@ export type ProductRead = {
 export type PageProductRead = {
   items: ProductRead[];
   nextCursor: string | null;
+};
+export type DashboardEmbed = {
+  url: string;
+  expiresInSeconds: number;
+};
+export type ReportToken = {
+  reportToken: string;
+};
+export type ReportTokenRequest = {
+  code: string;
+};
+export type Interval = "day" | "week" | "month";
+export type ReportPeriod = {
+  startDate: string;
+  endDate: string;
+  interval: Interval;
+  salesThroughDate: string | null;
+};
+export type Dimension = "market" | "distributor" | "rep" | "account";
+export type Group = {
+  dimension: Dimension;
+  id: string | null;
+  name: string | null;
+};
+export type OverviewFigures = {
+  doneObjectiveCount: number;
+  eligibleObjectiveCount: number;
+  visitCount: number;
+  visitSeconds: number;
+  flaggedVisitCount: number;
+  plannedVisitCount: number;
+  visitedAsPlannedCount: number;
+  facings: number;
+  totalFacings: number;
+  previousFacings: number;
+  previousTotalFacings: number;
+  photographedAccountCount: number;
+  cases: number;
+  lastYearCases: number;
+  amount: number;
+  lastYearAmount: number;
+  pointsOfDistribution: number;
+  accountsBuying: number;
+  lastYearAccountsBuying: number;
+  newPlacements: number;
+  lostPlacements: number;
+  openActionCount: number;
+};
+export type OverviewFiguresRead = {
+  doneObjectiveCount: number;
+  eligibleObjectiveCount: number;
+  visitCount: number;
+  visitSeconds: number;
+  flaggedVisitCount: number;
+  plannedVisitCount: number;
+  visitedAsPlannedCount: number;
+  facings: number;
+  totalFacings: number;
+  previousFacings: number;
+  previousTotalFacings: number;
+  photographedAccountCount: number;
+  cases: number;
+  lastYearCases: number;
+  amount: number;
+  lastYearAmount: number;
+  pointsOfDistribution: number;
+  accountsBuying: number;
+  lastYearAccountsBuying: number;
+  newPlacements: number;
+  lostPlacements: number;
+  openActionCount: number;
+  objectivesDone: number | null;
+  visitsToPlan: number | null;
+  averageVisitSeconds: number | null;
+  shareOfShelf: number | null;
+  previousShareOfShelf: number | null;
+};
+export type RowOverviewFigures = {
+  dimension: Dimension;
+  id: string | null;
+  name: string | null;
+  figures: OverviewFigures;
+};
+export type RowOverviewFiguresRead = {
+  dimension: Dimension;
+  id: string | null;
+  name: string | null;
+  figures: OverviewFiguresRead;
+};
+export type SalesPoint = {
+  startDate: string;
+  cases: number;
+  lastYearCases: number;
+};
+export type SupplierShelfShare = {
+  name: string;
+  isCompetitor: boolean;
+  share: number;
+  id: string;
+};
+export type OverviewReport = {
+  period: ReportPeriod;
+  breadcrumbs: Group[];
+  groupBy: Dimension;
+  totals: OverviewFigures;
+  rows: RowOverviewFigures[];
+  rowCount: number;
+  salesTrend: SalesPoint[];
+  suppliers: SupplierShelfShare[];
+};
+export type OverviewReportRead = {
+  period: ReportPeriod;
+  breadcrumbs: Group[];
+  groupBy: Dimension;
+  totals: OverviewFiguresRead;
+  rows: RowOverviewFiguresRead[];
+  rowCount: number;
+  salesTrend: SalesPoint[];
+  suppliers: SupplierShelfShare[];
+};
+export type ShelfSection =
+  "spirits" | "wine" | "beer" | "cooler" | "display" | "back_bar";
+export type CaseUnit = "nine_litre" | "beer_equivalent";
+export type SalesFigures = {
+  cases: number;
+  lastYearCases: number;
+  amount: number;
+  lastYearAmount: number;
+  pointsOfDistribution: number;
+  accountsBuying: number;
+  lastYearAccountsBuying: number;
+  newPlacements: number;
+  lostPlacements: number;
+};
+export type RowSalesFigures = {
+  dimension: Dimension;
+  id: string | null;
+  name: string | null;
+  figures: SalesFigures;
+};
+export type BrandSales = {
+  name: string;
+  cases: number;
+  lastYearCases: number;
+};
+export type AccountSalesRank = {
+  name: string;
+  cases: number;
+  lastYearCases: number;
+  id: string;
+};
+export type SalesReport = {
+  period: ReportPeriod;
+  breadcrumbs: Group[];
+  groupBy: Dimension;
+  totals: SalesFigures;
+  rows: RowSalesFigures[];
+  rowCount: number;
+  salesTrend: SalesPoint[];
+  topBrands: BrandSales[];
+  decliningBrands: BrandSales[];
+  topAccounts: AccountSalesRank[];
+  decliningAccounts: AccountSalesRank[];
+};
+export type ShelfFigures = {
+  facings: number;
+  totalFacings: number;
+  previousFacings: number;
+  previousTotalFacings: number;
+  photographedAccountCount: number;
+};
+export type ShelfFiguresRead = {
+  facings: number;
+  totalFacings: number;
+  previousFacings: number;
+  previousTotalFacings: number;
+  photographedAccountCount: number;
+  shareOfShelf: number | null;
+  previousShareOfShelf: number | null;
+};
+export type RowShelfFigures = {
+  dimension: Dimension;
+  id: string | null;
+  name: string | null;
+  figures: ShelfFigures;
+};
+export type RowShelfFiguresRead = {
+  dimension: Dimension;
+  id: string | null;
+  name: string | null;
+  figures: ShelfFiguresRead;
+};
+export type SharePoint = {
+  startDate: string;
+  share: number | null;
+};
+export type BrandShelfShare = {
+  name: string;
+  isCompetitor: boolean;
+  share: number;
+};
+export type AccountShelfRank = {
+  id: string;
+  name: string;
+  facings: number;
+  totalFacings: number;
+};
+export type ShelfReport = {
+  period: ReportPeriod;
+  breadcrumbs: Group[];
+  groupBy: Dimension;
+  totals: ShelfFigures;
+  rows: RowShelfFigures[];
+  rowCount: number;
+  shareTrend: SharePoint[];
+  suppliers: SupplierShelfShare[];
+  brands: BrandShelfShare[];
+  weakestAccounts: AccountShelfRank[];
+};
+export type ShelfReportRead = {
+  period: ReportPeriod;
+  breadcrumbs: Group[];
+  groupBy: Dimension;
+  totals: ShelfFiguresRead;
+  rows: RowShelfFiguresRead[];
+  rowCount: number;
+  shareTrend: SharePoint[];
+  suppliers: SupplierShelfShare[];
+  brands: BrandShelfShare[];
+  weakestAccounts: AccountShelfRank[];
+};
+export type ExecutionFigures = {
+  coveredAccountCount: number;
+  activeAccountCount: number;
+  doneObjectiveCount: number;
+  eligibleObjectiveCount: number;
+  surveyCount: number;
+  presentationCount: number;
+  presentationSeconds: number;
+};
+export type ExecutionFiguresRead = {
+  coveredAccountCount: number;
+  activeAccountCount: number;
+  doneObjectiveCount: number;
+  eligibleObjectiveCount: number;
+  surveyCount: number;
+  presentationCount: number;
+  presentationSeconds: number;
+  coverage: number | null;
+  objectivesDone: number | null;
+};
+export type RowExecutionFigures = {
+  dimension: Dimension;
+  id: string | null;
+  name: string | null;
+  figures: ExecutionFigures;
+};
+export type RowExecutionFiguresRead = {
+  dimension: Dimension;
+  id: string | null;
+  name: string | null;
+  figures: ExecutionFiguresRead;
+};
+export type ObjectiveRank = {
+  doneObjectiveCount: number;
+  eligibleObjectiveCount: number;
+  id: string;
+  name: string;
+};
+export type ObjectiveRankRead = {
+  doneObjectiveCount: number;
+  eligibleObjectiveCount: number;
+  id: string;
+  name: string;
+  objectivesDone: number | null;
+};
+export type UsageCount = {
+  id: string;
+  name: string;
+  count: number;
+};
+export type ExecutionReport = {
+  period: ReportPeriod;
+  breadcrumbs: Group[];
+  groupBy: Dimension;
+  totals: ExecutionFigures;
+  rows: RowExecutionFigures[];
+  rowCount: number;
+  objectives: ObjectiveRank[];
+  surveys: UsageCount[];
+  documents: UsageCount[];
+};
+export type ExecutionReportRead = {
+  period: ReportPeriod;
+  breadcrumbs: Group[];
+  groupBy: Dimension;
+  totals: ExecutionFiguresRead;
+  rows: RowExecutionFiguresRead[];
+  rowCount: number;
+  objectives: ObjectiveRankRead[];
+  surveys: UsageCount[];
+  documents: UsageCount[];
+};
+export type TeamFigures = {
+  coveredAccountCount: number;
+  activeAccountCount: number;
+  visitCount: number;
+  visitSeconds: number;
+  flaggedVisitCount: number;
+  plannedVisitCount: number;
+  visitedAsPlannedCount: number;
+  callCount: number;
+  callSeconds: number;
+  doneActionCount: number;
+};
+export type TeamFiguresRead = {
+  coveredAccountCount: number;
+  activeAccountCount: number;
+  visitCount: number;
+  visitSeconds: number;
+  flaggedVisitCount: number;
+  plannedVisitCount: number;
+  visitedAsPlannedCount: number;
+  callCount: number;
+  callSeconds: number;
+  doneActionCount: number;
+  coverage: number | null;
+  visitsToPlan: number | null;
+  averageVisitSeconds: number | null;
+};
+export type RowTeamFigures = {
+  dimension: Dimension;
+  id: string | null;
+  name: string | null;
+  figures: TeamFigures;
+};
+export type RowTeamFiguresRead = {
+  dimension: Dimension;
+  id: string | null;
+  name: string | null;
+  figures: TeamFiguresRead;
+};
+export type VisitPoint = {
+  startDate: string;
+  visitCount: number;
+  plannedVisitCount: number;
+};
+export type TeamReport = {
+  period: ReportPeriod;
+  breadcrumbs: Group[];
+  groupBy: Dimension;
+  totals: TeamFigures;
+  rows: RowTeamFigures[];
+  rowCount: number;
+  visitTrend: VisitPoint[];
+};
+export type TeamReportRead = {
+  period: ReportPeriod;
+  breadcrumbs: Group[];
+  groupBy: Dimension;
+  totals: TeamFiguresRead;
+  rows: RowTeamFiguresRead[];
+  rowCount: number;
+  visitTrend: VisitPoint[];
 };
 export type DocumentKind = "pitchbook" | "sell_sheet" | "other";
 export type DocumentRead = {
@@ -1764,6 +2418,27 @@ export type AccountSales = {
   /** Null when the account has no sales lines. */
   summary: SalesSummary | null;
 };
+export type SavedFilterKind = "accounts" | "dashboard";
+export type SavedFilterRead = {
+  id: string;
+  kind: SavedFilterKind;
+  name: string;
+  criteria: {
+    [key: string]: string | number | boolean | string[] | null;
+  };
+};
+export type PageSavedFilterRead = {
+  items: SavedFilterRead[];
+  nextCursor: string | null;
+};
+export type SavedFilterCreate = {
+  id?: string;
+  kind: SavedFilterKind;
+  name: string;
+  criteria: {
+    [key: string]: string | number | boolean | string[] | null;
+  };
+};
 export type VisitStatus = "open" | "completed" | "abandoned";
 export type VisitRead = {
   id: string;
@@ -1794,6 +2469,7 @@ export type ChangedRecords = {
   markets: MarketRead[];
   plannedVisits: PlannedVisitRead[];
   dayNotes: DayNoteRead[];
+  savedFilters: SavedFilterRead[];
   users: UserRead[];
   visits: VisitRead[];
 };
@@ -1813,6 +2489,7 @@ export type CollectionName =
   | "markets"
   | "plannedVisits"
   | "dayNotes"
+  | "savedFilters"
   | "users"
   | "visits";
 export type Deletion = {
@@ -1893,6 +2570,13 @@ export const {
   useListSuppliersQuery,
   useListDistributorsQuery,
   useListProductsQuery,
+  useGetDashboardEmbedQuery,
+  useCreateReportTokenMutation,
+  useGetOverviewReportQuery,
+  useGetSalesReportQuery,
+  useGetShelfReportQuery,
+  useGetExecutionReportQuery,
+  useGetTeamReportQuery,
   useCreateDocumentMutation,
   useListDocumentsQuery,
   useUpdateDocumentMutation,
@@ -1923,6 +2607,9 @@ export const {
   useReorderDayMutation,
   useSaveDayNoteMutation,
   useGetAccountSalesQuery,
+  useListSavedFiltersQuery,
+  useCreateSavedFilterMutation,
+  useDeleteSavedFilterMutation,
   useListChangesQuery,
   useGetMeQuery,
   useUpdateMeMutation,

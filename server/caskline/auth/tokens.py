@@ -1,4 +1,4 @@
-"""Signed access and refresh tokens. Each names a session, which every request then checks."""
+"""Signed access, refresh and report tokens. Each names a session, which every request checks."""
 
 import hashlib
 import secrets
@@ -13,12 +13,13 @@ from caskline.core.clock import get_current_time
 from caskline.core.errors import UnauthorizedError
 from caskline.core.settings import get_settings
 
-TokenKind = Literal["access", "refresh"]
+TokenKind = Literal["access", "refresh", "report"]
 
 ALGORITHM = "HS256"
 LIFETIMES: dict[TokenKind, timedelta] = {
     "access": timedelta(minutes=15),
     "refresh": timedelta(days=7),
+    "report": timedelta(hours=8),
 }
 
 

@@ -108,6 +108,10 @@ class VisitFigures(ResponseSchema):
     def visits_to_plan(self) -> float | None:
         return divide(self.visited_as_planned_count, self.planned_visit_count)
 
+    @computed_field
+    def average_visit_seconds(self) -> float | None:
+        return divide(self.visit_seconds, self.visit_count)
+
 
 class ObjectiveFigures(ResponseSchema):
     """Counts of account and objective pairs."""
@@ -277,5 +281,3 @@ class ReportTokenRequest(RequestSchema):
 
 class ReportToken(ResponseSchema):
     report_token: str
-    # The user's language, for a page that is open outside the app.
-    language: str

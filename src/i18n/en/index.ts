@@ -15,6 +15,7 @@ import { photos } from './photos';
 import { plan } from './plan';
 import { profile } from './profile';
 import { sales } from './sales';
+import { savedFilters } from './savedFilters';
 import { shelf } from './shelf';
 import { surveys } from './surveys';
 import { sync } from './sync';
@@ -39,6 +40,7 @@ export const en = {
   plan,
   profile,
   sales,
+  savedFilters,
   shelf,
   surveys,
   sync,

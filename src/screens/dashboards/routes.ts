@@ -1,13 +1,14 @@
+import type { DashboardView } from '../../features/dashboards/view';
 import type { RouteTable } from '../../navigation';
-import { UnbuiltScreen } from '../../navigation/UnbuiltScreen';
+import { DashboardsScreen } from './DashboardsScreen';
 
 export type DashboardsParams = {
-  Dashboards: undefined;
+  Dashboards: DashboardView | undefined;
 };
 
 export const dashboardsRoutes: RouteTable<DashboardsParams> = {
   Dashboards: {
-    component: UnbuiltScreen,
+    component: DashboardsScreen,
     path: 'dashboards',
     section: 'Dashboards',
     access: 'everyone',

@@ -36,6 +36,8 @@ from caskline.dashboards.schemas import (
 from caskline.dashboards.sums import ColumnBatches, GroupedSums
 
 BATCH_SIZE = 500
+# One for each of the chart colours; the last colour is for the remainder.
+SUPPLIER_COUNT = 4
 NO_BUCKET = -1
 
 
@@ -168,7 +170,7 @@ class ShelfScan:
                 id=supplier_id, name=name, is_competitor=is_competitor, share=count / total_facings
             )
             for (supplier_id, name, is_competitor), count in facings_by_supplier.most_common(
-                RANKING_LENGTH - 1
+                SUPPLIER_COUNT
             )
         ]
         return sorted(suppliers, key=lambda supplier: supplier.is_competitor)

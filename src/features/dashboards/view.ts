@@ -1,0 +1,151 @@
+import moment from 'moment';
+import { z } from 'zod';
+import type { GetOverviewReportApiArg } from '../../services/generatedApi';
+
+export const REPORT_NAMES = ['overview', 'sales', 'shelf', 'execution', 'team'] as const;
+export const DIMENSIONS = ['market', 'distributor', 'rep', 'account'] as const;
+export const RANGE_NAMES = [
+  'thisWeek',
+  'last30Days',
+  'last90Days',
+  'thisMonth',
+  'lastMonth',
+  'yearToDate',
+  'last12Months',
+  'lastYear',
+  'custom',
+] as const;
+export const CHANNELS = ['on_premise', 'off_premise'] as const;
+export const TIERS = ['A', 'B', 'C'] as const;
+export const CATEGORIES = ['spirits', 'wine', 'beer', 'rtd', 'non_alc'] as const;
+export const SECTIONS = ['spirits', 'wine', 'beer', 'cooler', 'display', 'back_bar'] as const;
+export const CASE_UNITS = ['nine_litre', 'beer_equivalent'] as const;
+
+/** The filter value that selects accounts without a distributor or without an owner. */
+export const UNASSIGNED = 'none';
+
+const DATE_FORMAT = 'YYYY-MM-DD';
+
+/** A view comes from a URL or a saved filter, so an invalid field is dropped and the rest kept. */
+function optional<Schema extends z.ZodType>(schema: Schema) {
+  return schema.optional().catch(undefined);
+}
+
+const filtersSchema = z.object({
+  marketId: optional(z.guid()),
+  supplierId: optional(z.guid()),
+  distributorId: optional(z.guid().or(z.literal(UNASSIGNED))),
+  repId: optional(z.guid().or(z.literal(UNASSIGNED))),
+  channel: optional(z.enum(CHANNELS)),
+  tier: optional(z.enum(TIERS)),
+  category: optional(z.enum(CATEGORIES)),
+  brand: optional(z.string().min(1)),
+  section: optional(z.enum(SECTIONS)),
+  caseUnit: optional(z.enum(CASE_UNITS)),
+  range: optional(z.enum(RANGE_NAMES)),
+  startDate: optional(z.iso.date()),
+  endDate: optional(z.iso.date()),
+});
+
+const viewSchema = filtersSchema.extend({
+  report: optional(z.enum(REPORT_NAMES)),
+  groupBy: optional(z.enum(DIMENSIONS)),
+});
+
+export type ReportName = (typeof REPORT_NAMES)[number];
+export type Dimension = (typeof DIMENSIONS)[number];
+export type RangeName = (typeof RANGE_NAMES)[number];
+export type DashboardFilters = z.infer<typeof filtersSchema>;
+/** Everything that selects what the dashboard shows. An absent field takes its default. */
+export type DashboardView = z.infer<typeof viewSchema>;
+export type ReportQuery = GetOverviewReportApiArg;
+
+export const DEFAULT_REPORT: ReportName = 'overview';
+export const DEFAULT_RANGE: RangeName = 'last12Months';
+
+export function parseView(value: unknown): DashboardView {
+  return viewSchema.catch({}).parse(value);
+}
+
+export function parseFilters(value: unknown): DashboardFilters {
+  return filtersSchema.catch({}).parse(value);
+}
+
+function getRangeBounds(range: Exclude<RangeName, 'custom'>, today: string) {
+  const date = () => moment(today, DATE_FORMAT);
+  switch (range) {
+    case 'thisWeek':
+      return [date().startOf('isoWeek'), date()];
+    case 'last30Days':
+      return [date().subtract(29, 'days'), date()];
+    case 'last90Days':
+      return [date().subtract(89, 'days'), date()];
+    case 'thisMonth':
+      return [date().startOf('month'), date()];
+    case 'lastMonth':
+      return [date().subtract(1, 'month').startOf('month'), date().date(0)];
+    case 'yearToDate':
+      return [date().startOf('year'), date()];
+    case 'last12Months':
+      return [date().subtract(11, 'months').startOf('month'), date()];
+    case 'lastYear':
+      return [date().subtract(1, 'year').startOf('year'), date().dayOfYear(0)];
+  }
+}
+
+export function getToday(): string {
+  return moment().format(DATE_FORMAT);
+}
+
+/** Returns the inclusive dates of the range in `filters`, counted back from `today`. */
+export function resolveDates(filters: DashboardFilters, today: string) {
+  const { range = DEFAULT_RANGE, startDate, endDate } = filters;
+  if (range === 'custom' && startDate && endDate) {
+    return { startDate, endDate };
+  }
+  const [start, end] = getRangeBounds(range === 'custom' ? 'last12Months' : range, today);
+  return { startDate: start.format(DATE_FORMAT), endDate: end.format(DATE_FORMAT) };
+}
+
+/** Returns the chosen grouping, or else the level below the deepest drill-down filter. */
+export function resolveDimension(view: DashboardView): Dimension {
+  if (view.groupBy) {
+    return view.groupBy;
+  }
+  if (view.repId) {
+    return 'account';
+  }
+  if (view.distributorId || view.report === 'team') {
+    return 'rep';
+  }
+  return view.marketId ? 'distributor' : 'market';
+}
+
+/** Case equivalents apply only to beer. */
+export function resolveCaseUnit({ category, caseUnit }: DashboardFilters) {
+  return category === 'beer' && caseUnit ? caseUnit : 'nine_litre';
+}
+
+export function buildReportQuery(view: DashboardView, today: string): ReportQuery {
+  return {
+    ...resolveDates(view, today),
+    groupBy: resolveDimension(view),
+    marketId: view.marketId,
+    supplierId: view.supplierId,
+    distributorId: view.distributorId,
+    repId: view.repId,
+    channel: view.channel,
+    tier: view.tier,
+    category: view.category,
+    brand: view.brand,
+    section: view.section,
+    caseUnit: resolveCaseUnit(view),
+  };
+}
+
+/** Returns `view` without its undefined fields, which a URL would spell out. */
+export function omitUnsetFields<View extends DashboardView>(view: View): View {
+  return Object.fromEntries(
+    Object.entries(view).filter(([, value]) => value !== undefined),
+  ) as View;
+}

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { ChipRow, SegmentedControl, Tabs } from '../../../components';
+import {
+  DEFAULT_REPORT,
+  omitUnsetFields,
+  parseFilters,
+  REPORT_NAMES,
+  type ReportName,
+} from '../../../features/dashboards/view';
+import { useBreakpoint } from '../../../theme';
+import { SavedFiltersChip } from '../../savedFilters/SavedFiltersChip';
+import { FilterChips } from './FilterChips';
+import type { ViewControlProps } from './ViewControlProps';
+
+const MIN_HEIGHT_FOR_WRAPPING = 600;
+
+/** Two rows on a phone; one scrolling row in landscape; one wrapping row on a desktop. */
+export function DashboardToolbar({ view, onChange }: ViewControlProps) {
+  const { t } = useTranslation();
+  const { isMedium, isWide } = useBreakpoint();
+  const { height } = useWindowDimensions();
+  const reportProps = {
+    options: REPORT_NAMES.map(value => ({ value, label: t(`dashboards.reports.${value}`) })),
+    value: view.report ?? DEFAULT_REPORT,
+    onChange: (report: ReportName) => onChange({ ...view, report, groupBy: undefined }),
+  };
+  const isWrapping = isMedium && height >= MIN_HEIGHT_FOR_WRAPPING;
+  return (
+    <>
+      {!isMedium && <Tabs {...reportProps} />}
+      <View className={isWide && isWrapping ? 'px-6 pb-4 pt-5' : 'px-4 py-3'}>
+        <ChipRow isWrapping={isWrapping}>
+          {isMedium && (
+            <SegmentedControl
+              {...reportProps}
+              accessibilityLabel={t('dashboards.report')}
+              className="mr-auto"
+            />
+          )}
+          <FilterChips view={view} onChange={onChange} />
+          <SavedFiltersChip
+            kind="dashboard"
+            criteria={omitUnsetFields(parseFilters(view))}
+            onApply={criteria => onChange({ ...parseFilters(criteria), report: view.report })}
+          />
+        </ChipRow>
+      </View>
+    </>
+  );
+}

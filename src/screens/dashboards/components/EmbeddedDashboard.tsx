@@ -1,0 +1,105 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ErrorState } from '../../../components';
+import { parsePageMessage, type HostState } from '../../../features/dashboards/messages';
+import { useDataVersion } from '../../../features/dashboards/useDataVersion';
+import type { DashboardView } from '../../../features/dashboards/view';
+import { useAppDispatch, useReportActivity } from '../../../hooks';
+import { usePlatform, type WebViewHandle } from '../../../platform';
+import { generatedApi } from '../../../services/generatedApi';
+import { useTheme } from '../../../theme';
+import { DashboardSkeleton } from './DashboardSkeleton';
+
+export const LOAD_TIMEOUT_MS = 30_000;
+
+interface EmbeddedDashboardProps {
+  view: DashboardView;
+  onChangeView(view: DashboardView): void;
+  onOpenAccount(accountId: string): void;
+}
+
+/** An embed URL works once, so every load of the page mounts a new `DashboardFrame`. */
+export function EmbeddedDashboard(props: EmbeddedDashboardProps) {
+  const [loadCount, setLoadCount] = useState(0);
+  return <DashboardFrame key={loadCount} {...props} onReload={() => setLoadCount(loadCount + 1)} />;
+}
+
+function DashboardFrame({
+  view,
+  onChangeView,
+  onOpenAccount,
+  onReload,
+}: EmbeddedDashboardProps & { onReload(): void }) {
+  const { t, i18n } = useTranslation();
+  const { WebView } = usePlatform();
+  const { scheme } = useTheme();
+  const dispatch = useAppDispatch();
+  const reportActivity = useReportActivity();
+  const dataVersion = useDataVersion(useIsFocused());
+  const webViewRef = useRef<WebViewHandle>(null);
+  const [url, setUrl] = useState<string | null>(null);
+  const [status, setStatus] = useState<'loading' | 'ready' | 'failed'>('loading');
+
+  useEffect(() => {
+    const options = { subscribe: false, forceRefetch: true };
+    dispatch(generatedApi.endpoints.getDashboardEmbed.initiate(undefined, options))
+      .unwrap()
+      .then(
+        embed => setUrl(embed.url),
+        () => setStatus('failed'),
+      );
+  }, [dispatch]);
+
+  useEffect(() => {
+    if (status !== 'loading') {
+      return undefined;
+    }
+    const timer = setTimeout(() => setStatus('failed'), LOAD_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [status]);
+
+  const language = i18n.language === 'es' ? 'es' : 'en';
+  useEffect(() => {
+    if (status === 'ready') {
+      const state: HostState = { view, colorScheme: scheme, language, dataVersion };
+      webViewRef.current?.postMessage(JSON.stringify(state));
+    }
+  }, [status, view, scheme, language, dataVersion]);
+
+  function handleMessage(text: string) {
+    const message = parsePageMessage(text);
+    switch (message?.type) {
+      case 'ready':
+        return setStatus('ready');
+      case 'expired':
+        // Reloading a page that never worked could repeat without end.
+        return status === 'ready' ? onReload() : setStatus('failed');
+      case 'input':
+        return reportActivity();
+      case 'changeView':
+        return onChangeView(message.view);
+      case 'openAccount':
+        return onOpenAccount(message.accountId);
+    }
+  }
+
+  if (status === 'failed') {
+    return <ErrorState message={t('dashboards.loadFailed')} onRetry={onReload} />;
+  }
+  return (
+    <View className="flex-1">
+      {url && (
+        <WebView
+          ref={webViewRef}
+          url={url}
+          title={t('dashboards.report')}
+          onMessage={handleMessage}
+          onError={() => setStatus('failed')}
+        />
+      )}
+      {status === 'loading' && <DashboardSkeleton />}
+    </View>
+  );
+}

@@ -1,0 +1,101 @@
+import { useEffect, useLayoutEffect, useState, type ComponentType } from 'react';
+import { useDispatch } from 'react-redux';
+import type { HostState } from '../../src/features/dashboards/messages';
+import {
+  buildReportQuery,
+  DEFAULT_REPORT,
+  getToday,
+  type ReportName,
+  type ReportQuery,
+} from '../../src/features/dashboards/view';
+import { getDeviceLanguage } from '../../src/i18n/i18n';
+import { I18nProvider } from '../../src/i18n/I18nProvider';
+import { useFormatters } from '../../src/i18n/useFormatters';
+import { generatedApi } from '../../src/services/generatedApi';
+import { applyColorScheme, getPalette, getSystemColorScheme } from './appearance';
+import type { Host } from './host';
+import { createMeasureFormats } from './measureFormats';
+import { PageContext, type Page } from './PageContext';
+import { ExecutionReport } from './reports/ExecutionReport';
+import { OverviewReport } from './reports/OverviewReport';
+import { SalesReport } from './reports/SalesReport';
+import { ShelfReport } from './reports/ShelfReport';
+import { TeamReport } from './reports/TeamReport';
+
+const REPORTS: Record<ReportName, ComponentType<{ query: ReportQuery }>> = {
+  overview: OverviewReport,
+  sales: SalesReport,
+  shelf: ShelfReport,
+  execution: ExecutionReport,
+  team: TeamReport,
+};
+
+function createStandaloneState(): HostState {
+  return {
+    view: {},
+    colorScheme: getSystemColorScheme(),
+    language: getDeviceLanguage(),
+    dataVersion: 0,
+  };
+}
+
+/** The host owns the view. Without a host, the page shows the overview and drills down itself. */
+export function DashboardPage({ host }: { host: Host | null }) {
+  const [state, setState] = useState(host ? null : createStandaloneState);
+
+  useEffect(() => {
+    const unsubscribe = host?.subscribe(setState);
+    host?.send({ type: 'ready' });
+    return unsubscribe;
+  }, [host]);
+
+  if (!state) {
+    return null;
+  }
+  return (
+    <I18nProvider language={state.language}>
+      <CurrentReport
+        state={state}
+        changeView={view =>
+          host ? host.send({ type: 'changeView', view }) : setState({ ...state, view })
+        }
+        openAccount={accountId => host?.send({ type: 'openAccount', accountId })}
+      />
+    </I18nProvider>
+  );
+}
+
+interface CurrentReportProps extends Pick<Page, 'changeView' | 'openAccount'> {
+  state: HostState;
+}
+
+function CurrentReport({ state, ...actions }: CurrentReportProps) {
+  const { view, colorScheme, language, dataVersion } = state;
+  const dispatch = useDispatch();
+  const formats = createMeasureFormats(useFormatters());
+  const [initialDataVersion] = useState(dataVersion);
+
+  useLayoutEffect(() => {
+    applyColorScheme(colorScheme);
+    document.documentElement.lang = language;
+  }, [colorScheme, language]);
+
+  useEffect(() => {
+    if (dataVersion !== initialDataVersion) {
+      dispatch(generatedApi.util.invalidateTags(['reports']));
+    }
+  }, [dataVersion, initialDataVersion, dispatch]);
+
+  useEffect(() => {
+    window.scrollTo(0, 0);
+  }, [view.report, view.marketId, view.distributorId, view.repId]);
+
+  const Report = REPORTS[view.report ?? DEFAULT_REPORT];
+  return (
+    <PageContext.Provider value={{ view, formats, palette: getPalette(colorScheme), ...actions }}>
+      <main className="page">
+        <Report query={buildReportQuery(view, getToday())} />
+      </main>
+    </PageContext.Provider>
+  );
+}
