@@ -3,6 +3,7 @@ import { mkdirSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import testLogins from '../testLogins.json';
 import {
+  buildDashboardPage,
   createStack,
   DATABASE_URL,
   listServerProcesses,
@@ -31,6 +32,7 @@ function printTestLogins(): void {
 requireServerEnvironment();
 mkdirSync(stack.dataDirectory, { recursive: true });
 runStep(stack, `${PYTHON} -m caskline_dev.prepare_database ${options.reset ? '--reset' : ''}`);
+buildDashboardPage(stack);
 
 startProcesses(stack, [
   ...listServerProcesses(stack),

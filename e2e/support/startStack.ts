@@ -5,6 +5,7 @@
 import { mkdirSync, rmSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import {
+  buildDashboardPage,
   listServerProcesses,
   PYTHON,
   requireServerEnvironment,
@@ -26,6 +27,7 @@ if (!options.watch) {
 }
 mkdirSync(stack.dataDirectory, { recursive: true });
 runStep(stack, `${PYTHON} -m caskline_dev.prepare_database ${options.watch ? '' : '--reset'}`);
+buildDashboardPage(stack);
 
 startProcesses(stack, [
   ...listServerProcesses(stack),

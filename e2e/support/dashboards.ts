@@ -1,0 +1,5 @@
+import type { Page } from '@playwright/test';
+
+export function getDashboardFrame(page: Page) {
+  return page.frameLocator('iframe[title="Report"]');
+}
