@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../overlay/ConfirmDialog';
+import { useConfirm } from '../overlay/ChoiceDialog';
 
 /** Returns a function that resolves to true if the user agrees to discard unsaved input. */
 export function useConfirmDiscard() {

@@ -1,6 +1,6 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { ConfirmContext, ConfirmDialog, useConfirmState } from './ConfirmDialog';
+import { ChoiceContext, ChoiceDialog, useChoiceState } from './ChoiceDialog';
 import { LayerStack } from './LayerStack';
 import { LayerContext, type Layer } from './Portal';
 import { Toast, ToastContext, useToastState } from './Toast';
@@ -15,7 +15,7 @@ interface OverlayProviderProps {
 export function OverlayProvider({ children, isSuspended = false }: OverlayProviderProps) {
   const [layersById, setLayersById] = useState<ReadonlyMap<string, Layer>>(new Map());
   const { toast, showToast, hideToast } = useToastState();
-  const { request, requestConfirmation, answerRequest } = useConfirmState();
+  const { request, requestChoice, answerRequest } = useChoiceState();
 
   const setLayer = useCallback((id: string, layer: Layer | null) => {
     setLayersById(current => {
@@ -31,19 +31,19 @@ export function OverlayProvider({ children, isSuspended = false }: OverlayProvid
   return (
     <LayerContext.Provider value={setLayer}>
       <ToastContext.Provider value={showToast}>
-        <ConfirmContext.Provider value={requestConfirmation}>
+        <ChoiceContext.Provider value={requestChoice}>
           <View className="flex-1">
             <View className="flex-1" aria-hidden={layers.length > 0}>
               {children}
             </View>
-            {request && <ConfirmDialog request={request} onAnswer={answerRequest} />}
+            {request && <ChoiceDialog request={request} onAnswer={answerRequest} />}
             {layers.length > 0 ? (
               <LayerStack layers={layers}>{toastElement}</LayerStack>
             ) : (
               toastElement
             )}
           </View>
-        </ConfirmContext.Provider>
+        </ChoiceContext.Provider>
       </ToastContext.Provider>
     </LayerContext.Provider>
   );

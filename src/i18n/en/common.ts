@@ -85,6 +85,7 @@ export const common = {
     tooLong: 'This is too long.',
   },
   states: {
+    noAppForLink: 'No app on this device can open that.',
     deniedTitle: 'You do not have access',
     deniedMessage: 'Ask your admin if you need this page.',
     errorTitle: 'That did not load',

@@ -1,1 +1,14 @@
-export const map = {};
+export const map = {
+  label: 'Map of accounts',
+  pin: '{{name}}, {{status}}',
+  approximatePin: '{{name}}, {{status}}, approximate position',
+  cluster_one: 'Group of {{count, number}} account',
+  cluster_other: 'Group of {{count, number}} accounts',
+  sharedPinTitle: 'Accounts at this spot',
+  approximate: 'Approximate',
+  myPosition: 'Go to my position',
+  showAll: 'Fit all accounts',
+  locationDenied: 'Location access is off, so the map cannot show your position.',
+  openSettings: 'Settings',
+  unavailable: 'The map is not available right now. Your accounts are listed below.',
+};

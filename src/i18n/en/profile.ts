@@ -1,1 +1,22 @@
-export const profile = {};
+export const profile = {
+  title: 'Profile',
+  details: 'Your details',
+  email: 'E-mail',
+  organization: 'Organization',
+  markets: 'Markets',
+  allMarkets: 'All markets',
+  admin: 'Admin',
+  preferences: 'Preferences',
+  language: 'Language',
+  languages: { en: 'English', es: 'Español' },
+  theme: 'Theme',
+  themes: { system: 'System', light: 'Light', dark: 'Dark' },
+  security: 'Security and sync',
+  changePassword: 'Change password',
+  lockAfter: 'The app locks after {{duration}} without use.',
+  pendingChanges: 'Pending changes',
+  pendingCount_one: '{{count}} change is waiting to sync.',
+  pendingCount_other: '{{count}} changes are waiting to sync.',
+  allSynced: 'Everything is synced.',
+  version: 'Caskline {{version}}',
+};

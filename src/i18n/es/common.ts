@@ -87,6 +87,7 @@ export const common: typeof english = {
     tooLong: 'Es demasiado largo.',
   },
   states: {
+    noAppForLink: 'Ninguna app de este dispositivo puede abrirlo.',
     deniedTitle: 'No tienes acceso',
     deniedMessage: 'Habla con tu administrador si necesitas esta página.',
     errorTitle: 'No se pudo cargar',
