@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { toApiError } from '../services/apiError';
+import { isUnreachable, toApiError } from '../services/apiError';
 import { ErrorState, OfflineState } from './EmptyState';
 import type { IconName } from './Icon';
 import { SkeletonList } from './Skeleton';
@@ -26,7 +26,7 @@ export function QueryState<Data>({
   const data = query.error ? query.currentData : query.data;
   if (data !== undefined) return children(data);
   if (!query.error) return skeleton ?? <SkeletonList rowCount={isCompact ? 2 : 4} />;
-  return toApiError(query.error).code === 'network_error' ? (
+  return isUnreachable(toApiError(query.error)) ? (
     <OfflineState icon={offlineIcon} onRetry={query.refetch} isCompact={isCompact} />
   ) : (
     <ErrorState onRetry={query.refetch} isCompact={isCompact} />

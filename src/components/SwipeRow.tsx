@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -20,10 +20,13 @@ interface SwipeRowProps {
   actions: SwipeAction[];
   /** Needs an opaque background, which covers the actions. */
   children: ReactNode;
+  /** In a recycling list, the id of the item. The row closes when it changes. */
+  recycleKey?: string;
 }
 
-export function SwipeRow({ actions, children }: SwipeRowProps) {
+export function SwipeRow({ actions, children, recycleKey }: SwipeRowProps) {
   const swipeableRef = useRef<SwipeableMethods>(null);
+  useEffect(() => () => swipeableRef.current?.reset(), [recycleKey]);
   const renderActions = () => (
     <View aria-hidden className="flex-row gap-2 pl-2">
       {actions.map(({ label, icon, tone = 'primary', onPress }) => (

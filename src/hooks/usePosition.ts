@@ -41,7 +41,11 @@ export function usePosition() {
     [location, readPosition],
   );
 
-  return { position, isDenied: permission === 'denied' || permission === 'unavailable', requestPosition };
+  return {
+    position,
+    isDenied: permission === 'denied' || permission === 'unavailable',
+    requestPosition,
+  };
 }
 
 export type PositionState = ReturnType<typeof usePosition>;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar, Button, Icon, joinClasses, Logo, Text } from '../components';
-import { useCurrentUser, useOrg } from '../hooks/useIdentity';
+import { useCurrentUser, useOrg } from '../hooks';
 import { useSignOut } from '../screens/auth/useSignOut';
 import { useBreakpoint } from '../theme';
 import { hasAccess } from './access';

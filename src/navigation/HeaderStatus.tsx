@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, Text } from '../components';
-import { useIsOnline } from '../hooks/useIsOnline';
-import { useRecords } from '../hooks/useRecords';
+import { useIsOnline, useRecords } from '../hooks';
 import { useTheme } from '../theme';
 import { useAppNavigation } from './hooks';
 

@@ -2,7 +2,7 @@ import { DrawerActions } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen, ScreenFrameContext, type ScreenFrame } from '../components';
-import { useCurrentUser } from '../hooks/useIdentity';
+import { useCurrentUser } from '../hooks';
 import { PendingBar } from '../screens/sync/PendingBar';
 import { useBreakpoint } from '../theme';
 import { hasAccess } from './access';

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon, joinClasses, Text } from '../components';
-import { useCurrentUser } from '../hooks/useIdentity';
+import { useCurrentUser } from '../hooks';
 import { useHasRoomForTabBar, useOpenSection } from './hooks';
 import { getTabBarSections, getTabName, SECTION_ICONS } from './sections';
 

@@ -67,8 +67,10 @@ export const SHADOWS = {
   brand: { boxShadow: '0 8px 20px rgba(79, 70, 229, 0.38)' },
 };
 
-/** Window width in dp from which the drawer is permanent and lists sit beside their detail. */
+/** Window width in dp from which the drawer is permanent. */
 export const WIDE_BREAKPOINT = 900;
+/** Window width in dp from which a list and its detail both fit beside the drawer. */
+export const SPLIT_BREAKPOINT = 1024;
 /** Window width in dp from which sheets are dialogs and tables show their columns. */
 export const MEDIUM_BREAKPOINT = 640;
 

@@ -40,7 +40,11 @@ export function useConfirm() {
         title,
         message,
         choices: [
-          { value: 'cancel', label: cancelLabel ?? t('common.actions.cancel'), variant: 'secondary' },
+          {
+            value: 'cancel',
+            label: cancelLabel ?? t('common.actions.cancel'),
+            variant: 'secondary',
+          },
           { value: 'confirm', label: confirmLabel, variant: isDestructive ? 'danger' : 'primary' },
         ],
       });
@@ -78,7 +82,13 @@ interface ChoiceDialogProps {
 export const ChoiceDialog = memo(function ChoiceSheet({ request, onAnswer }: ChoiceDialogProps) {
   const isRow = request.choices.length <= 2;
   const buttons = request.choices.map(({ value, label, variant }) => (
-    <Button key={value} label={label} variant={variant} onPress={() => onAnswer(value)} className={isRow ? 'flex-1' : undefined} />
+    <Button
+      key={value}
+      label={label}
+      variant={variant}
+      onPress={() => onAnswer(value)}
+      className={isRow ? 'flex-1' : undefined}
+    />
   ));
   return (
     <Sheet

@@ -28,5 +28,6 @@ export function parseAccountFilters(criteria: object): AccountFilters {
 export const EMPTY_FILTERS = parseAccountFilters({});
 
 export function countActiveFilters(filters: AccountFilters): number {
-  return Object.values(filters).filter(value => (Array.isArray(value) ? value.length > 0 : value)).length;
+  return Object.values(filters).filter(value => (Array.isArray(value) ? value.length > 0 : value))
+    .length;
 }

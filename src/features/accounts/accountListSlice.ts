@@ -3,7 +3,10 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { EMPTY_FILTERS, type AccountFilters } from './accountFilters';
 import type { AccountSort } from './searchAccounts';
 
-const initialState: { filters: AccountFilters; sort: AccountSort } = { filters: EMPTY_FILTERS, sort: 'name' };
+const initialState: { filters: AccountFilters; sort: AccountSort } = {
+  filters: EMPTY_FILTERS,
+  sort: 'name',
+};
 
 /** The filters and sort order that the accounts list and the map share. */
 export const accountListSlice = createSlice({

@@ -17,13 +17,16 @@ function createCoordinateSchema(limit: number, message: string) {
   return z
     .string()
     .trim()
-    .refine(text => text === '' || (DECIMAL_PATTERN.test(text) && Math.abs(parseDecimal(text)) <= limit), message)
+    .refine(
+      text => text === '' || (DECIMAL_PATTERN.test(text) && Math.abs(parseDecimal(text)) <= limit),
+      message,
+    )
     .transform(text => (text === '' ? null : parseDecimal(text)));
 }
 
 function isValidPhone(phone: string): boolean {
   const digitCount = extractDigits(phone).length;
-  return PHONE_PATTERN.test(phone) && digitCount >= 7 && digitCount <= 15;
+  return PHONE_PATTERN.test(phone) && phone.length <= 40 && digitCount >= 7 && digitCount <= 15;
 }
 
 export const accountFormSchema = z
@@ -37,10 +40,16 @@ export const accountFormSchema = z
     marketId: z.string().min(1, REQUIRED),
     distributorIds: z.array(z.string()),
     ownerUserId: z.string().nullable(),
-    licenseNumber: z.string().trim().max(60, TOO_LONG).transform(toNullIfEmpty),
+    licenseNumber: z.string().trim().max(100, TOO_LONG).transform(toNullIfEmpty),
   })
-  .refine(({ lat, lng }) => lat !== null || lng === null, { path: ['lat'], message: 'accounts.validation.bothCoordinates' })
-  .refine(({ lat, lng }) => lng !== null || lat === null, { path: ['lng'], message: 'accounts.validation.bothCoordinates' });
+  .refine(({ lat, lng }) => lat !== null || lng === null, {
+    path: ['lat'],
+    message: 'accounts.validation.bothCoordinates',
+  })
+  .refine(({ lat, lng }) => lng !== null || lat === null, {
+    path: ['lng'],
+    message: 'accounts.validation.bothCoordinates',
+  });
 
 export type AccountFormInput = z.input<typeof accountFormSchema>;
 export type AccountFormValues = z.output<typeof accountFormSchema>;
@@ -75,6 +84,8 @@ export function findDuplicateAccount(
   const address = normalizeKey(candidate.address);
   return accounts.find(
     account =>
-      account.id !== candidate.id && normalizeKey(account.name) === name && normalizeKey(account.address) === address,
+      account.id !== candidate.id &&
+      normalizeKey(account.name) === name &&
+      normalizeKey(account.address) === address,
   );
 }

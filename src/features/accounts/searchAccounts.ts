@@ -23,8 +23,13 @@ export interface AccountSearch {
 
 type Predicate = (entry: IndexEntry) => boolean;
 
-function createQueryPredicate(index: AccountIndex, { query, additionalMatchIds }: AccountSearch): Predicate {
-  const terms = normalizeTerms(query).split(/[\s,]+/).filter(Boolean);
+function createQueryPredicate(
+  index: AccountIndex,
+  { query, additionalMatchIds }: AccountSearch,
+): Predicate {
+  const terms = normalizeTerms(query)
+    .split(/[\s,]+/)
+    .filter(Boolean);
   if (terms.length === 0) return () => true;
   const phoneDigits = PHONE_QUERY_PATTERN.test(query) ? extractDigits(query) : '';
   return ({ account, text }) => {
@@ -55,8 +60,10 @@ function createFilterPredicate({ filters, statusContext }: AccountSearch): Predi
     allowsValue(filters.ownerIds, account.ownerUserId) &&
     allowsAnyValue(filters.distributorIds, account.distributorIds) &&
     allowsAnyValue(filters.supplierIds, account.supplierIds) &&
-    (notVisitedDays === null || countDaysSince(lastVisitMs, statusContext.startOfTodayMs) >= notVisitedDays) &&
-    (statuses.length === 0 || statuses.includes(getVisitStatus(account, statusContext, lastVisitMs)));
+    (notVisitedDays === null ||
+      countDaysSince(lastVisitMs, statusContext.startOfTodayMs) >= notVisitedDays) &&
+    (statuses.length === 0 ||
+      statuses.includes(getVisitStatus(account, statusContext, lastVisitMs)));
 }
 
 /** Computes each key once. Entries with equal keys keep their order. */

@@ -7,6 +7,8 @@ export const CHANNELS = ['off_premise', 'on_premise'] as const satisfies Account
 export const TIERS = ['A', 'B', 'C'] as const satisfies Account['tier'][];
 
 /** True if the coordinates are the center of a postal code, city or market. */
-export function hasApproximateLocation({ locationPrecision }: Pick<Account, 'locationPrecision'>): boolean {
+export function hasApproximateLocation({
+  locationPrecision,
+}: Pick<Account, 'locationPrecision'>): boolean {
   return locationPrecision !== 'exact' && locationPrecision !== 'address';
 }

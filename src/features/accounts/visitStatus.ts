@@ -14,7 +14,9 @@ export interface VisitStatusContext {
   plannedTodayIds: ReadonlySet<string>;
 }
 
-export function getIntervalDaysByTier(org: RecordOf<'orgs'>): VisitStatusContext['intervalDaysByTier'] {
+export function getIntervalDaysByTier(
+  org: RecordOf<'orgs'>,
+): VisitStatusContext['intervalDaysByTier'] {
   return { A: org.visitIntervalDaysA, B: org.visitIntervalDaysB, C: org.visitIntervalDaysC };
 }
 

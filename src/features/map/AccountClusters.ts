@@ -38,13 +38,24 @@ export class AccountClusters {
     const latRadius = (region.latDelta * OVERSCAN_FACTOR) / 2;
     const lngRadius = (region.lngDelta * OVERSCAN_FACTOR) / 2;
     const features = this.index.getClusters(
-      [region.lng - lngRadius, region.lat - latRadius, region.lng + lngRadius, region.lat + latRadius],
+      [
+        region.lng - lngRadius,
+        region.lat - latRadius,
+        region.lng + lngRadius,
+        region.lat + latRadius,
+      ],
       Math.min(MAX_ZOOM, Math.floor(zoom)),
     );
     return features.map(({ properties, geometry }) => {
       if ('account' in properties) return { kind: 'account', account: properties.account };
       const [lng, lat] = geometry.coordinates;
-      return { kind: 'cluster', clusterId: properties.cluster_id, accountCount: properties.point_count, lat, lng };
+      return {
+        kind: 'cluster',
+        clusterId: properties.cluster_id,
+        accountCount: properties.point_count,
+        lat,
+        lng,
+      };
     });
   }
 

@@ -5,12 +5,18 @@ const MIN_SPAN_DEGREES = 0.02;
 const MARKET_SPAN_DEGREES = 0.3;
 const PADDING_FACTOR = 1.3;
 
-export function createRegionAround({ lat, lng }: Coordinates, spanDegrees = MARKET_SPAN_DEGREES): MapRegion {
+export function createRegionAround(
+  { lat, lng }: Coordinates,
+  spanDegrees = MARKET_SPAN_DEGREES,
+): MapRegion {
   return { lat, lng, latDelta: spanDegrees, lngDelta: spanDegrees };
 }
 
 /** Returns the padded region that contains every point, or null if there are none. */
-export function fitRegion(points: readonly Coordinates[], minSpanDegrees = MIN_SPAN_DEGREES): MapRegion | null {
+export function fitRegion(
+  points: readonly Coordinates[],
+  minSpanDegrees = MIN_SPAN_DEGREES,
+): MapRegion | null {
   if (points.length === 0) return null;
   let [south, north, west, east] = [90, -90, 180, -180];
   for (const { lat, lng } of points) {
@@ -28,5 +34,8 @@ export function fitRegion(points: readonly Coordinates[], minSpanDegrees = MIN_S
 }
 
 export function containsPoint(region: MapRegion, { lat, lng }: Coordinates): boolean {
-  return Math.abs(lat - region.lat) <= region.latDelta / 2 && Math.abs(lng - region.lng) <= region.lngDelta / 2;
+  return (
+    Math.abs(lat - region.lat) <= region.latDelta / 2 &&
+    Math.abs(lng - region.lng) <= region.lngDelta / 2
+  );
 }

@@ -8,7 +8,7 @@ export const map = {
   approximate: 'Approximate',
   myPosition: 'Go to my position',
   showAll: 'Fit all accounts',
-  locationDenied: 'Location access is off, so the map cannot show your position.',
+  noPosition: 'Your position is not available. Check that location access is on.',
   openSettings: 'Settings',
   unavailable: 'The map is not available right now. Your accounts are listed below.',
 };

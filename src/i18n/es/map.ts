@@ -10,7 +10,7 @@ export const map: typeof english = {
   approximate: 'Aproximada',
   myPosition: 'Ir a mi posición',
   showAll: 'Encuadrar todas las cuentas',
-  locationDenied: 'El acceso a la ubicación está desactivado y el mapa no puede mostrar tu posición.',
+  noPosition: 'Tu posición no está disponible. Comprueba que la ubicación esté activada.',
   openSettings: 'Ajustes',
   unavailable: 'El mapa no está disponible ahora. Tus cuentas aparecen abajo.',
 };

@@ -13,7 +13,8 @@ export const visits: typeof english = {
   progress: 'Progreso de la visita',
   openPrompt: {
     title: 'Hay otra visita abierta',
-    message: 'Registraste tu entrada en {{name}} ({{time}}). Termina esa visita antes de iniciar esta.',
+    message:
+      'Registraste tu entrada en {{name}} ({{time}}). Termina esa visita antes de iniciar esta.',
     unknownAccount: 'otra cuenta',
     complete: 'Completarla y continuar',
     abandon: 'Abandonarla y continuar',
@@ -22,7 +23,8 @@ export const visits: typeof english = {
   location: {
     flaggedTitle: 'Marcada: a {{distance}} de la cuenta',
     flaggedMessage: 'La visita cuenta igual. Tu responsable verá la distancia.',
-    approximatePin: 'La ubicación de esta cuenta es aproximada, así que la distancia puede ser incorrecta.',
+    approximatePin:
+      'La ubicación de esta cuenta es aproximada, así que la distancia puede ser incorrecta.',
     approximateFix: 'Tu posición solo tenía una precisión de {{accuracy}}.',
     usePosition: 'Usar mi posición para esta cuenta',
     pinMoved: 'La cuenta ahora está ubicada donde registraste tu entrada.',

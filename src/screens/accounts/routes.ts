@@ -1,24 +1,31 @@
 import type { RouteTable } from '../../navigation';
-import { UnbuiltScreen } from '../../navigation/UnbuiltScreen';
-
-export type AccountTab = 'overview' | 'activity' | 'objectives' | 'shelf' | 'insights';
+import { AccountDetailScreen } from './detail/AccountDetailScreen';
+import type { AccountTab } from './detail/AccountTabs';
+import { AccountFormScreen } from './form/AccountFormScreen';
+import { AccountsScreen } from './list/AccountsScreen';
 
 export type AccountsParams = {
-  Accounts: { accountId?: string } | undefined;
+  /** `accountId` is the account shown beside the list on a wide window. */
+  Accounts: { accountId?: string; view?: 'map' } | undefined;
   AccountDetail: { accountId: string; tab?: AccountTab };
   AccountForm: { accountId?: string } | undefined;
 };
 
 export const accountsRoutes: RouteTable<AccountsParams> = {
-  Accounts: { component: UnbuiltScreen, path: 'accounts', section: 'Accounts', access: 'everyone' },
+  Accounts: {
+    component: AccountsScreen,
+    path: 'accounts',
+    section: 'Accounts',
+    access: 'everyone',
+  },
   AccountDetail: {
-    component: UnbuiltScreen,
+    component: AccountDetailScreen,
     path: 'accounts/:accountId',
     section: 'Accounts',
     access: 'everyone',
   },
   AccountForm: {
-    component: UnbuiltScreen,
+    component: AccountFormScreen,
     path: 'account-form',
     section: 'Accounts',
     access: 'everyone',

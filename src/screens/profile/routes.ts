@@ -1,10 +1,10 @@
 import type { RouteTable } from '../../navigation';
-import { UnbuiltScreen } from '../../navigation/UnbuiltScreen';
+import { ProfileScreen } from './ProfileScreen';
 
 export type ProfileParams = {
   Profile: undefined;
 };
 
 export const profileRoutes: RouteTable<ProfileParams> = {
-  Profile: { component: UnbuiltScreen, path: 'profile', section: 'Profile', access: 'everyone' },
+  Profile: { component: ProfileScreen, path: 'profile', section: 'Profile', access: 'everyone' },
 };

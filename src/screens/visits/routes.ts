@@ -1,5 +1,5 @@
 import type { RouteTable } from '../../navigation';
-import { UnbuiltScreen } from '../../navigation/UnbuiltScreen';
+import { VisitScreen } from './VisitScreen';
 
 export type VisitsParams = {
   Visit: { visitId: string };
@@ -7,7 +7,7 @@ export type VisitsParams = {
 
 export const visitsRoutes: RouteTable<VisitsParams> = {
   Visit: {
-    component: UnbuiltScreen,
+    component: VisitScreen,
     path: 'visits/:visitId',
     section: 'Accounts',
     access: 'everyone',

@@ -6,7 +6,7 @@ export interface ActivityItem {
   occurredAt: string;
   /** The tab adds the date and this user's name. */
   userId: string | null;
-  row: Pick<ListRowProps, 'title' | 'icon' | 'tone' | 'trailing' | 'onPress'>;
+  row: Pick<ListRowProps, 'title' | 'icon' | 'tone' | 'trailing' | 'actions' | 'onPress'>;
   /** Free text below the row's title, such as a note. */
   text?: string | null;
 }

@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DetailList, Icon, ListRow, RowGroup, SectionTitle, Tag } from '../../../components';
+import { hasApproximateLocation } from '../../../features/accounts/types';
+import { useExternalApps, useRecord, useRecordsById } from '../../../hooks';
+import { useFormatters } from '../../../i18n';
+import { AccountSalesOverview } from '../../sales/AccountSalesOverview';
+import { AccountShelfStat } from '../../shelf/AccountShelfStat';
+import { useVisitStatusContext } from '../useVisitStatusContext';
+import { VisitStatusTag } from '../VisitStatusTag';
+import type { AccountProps } from './AccountProps';
+import { ContactsSection } from './ContactsSection';
+
+function AddressCard({ account }: AccountProps) {
+  const { t } = useTranslation();
+  const { openAddress } = useExternalApps();
+  const distributorsById = useRecordsById('distributors');
+  const names = account.distributorIds.flatMap(id => distributorsById[id]?.name ?? []).join(', ');
+  return (
+    <RowGroup>
+      <ListRow
+        icon="map-marker-outline"
+        tone="neutral"
+        title={account.address}
+        subtitle={
+          names ? t('accounts.overview.servedBy', { names }) : t('accounts.overview.noDistributor')
+        }
+        trailing={<Icon name="open-in-new" />}
+        onPress={() => openAddress(account.address)}
+      >
+        {hasApproximateLocation(account) && (
+          <View className="mt-1">
+            <Tag icon="map-marker-radius-outline" label={t('accounts.overview.approximatePin')} />
+          </View>
+        )}
+      </ListRow>
+    </RowGroup>
+  );
+}
+
+export function OverviewTab({ account }: AccountProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const statusContext = useVisitStatusContext();
+  const market = useRecord('markets', account.marketId);
+  const owner = useRecord('users', account.ownerUserId);
+  const intervalDays = statusContext.intervalDaysByTier[account.tier];
+  return (
+    <>
+      <AccountSalesOverview account={account} shelfStat={<AccountShelfStat account={account} />} />
+      <AddressCard account={account} />
+      <ContactsSection account={account} />
+      <SectionTitle title={t('accounts.overview.details')} />
+      <DetailList
+        items={[
+          {
+            label: t('accounts.filters.status'),
+            value: <VisitStatusTag account={account} statusContext={statusContext} />,
+          },
+          {
+            label: t('accounts.fields.lastVisit'),
+            value: account.lastVisitAt && formatDate(account.lastVisitAt, 'medium'),
+          },
+          {
+            label: t('accounts.fields.tier'),
+            value: `${account.tier} · ${t('accounts.overview.everyDays', { count: intervalDays })}`,
+          },
+          { label: t('accounts.fields.market'), value: market?.name },
+          {
+            label: t('accounts.fields.owner'),
+            value: account.ownerUserId ? owner?.name : t('accounts.overview.unassigned'),
+          },
+          { label: t('accounts.fields.licenseNumber'), value: account.licenseNumber },
+          { label: t('accounts.fields.externalId'), value: account.externalId },
+        ]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FAB_CLEARANCE, SwipeRow, useRefreshControl, type SwipeAction } from '../../../components';
+import type { Account } from '../../../features/accounts/types';
+import type { VisitStatusContext } from '../../../features/accounts/visitStatus';
+import { useSyncRefresh } from '../../../hooks';
+import { useAppNavigation } from '../../../navigation';
+import type { Coordinates } from '../../../platform';
+import { useToggleArchived } from '../useToggleArchived';
+import { AccountRow } from './AccountRow';
+
+interface AccountListProps {
+  accounts: readonly Account[];
+  /** When this changes, the list scrolls to its top. */
+  searchKey: string;
+  statusContext: VisitStatusContext;
+  position: Coordinates | null;
+  selectedId?: string;
+  onOpen: (accountId: string) => void;
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: 16, paddingBottom: FAB_CLEARANCE },
+});
+// The default would follow the first visible row to its new index when the order changes.
+const KEEP_SCROLL_OFFSET = { disabled: true };
+
+export function AccountList({ accounts, searchKey, selectedId, ...rowProps }: AccountListProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const toggleArchived = useToggleArchived();
+  const refreshControl = useRefreshControl(useSyncRefresh());
+  const listRef = useRef<FlashListRef<Account>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
+
+  const getSwipeActions = (account: Account): SwipeAction[] => [
+    {
+      label: t('common.actions.edit'),
+      icon: 'pencil-outline',
+      onPress: () => navigation.navigate('AccountForm', { accountId: account.id }),
+    },
+    {
+      label: t(
+        account.archived ? 'accounts.actions.restoreShort' : 'accounts.actions.archiveShort',
+      ),
+      icon: account.archived ? 'archive-arrow-up-outline' : 'archive-outline',
+      tone: 'warning',
+      onPress: () => toggleArchived(account),
+    },
+  ];
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={accounts}
+      keyExtractor={account => account.id}
+      renderItem={({ item: account }) => (
+        <View className="pb-2.5">
+          <SwipeRow recycleKey={account.id} actions={getSwipeActions(account)}>
+            <AccountRow account={account} isSelected={account.id === selectedId} {...rowProps} />
+          </SwipeRow>
+        </View>
+      )}
+      contentContainerStyle={styles.content}
+      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+    />
+  );
+}

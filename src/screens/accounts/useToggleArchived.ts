@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '../../components';
+import { buildSetArchived } from '../../features/accounts/accountWrites';
+import type { Account } from '../../features/accounts/types';
+import { useEnqueueWrite } from '../../hooks';
+
+/** Returns a function that archives an active account or restores an archived one, with undo. */
+export function useToggleArchived() {
+  const { t } = useTranslation();
+  const enqueueWrite = useEnqueueWrite();
+  const showToast = useToast();
+  return async ({ id, archived }: Account) => {
+    if (await enqueueWrite(buildSetArchived(id, !archived))) {
+      showToast({
+        message: t(archived ? 'accounts.actions.restored' : 'accounts.actions.archived'),
+        onUndo: () => enqueueWrite(buildSetArchived(id, archived)),
+      });
+    }
+  };
+}

@@ -1,0 +1,29 @@
+import { usePitchbookTask } from '../documents/usePitchbookTask';
+import { useObjectivesTask } from '../objectives/useObjectivesTask';
+import { useShelfTask } from '../shelf/useShelfTask';
+import { useSurveysTask } from '../surveys/useSurveysTask';
+import type { VisitProps, VisitTask } from './VisitTask';
+
+export function useVisitTasks(props: VisitProps): VisitTask[] {
+  return [
+    useShelfTask(props),
+    useObjectivesTask(props),
+    useSurveysTask(props),
+    usePitchbookTask(props),
+  ].filter(task => task !== null);
+}
+
+export function isTaskOpen(task: VisitTask): boolean {
+  return task.doneCount < task.totalCount;
+}
+
+/** Returns the finished share of the expected steps. A note counts as one step. */
+export function computeProgress(tasks: VisitTask[], hasNote: boolean): number {
+  let doneCount = hasNote ? 1 : 0;
+  let totalCount = 1;
+  for (const task of tasks) {
+    doneCount += Math.min(task.doneCount, task.totalCount);
+    totalCount += task.totalCount;
+  }
+  return doneCount / totalCount;
+}
