@@ -1,0 +1,29 @@
+import type { Coordinates } from '../../platform';
+import { findShortestRoute, measureRouteM } from './shortestRoute';
+import type { Stop } from './stops';
+
+export function measureStopsM(stops: Stop[], origin: Coordinates | null = null): number {
+  return measureRouteM([...(origin ? [origin] : []), ...stops.map(stop => stop.account)]);
+}
+
+/**
+ * Puts visited stops first and shortens the rest of the day. That part starts at `position`, else
+ * at the last visited stop, else wherever is shortest.
+ */
+export function shortenDay(stops: Stop[], position: Coordinates | null) {
+  const visitedStops = stops.filter(stop => stop.completedVisit);
+  const openStops = stops.filter(stop => !stop.completedVisit);
+  const origin = position ?? visitedStops.at(-1)?.account ?? null;
+  const points = openStops.map(stop => stop.account);
+  const sortedStops = findShortestRoute(points, origin).map(index => openStops[index]);
+  return {
+    stops: [...visitedStops, ...sortedStops],
+    savedM: measureStopsM(openStops, origin) - measureStopsM(sortedStops, origin),
+  };
+}
+
+export function moveItem<Item>(items: Item[], fromIndex: number, toIndex: number): Item[] {
+  const result = [...items];
+  result.splice(toIndex, 0, ...result.splice(fromIndex, 1));
+  return result;
+}
