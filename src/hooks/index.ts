@@ -19,3 +19,4 @@ export * from './useRecordOptions';
 export * from './useRecords';
 export * from './useSubmission';
 export * from './useSyncRefresh';
+export * from './useToday';

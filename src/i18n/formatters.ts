@@ -19,6 +19,7 @@ const DATE_STYLES = {
   weekdayDate: { weekday: 'short', month: 'short', day: 'numeric' },
   weekday: { weekday: 'long' },
   weekdayShort: { weekday: 'short' },
+  dayOfMonth: { day: 'numeric' },
   month: { month: 'short' },
   monthNarrow: { month: 'narrow' },
   monthYear: { month: 'short', year: 'numeric' },

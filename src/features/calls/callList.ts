@@ -47,17 +47,19 @@ function listUncontactedAccounts({ userId, accounts, calls, statusContext }: Cal
     lastCallMsByAccountId.set(accountId, Math.max(previousMs, Date.parse(calledAt)));
   }
   const ownAccounts = accounts.filter(account => account.ownerUserId === userId);
-  return (ownAccounts.length > 0 ? ownAccounts : accounts)
-    .map(account => {
-      const lastCallMs = lastCallMsByAccountId.get(account.id) ?? -Infinity;
-      return { account, lastContactMs: Math.max(getLastVisitMs(account), lastCallMs) };
-    })
-    .filter(({ account, lastContactMs }) => {
-      const status = getVisitStatus(account, statusContext, lastContactMs);
-      return status !== 'recent' && status !== 'planned';
-    })
-    // Subtracting equal infinite times gives NaN, which is falsy like 0.
-    .sort((first, second) => first.lastContactMs - second.lastContactMs || 0);
+  return (
+    (ownAccounts.length > 0 ? ownAccounts : accounts)
+      .map(account => {
+        const lastCallMs = lastCallMsByAccountId.get(account.id) ?? -Infinity;
+        return { account, lastContactMs: Math.max(getLastVisitMs(account), lastCallMs) };
+      })
+      .filter(({ account, lastContactMs }) => {
+        const status = getVisitStatus(account, statusContext, lastContactMs);
+        return status !== 'recent' && status !== 'planned';
+      })
+      // Subtracting equal infinite times gives NaN, which is falsy like 0.
+      .sort((first, second) => first.lastContactMs - second.lastContactMs || 0)
+  );
 }
 
 /**

@@ -6,14 +6,11 @@ export function measureStopsM(stops: Stop[], origin: Coordinates | null = null):
   return measureRouteM([...(origin ? [origin] : []), ...stops.map(stop => stop.account)]);
 }
 
-/**
- * Puts visited stops first and shortens the rest of the day. That part starts at `position`, else
- * at the last visited stop, else wherever is shortest.
- */
-export function shortenDay(stops: Stop[], position: Coordinates | null) {
+/** Puts visited stops first and shortens the rest of the day, which starts at the last of them. */
+export function shortenDay(stops: Stop[]) {
   const visitedStops = stops.filter(stop => stop.completedVisit);
   const openStops = stops.filter(stop => !stop.completedVisit);
-  const origin = position ?? visitedStops.at(-1)?.account ?? null;
+  const origin = visitedStops.at(-1)?.account ?? null;
   const points = openStops.map(stop => stop.account);
   const sortedStops = findShortestRoute(points, origin).map(index => openStops[index]);
   return {

@@ -4,6 +4,7 @@ import { selectRecords, selectRecordsById, type RecordOf, type SyncRootState } f
 import { toPlainDate, type PlainDate } from '../../utils/plainDates';
 
 export const MAX_STOPS_PER_DAY = 20;
+export const MAX_PLAN_NOTE_LENGTH = 1000;
 
 export interface Stop extends RecordOf<'plannedVisits'> {
   account: RecordOf<'accounts'>;

@@ -1,10 +1,11 @@
 import type { RouteTable } from '../../navigation';
-import { UnbuiltScreen } from '../../navigation/UnbuiltScreen';
+import { PlanScreen } from './PlanScreen';
 
 export type PlanParams = {
-  Plan: undefined;
+  /** `date` selects a day and its week, and defaults to today. */
+  Plan: { date?: string } | undefined;
 };
 
 export const planRoutes: RouteTable<PlanParams> = {
-  Plan: { component: UnbuiltScreen, path: 'plan', section: 'Plan', access: 'everyone' },
+  Plan: { component: PlanScreen, path: 'plan', section: 'Plan', access: 'everyone' },
 };

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '../../components';
+import { addStops } from '../../features/plan/addStops';
+import { useAction, useAppDispatch, useRecord, useToday } from '../../hooks';
+import { useFormatters } from '../../i18n';
+import { listSevenDays, type PlainDate } from '../../utils/plainDates';
+import { DayPickerSheet } from './components/DayPickerSheet';
+
+interface AddToPlanSheetProps {
+  accountId: string;
+  /** Becomes the stop's note. */
+  note?: string;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/** Adds one account to a day that the user picks. */
+export function AddToPlanSheet({ accountId, note, isOpen, onClose }: AddToPlanSheetProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const { runAction } = useAction();
+  const today = useToday();
+  const account = useRecord('accounts', accountId);
+  if (!isOpen) return null;
+
+  async function addStop(date: PlainDate) {
+    await dispatch(addStops(date, [accountId], note));
+    showToast({ message: t('plan.add.added', { day: formatDate(date, 'long') }) });
+  }
+
+  return (
+    <DayPickerSheet
+      title={t('plan.add.toPlan')}
+      subtitle={account?.name}
+      accountId={accountId}
+      dates={listSevenDays(today)}
+      onSelect={date => runAction(() => addStop(date))}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EmptyState, Fab, Screen } from '../../components';
+import { getDayStops, selectPlan } from '../../features/plan/stops';
+import { useAppSelector, useSyncRefresh, useToday } from '../../hooks';
+import type { ScreenProps } from '../../navigation';
+import { useBreakpoint } from '../../theme';
+import { isPlainDate, listWeekDates, type PlainDate } from '../../utils/plainDates';
+import { AddStopsSheet } from './AddStopsSheet';
+import { CopyWeekButton } from './components/CopyWeekButton';
+import { DayAgenda } from './components/DayAgenda';
+import { DayColumn } from './components/DayColumn';
+import { DayStrip } from './components/DayStrip';
+import { ShortestRouteButton } from './components/ShortestRouteButton';
+import { WeekHeader } from './components/WeekHeader';
+import { StopSheet } from './StopSheet';
+
+export function PlanScreen({ navigation, route }: ScreenProps<'Plan'>) {
+  const { t } = useTranslation();
+  const { isMedium: hasColumns } = useBreakpoint();
+  const refreshRecords = useSyncRefresh();
+  const today = useToday();
+  const plan = useAppSelector(selectPlan);
+  const [addingDate, setAddingDate] = useState<PlainDate | null>(null);
+  const [openStopId, setOpenStopId] = useState<string | null>(null);
+
+  const selectedDate = isPlainDate(route.params?.date) ? route.params.date : today;
+  const selectDate = (date: PlainDate) => navigation.setParams({ date });
+  const weekDates = listWeekDates(selectedDate);
+  const weekStops = weekDates.flatMap(date => getDayStops(plan, date));
+  const selectedStops = getDayStops(plan, selectedDate);
+  const openStop = weekStops.find(stop => stop.id === openStopId);
+  const addToSelectedDay = () => setAddingDate(selectedDate);
+
+  const weekHeader = <WeekHeader selectedDate={selectedDate} today={today} onSelect={selectDate} />;
+  const emptyWeek = weekStops.length === 0 && (
+    <EmptyState
+      icon="calendar-week-outline"
+      title={t('plan.emptyWeek.title')}
+      message={t('plan.emptyWeek.message')}
+      action={{ label: t('plan.add.title'), icon: 'plus', onPress: addToSelectedDay }}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('plan.title')}
+      width={hasColumns ? 'full' : 'narrow'}
+      onRefresh={refreshRecords}
+      fab={
+        !hasColumns &&
+        !emptyWeek && <Fab accessibilityLabel={t('plan.add.title')} onPress={addToSelectedDay} />
+      }
+    >
+      {hasColumns ? (
+        <>
+          <View className="flex-row items-center justify-between gap-3">
+            {weekHeader}
+            <CopyWeekButton plan={plan} weekDates={weekDates} />
+          </View>
+          <View className={emptyWeek ? 'flex-row gap-1.5' : 'grow flex-row gap-1.5'}>
+            {weekDates.map(date => (
+              <DayColumn
+                key={date}
+                date={date}
+                isToday={date === today}
+                stops={getDayStops(plan, date)}
+                onAdd={() => setAddingDate(date)}
+                onOpenStop={setOpenStopId}
+              />
+            ))}
+          </View>
+        </>
+      ) : (
+        <>
+          {weekHeader}
+          <DayStrip plan={plan} selectedDate={selectedDate} today={today} onSelect={selectDate} />
+          <View className="flex-row gap-2">
+            <CopyWeekButton plan={plan} weekDates={weekDates} className="grow" />
+            <ShortestRouteButton stops={selectedStops} />
+          </View>
+          <DayAgenda
+            date={selectedDate}
+            stops={selectedStops}
+            hasStopList={!emptyWeek}
+            onAdd={addToSelectedDay}
+            onOpenStop={setOpenStopId}
+          />
+        </>
+      )}
+      {emptyWeek}
+      {addingDate && <AddStopsSheet date={addingDate} onClose={() => setAddingDate(null)} />}
+      {openStop && <StopSheet stop={openStop} onClose={() => setOpenStopId(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, IconButton, Text } from '../../../components';
+import { useFormatters } from '../../../i18n';
+import { addDays, DAYS_PER_WEEK, listWeekDates, type PlainDate } from '../../../utils/plainDates';
+
+export interface DateSelectionProps {
+  selectedDate: PlainDate;
+  today: PlainDate;
+  onSelect: (date: PlainDate) => void;
+}
+
+export function WeekHeader({ selectedDate, today, onSelect }: DateSelectionProps) {
+  const { t } = useTranslation();
+  const { formatDateRange } = useFormatters();
+  const weekDates = listWeekDates(selectedDate);
+  const [monday] = weekDates;
+  return (
+    <View className="-mx-2 -my-1.5 flex-row items-center justify-between gap-1">
+      <IconButton
+        icon="chevron-left"
+        accessibilityLabel={t('plan.week.previous')}
+        onPress={() => onSelect(addDays(monday, -DAYS_PER_WEEK))}
+      />
+      <View className="shrink flex-row flex-wrap items-center justify-center gap-x-3">
+        <Text role="heading" variant="section">
+          {formatDateRange(monday, weekDates[DAYS_PER_WEEK - 1])}
+        </Text>
+        {!weekDates.includes(today) && (
+          <Button variant="text" label={t('plan.week.today')} onPress={() => onSelect(today)} />
+        )}
+      </View>
+      <IconButton
+        icon="chevron-right"
+        accessibilityLabel={t('plan.week.next')}
+        onPress={() => onSelect(addDays(monday, DAYS_PER_WEEK))}
+      />
+    </View>
+  );
+}
