@@ -7,6 +7,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from caskline.core.error_handlers import ErrorResponse, install_error_handlers
 from caskline.core.settings import get_settings
@@ -33,10 +34,11 @@ def create_app() -> FastAPI:
         version=version("caskline"),
         lifespan=require_settings,
         generate_unique_id_function=build_operation_id,
-        max_body_size=MAX_JSON_BODY_BYTES,
         responses={"4XX": {"model": ErrorResponse, "description": "The request was rejected"}},
         docs=None,
     )
+    # FastAPI's own max_body_size would wrap the error middleware and answer in plain text.
+    api.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
     install_error_handlers(api)
     for module in import_domain_modules("router"):
         api.include_router(module.router)

@@ -3,6 +3,7 @@
 import os
 import secrets
 from collections.abc import Iterator
+from tempfile import TemporaryDirectory
 
 import pytest
 from fastapi.testclient import TestClient
@@ -25,21 +26,23 @@ from tests.support.jobs import JobQueue
 import_models()
 
 
-@pytest.fixture(scope="session", autouse=True)
-def settings_environment(tmp_path_factory: pytest.TempPathFactory) -> None:
+def pytest_configure(config: pytest.Config) -> None:
+    """Runs before collection, which reads the settings if a test module imports a Celery task."""
+    media_directory = TemporaryDirectory(prefix="caskline-media-")
+    config.add_cleanup(media_directory.cleanup)
     server_url = make_url(os.environ.get("DATABASE_URL", DEFAULTS["DATABASE_URL"]))
     database_url = server_url.set(database=f"caskline_test_{secrets.token_hex(6)}")
     os.environ.update(
         DEFAULTS,
         DATABASE_URL=database_url.render_as_string(hide_password=False),
-        MEDIA_DIRECTORY=str(tmp_path_factory.mktemp("media")),
+        MEDIA_DIRECTORY=media_directory.name,
         REDIS_URL="memory://",
     )
     password_context.update(bcrypt_sha256__rounds=4)
 
 
 @pytest.fixture(scope="session")
-def database(settings_environment: None) -> Iterator[None]:
+def database() -> Iterator[None]:
     create_database_if_missing()
     try:
         migrate_database()

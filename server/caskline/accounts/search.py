@@ -4,7 +4,7 @@ import re
 from datetime import UTC, datetime, timedelta
 from typing import Any
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Text, func, or_, select, union_all
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, or_, select, union_all
 from sqlalchemy.orm import Session, aliased
 
 from caskline.accounts.models import Account, Contact
@@ -22,8 +22,9 @@ NEVER_VISITED = datetime(1970, 1, 1, tzinfo=UTC)
 
 
 def match_term(column: SQLColumnExpression[str], term: str) -> ColumnElement[bool]:
-    escaped_term = re.sub(r"([\\%_])", r"\\\1", term)
-    return column.like(func.normalize_text(f"%{escaped_term}%", type_=Text))
+    # Escaped after normalize_text, which turns characters such as U+FF05 into LIKE wildcards.
+    escaped_term = func.regexp_replace(func.normalize_text(term), r"[\\%_]", r"\\\&", "g")
+    return column.contains(escaped_term)
 
 
 def filter_by_search(scope: Scope, search: str) -> ColumnElement[bool]:

@@ -60,6 +60,8 @@ async def handle_validation_error(_request: Request, error: RequestValidationErr
 
 
 async def handle_http_exception(_request: Request, error: HTTPException) -> JSONResponse:
+    if error.status_code == PayloadTooLargeError.status_code:
+        return build_error_response(PayloadTooLargeError(str(error.detail)))
     api_error = ApiError(str(error.detail), code=HTTPStatus(error.status_code).name.lower())
     api_error.headers = dict(error.headers or {})
     return build_error_response(api_error, error.status_code)

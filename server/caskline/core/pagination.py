@@ -6,7 +6,7 @@ from typing import Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import Select, SQLColumnExpression, literal, tuple_
+from sqlalchemy import Label, Select, SQLColumnExpression, literal, tuple_
 from sqlalchemy.orm import Session
 
 from caskline.core.errors import InvalidInputError
@@ -59,7 +59,7 @@ def fetch_page(
 
     The `order_by` expressions must be non-null, and the last one unique.
     """
-    keys = [key.label(f"sort_key_{index}") for index, key in enumerate(order_by)]
+    keys: list[Label[Any]] = [key.label(f"sort_key_{index}") for index, key in enumerate(order_by)]
     if page_query.cursor:
         values = decode_cursor(page_query.cursor, [key.type.python_type for key in keys])
         bounds = [literal(value, key.type) for key, value in zip(keys, values, strict=True)]

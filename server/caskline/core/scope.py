@@ -38,7 +38,9 @@ class Scope:
         """`market_id` must already be known to belong to the org."""
         return self.is_manager or market_id in self.assigned_market_ids
 
-    def filter_market(self, market_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    def filter_market(
+        self, market_id: SQLColumnExpression[UUID] | SQLColumnExpression[UUID | None]
+    ) -> ColumnElement[bool]:
         """Match visible markets. Combine it with a filter on `org_id`."""
         return true() if self.is_manager else market_id.in_(sorted(self.assigned_market_ids))
 

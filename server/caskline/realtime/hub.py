@@ -52,6 +52,7 @@ class Subscription:
 class EventHub:
     def __init__(self) -> None:
         self._subscriptions_by_org: defaultdict[UUID, set[Subscription]] = defaultdict(set)
+        self.has_connected = asyncio.Event()
 
     @contextmanager
     def subscribe(self, scope: Scope) -> Iterator[Subscription]:
@@ -78,9 +79,13 @@ class EventHub:
     async def _relay_notifications(self) -> None:
         url = get_database_url().set(drivername="postgresql").render_as_string(hide_password=False)
         async with await psycopg.AsyncConnection.connect(
-            url, autocommit=True, connect_timeout=CONNECT_TIMEOUT_SECONDS
+            url,
+            autocommit=True,
+            connect_timeout=CONNECT_TIMEOUT_SECONDS,
+            application_name="caskline-events",
         ) as connection:
             await connection.execute(f"LISTEN {EVENT_CHANNEL}")
+            self.has_connected.set()
             # Events sent while disconnected are lost, so every socket resynchronises.
             for org_id in self._subscriptions_by_org:
                 self.dispatch(Event(type=EventType.ACCESS_CHANGED, org_id=org_id))

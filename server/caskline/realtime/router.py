@@ -72,7 +72,9 @@ def load_scope(claims: TokenClaims) -> Scope:
 
 async def serve_socket(socket: WebSocket, claims: TokenClaims) -> None:
     hub: EventHub = socket.state.event_hub
-    with hub.subscribe(await run_in_threadpool(load_scope, claims)) as subscription:
+    scope = await run_in_threadpool(load_scope, claims)
+    await hub.has_connected.wait()
+    with hub.subscribe(scope) as subscription:
         await socket.send_json({"type": "ready"})
         tasks = [
             asyncio.create_task(send_events(socket, subscription, claims)),

@@ -1,0 +1,7 @@
+from tests.support.factory import Factory
+from tests.support.scope import ScopeRequest
+
+
+def list_markets(factory: Factory) -> ScopeRequest:
+    factory.update(factory.market, name="Greater Des Moines")
+    return ScopeRequest()
