@@ -1,18 +1,31 @@
 """The `caskline` command. Each domain's `commands.py` defines its subcommands."""
 
 import json
+import sys
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
 
 import typer
 
+from caskline.core.settings import ConfigurationError
 from caskline.domains import import_domain_modules, import_models
 
 app = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False, add_completion=False)
 
 
+@contextmanager
+def exit_on_configuration_error() -> Iterator[None]:
+    try:
+        yield
+    except ConfigurationError as error:
+        sys.exit(str(error))
+
+
 @app.callback()
-def describe_cli() -> None:
+def configure_cli(context: typer.Context) -> None:
     """Operate a Caskline server."""
+    context.with_resource(exit_on_configuration_error())
 
 
 @app.command()

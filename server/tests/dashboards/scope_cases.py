@@ -9,7 +9,8 @@ def request_market_report(factory: Factory) -> ScopeRequest:
     yesterday = get_current_time() - timedelta(days=1)
     account = factory.create_account(owner_user_id=factory.rep.id, last_visit_at=yesterday)
     factory.create_visit(account, check_in_at=yesterday)
-    return ScopeRequest(params={"marketId": factory.market.id})
+    period = {"startDate": yesterday.date() - timedelta(days=7), "endDate": yesterday.date()}
+    return ScopeRequest(params={"marketId": factory.market.id, **period})
 
 
 get_overview_report = request_market_report
