@@ -36,6 +36,11 @@ export class ApiClient {
     });
   }
 
+  /** Returns the absolute URL of `path`, for a page that the API serves. */
+  resolveUrl(path: string): string {
+    return this.options.http.getUri({ url: path });
+  }
+
   /** Stores the response at `key` in the file store. `url` is relative to the API's base URL. */
   downloadFile({
     url,

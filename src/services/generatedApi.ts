@@ -1711,6 +1711,7 @@ export type PageProductRead = {
 };
 export type DashboardEmbed = {
   url: string;
+  path: string;
   expiresInSeconds: number;
 };
 export type ReportToken = {

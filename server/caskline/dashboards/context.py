@@ -11,14 +11,14 @@ from sqlalchemy import (
     CTE,
     ColumnElement,
     Date,
-    DateTime,
     Select,
     SQLColumnExpression,
     Text,
     any_,
     cast,
     func,
-    literal,
+    null,
+    or_,
     select,
 )
 from sqlalchemy.orm import Session
@@ -27,6 +27,7 @@ from caskline.accounts.models import Account
 from caskline.catalog.models import Distributor
 from caskline.core.clock import get_current_time
 from caskline.core.scope import Scope
+from caskline.dashboards.counts import CountStatement
 from caskline.dashboards.periods import ONE_DAY, Period
 from caskline.dashboards.products import ProductIndex, load_product_index
 from caskline.dashboards.schemas import UNASSIGNED, Dimension, Interval, ReportQuery
@@ -73,19 +74,10 @@ class ReportContext:
 
     @cached_property
     def market_times(self) -> CTE:
-        """Each market's current date, and the instants that start and end the period there."""
-
-        def convert_to_instant(value: date) -> ColumnElement[Any]:
-            return func.timezone(Market.time_zone, cast(literal(value), DateTime))
-
+        """Each market's time zone and current date."""
+        today = cast(func.timezone(Market.time_zone, get_current_time()), Date)
         return (
-            select(
-                Market.id,
-                Market.time_zone,
-                cast(func.timezone(Market.time_zone, get_current_time()), Date).label("today"),
-                convert_to_instant(self.period.start).label("start_at"),
-                convert_to_instant(self.period.end + ONE_DAY).label("end_at"),
-            )
+            select(Market.id, Market.time_zone, today.label("today"))
             .where(Market.org_id == self.scope.org_id)
             .cte("market_times")
             .prefix_with("MATERIALIZED")
@@ -146,14 +138,29 @@ class ReportContext:
             .where(*self.filter_served_accounts(rep_id))
         )
 
-    def select_groups(self, rep_id: UserColumn = Account.owner_user_id) -> Select[str]:
-        """Like `select_group_key`, with one row for each group key."""
-        return self.select_group_key(rep_id).group_by(self.get_group_column(rep_id))
+    def select_groups(
+        self,
+        rep_id: UserColumn = Account.owner_user_id,
+        subject_id: SQLColumnExpression[UUID] | None = None,
+    ) -> CountStatement:
+        """Start the statement of a `CountQuery`."""
+        statement, group_column = self.select_group_key(rep_id), self.get_group_column(rep_id)
+        if subject_id is None:
+            return statement.add_columns(null()).group_by(group_column)
+        return statement.add_columns(subject_id).group_by(
+            func.grouping_sets(group_column, subject_id)
+        )
 
     def filter_period(self, instant: SQLColumnExpression[Any]) -> list[ColumnElement[bool]]:
         """Match instants within the period, in the time zone of the account's market."""
-        times = self.market_times.c
-        return [times.id == Account.market_id, instant >= times.start_at, instant < times.end_at]
+        start, end = self.period.start, self.period.end
+        time_zone = select(Market.time_zone).where(Market.id == Account.market_id).scalar_subquery()
+        local_date = cast(func.timezone(time_zone, instant), Date)
+        # Converting is slow, and only an instant within a day of either end depends on the zone.
+        return [
+            instant.between(start - ONE_DAY, end + 2 * ONE_DAY),
+            or_(instant.between(start + ONE_DAY, end), local_date.between(start, end)),
+        ]
 
     def load_names(self, dimension: Dimension, ids: Collection[str]) -> dict[str, str]:
         model = MODELS_BY_DIMENSION[dimension]

@@ -41,8 +41,10 @@ def create_embed(session: Session, scope: Scope, claims: TokenClaims) -> Dashboa
             expires_at=now + CODE_LIFETIME,
         )
     )
+    path = f"{PAGE_PATH}#code={code}"
     return DashboardEmbed(
-        url=f"{get_settings().api_url.rstrip('/')}{PAGE_PATH}#code={code}",
+        url=get_settings().api_url.rstrip("/") + path,
+        path=path,
         expires_in_seconds=int(CODE_LIFETIME.total_seconds()),
     )
 

@@ -17,7 +17,7 @@ def build_security_policy() -> str:
     web_url = urlsplit(get_settings().web_url)
     return (
         "default-src 'self'; style-src 'self' 'unsafe-inline'; base-uri 'none'; "
-        f"form-action 'none'; frame-ancestors {web_url.scheme}://{web_url.netloc}"
+        f"form-action 'none'; frame-ancestors 'self' {web_url.scheme}://{web_url.netloc}"
     )
 
 

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from datetime import date, timedelta
 
-from caskline.dashboards.records import Indexes, Mask, Values, convert_to_day
+from caskline.dashboards.records import Days, Mask, Values, convert_to_day
 from caskline.dashboards.schemas import Interval
 
 MAX_DAILY_TREND_DAYS = 14
@@ -40,7 +40,7 @@ class Period:
             return self
         return Period(subtract_year(self.start), subtract_year(self.end))
 
-    def match_days(self, days: Indexes) -> Mask:
+    def match_days(self, days: Days) -> Mask:
         return (days >= convert_to_day(self.start)) & (days <= convert_to_day(self.end))
 
     def sum_days(self, values_by_day: Values) -> float:

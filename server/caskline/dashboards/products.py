@@ -40,7 +40,7 @@ class ProductIndex:
     sizes_ml: Values
 
     def find_positions(self, records: Records) -> Indexes:
-        return self.positions_by_key.take(records["product_key"], mode="clip")
+        return self.positions_by_key.take(records["product_key"].astype(np.intp), mode="clip")
 
     def expand_mask(self, line_mask: list[bool]) -> Mask:
         """Convert one flag for each of `lines` to one flag for each position."""

@@ -7,17 +7,19 @@ from collections.abc import Iterator, Sequence
 from contextlib import closing
 from datetime import date
 from itertools import islice
-from typing import Any, cast
+from typing import Any
 
 import numpy as np
-import psycopg
 from numpy.typing import NDArray
 from sqlalchemy import Select
 from sqlalchemy.orm import Session
 
+from caskline.core.database import get_driver_connection
+
 Records = NDArray[np.void]
 Indexes = NDArray[np.intp]
 Values = NDArray[np.float64]
+Days = NDArray[np.int16]
 Mask = NDArray[np.bool_]
 
 # A `day` field counts from this date. A date outside its range is stored as the nearest limit,
@@ -55,11 +57,9 @@ def stream_columns(
     It uses psycopg's cursor because SQLAlchemy offers only the text protocol, which doubles the
     size of `bytea`. Batches keep memory flat and the arrays within the CPU's cache.
     """
-    connection = session.connection()
-    compiled = statement.compile(connection, compile_kwargs={"render_postcompile": True})
-    driver = cast(psycopg.Connection[Any], connection.connection.driver_connection)
+    compiled = statement.compile(session.connection(), compile_kwargs={"render_postcompile": True})
     with (
-        driver.cursor(binary=True) as cursor,
+        get_driver_connection(session).cursor(binary=True) as cursor,
         closing(cursor.stream(str(compiled).encode(), compiled.params, size=batch_size)) as rows,
     ):
         while batch := list(islice(rows, batch_size)):
@@ -76,6 +76,15 @@ def list_row_indexes(values: Sequence[bytes], record: np.dtype[np.void]) -> Inde
     return np.repeat(np.arange(len(values)), byte_counts // record.itemsize)
 
 
-def sum_by_index(indexes: Indexes, values: NDArray[Any], length: int) -> Values:
+def sum_by_index(indexes: Indexes | Days, values: NDArray[Any], length: int) -> Values:
     """Return `length` sums, where sum `i` covers the `values` whose index is `i`."""
     return np.bincount(indexes, values, length).astype(np.float64, copy=False)
+
+
+def sum_runs(values: NDArray[np.int64], run_ends: Indexes) -> Values:
+    """Sum consecutive runs of `values`; run `i` ends before `run_ends[i]` and may be empty."""
+    running_totals = np.zeros(len(values) + 1, np.int64)
+    np.cumsum(values, out=running_totals[1:])
+    sums = running_totals[run_ends]
+    sums[1:] -= sums[:-1].copy()
+    return sums.astype(np.float64)

@@ -272,6 +272,8 @@ class TeamReport(Report[TeamFigures]):
 
 class DashboardEmbed(ResponseSchema):
     url: str
+    # `url` below the API's base URL, for a client that reaches the API at another address.
+    path: str
     expires_in_seconds: int
 
 

@@ -32,7 +32,9 @@ from caskline.dashboards.schemas import (
     TeamFigures,
     TeamReport,
 )
-from caskline.dashboards.sums import GroupedSums
+from caskline.dashboards.sums import GroupedSums, MeasureSource
+from caskline.documents.models import Document
+from caskline.surveys.models import Survey
 
 MAX_ROW_COUNT = 500
 
@@ -71,30 +73,29 @@ class ReportBuilder:
     ) -> None:
         self.context = ReportContext(session, scope, query)
         self.row_limit = row_limit
-        self.sums = GroupedSums()
         self.breadcrumbs = load_breadcrumbs(self.context)
         if query.supplier_id:
             require_scoped_ids(session, scope, Supplier, [query.supplier_id])
         refresh_rollups(session, scope.org_id)
 
     def build_overview(self) -> OverviewReport:
+        counts = [
+            objectives.count_done_pairs(self.context),
+            objectives.count_eligible_pairs(self.context),
+            activity.count_open_actions(self.context),
+        ]
         sales, shelves = SalesScan(self.context), ShelfScan(self.context)
-        sales.add_to(self.sums)
-        shelves.add_to(self.sums)
-        VisitScan(self.context).add_to(self.sums)
-        objectives.add_objectives(self.context, self.sums)
-        activity.add_open_actions(self.context, self.sums)
+        sources: list[MeasureSource] = [sales, shelves, VisitScan(self.context), *counts]
         return OverviewReport(
-            **self._build_common_fields(OverviewFigures, "cases"),
+            **self._build_common_fields(OverviewFigures, "cases", *sources),
             sales_trend=sales.build_trend(),
             suppliers=shelves.rank_suppliers(),
         )
 
     def build_sales(self) -> SalesReport:
         sales = SalesScan(self.context)
-        sales.add_to(self.sums)
         return SalesReport(
-            **self._build_common_fields(SalesFigures, "cases"),
+            **self._build_common_fields(SalesFigures, "cases", sales),
             sales_trend=sales.build_trend(),
             top_brands=sales_rankings.rank_brands(sales, sales_rankings.score_volume),
             declining_brands=sales_rankings.rank_brands(sales, sales_rankings.score_decline),
@@ -104,9 +105,8 @@ class ReportBuilder:
 
     def build_shelf(self) -> ShelfReport:
         shelves = ShelfScan(self.context)
-        shelves.add_to(self.sums)
         return ShelfReport(
-            **self._build_common_fields(ShelfFigures, "total_facings"),
+            **self._build_common_fields(ShelfFigures, "total_facings", shelves),
             share_trend=shelves.build_trend(),
             suppliers=shelves.rank_suppliers(),
             brands=shelves.rank_brands(),
@@ -114,35 +114,41 @@ class ReportBuilder:
         )
 
     def build_execution(self) -> ExecutionReport:
-        objectives.add_objectives(self.context, self.sums)
-        activity.add_surveys(self.context, self.sums)
-        activity.add_presentations(self.context, self.sums)
-        activity.add_coverage(self.context, self.sums)
+        done = objectives.count_done_pairs(self.context)
+        surveys = activity.count_surveys(self.context)
+        presentations = activity.count_presentations(self.context)
+        coverage = activity.count_covered_accounts(self.context)
+        eligible = objectives.count_eligible_pairs(self.context)
+        sources = [done, surveys, presentations, coverage, eligible]
         return ExecutionReport(
-            **self._build_common_fields(ExecutionFigures, "done_objective_count"),
-            objectives=objectives.rank_objectives(self.context),
-            surveys=activity.rank_surveys(self.context),
-            documents=activity.rank_documents(self.context),
+            **self._build_common_fields(ExecutionFigures, "done_objective_count", *sources),
+            objectives=objectives.rank_objectives(self.context, eligible, done),
+            surveys=activity.rank_by_usage(self.context, Survey, surveys),
+            documents=activity.rank_by_usage(self.context, Document, presentations),
         )
 
     def build_team(self) -> TeamReport:
+        counts = [
+            activity.count_calls(self.context),
+            activity.count_done_actions(self.context),
+            activity.count_covered_accounts(self.context),
+        ]
         visits = VisitScan(self.context)
-        visits.add_to(self.sums)
-        activity.add_calls(self.context, self.sums)
-        activity.add_done_actions(self.context, self.sums)
-        activity.add_coverage(self.context, self.sums)
         return TeamReport(
-            **self._build_common_fields(TeamFigures, "visit_count"),
+            **self._build_common_fields(TeamFigures, "visit_count", visits, *counts),
             visit_trend=visits.build_trend(),
         )
 
     def _build_common_fields(
-        self, figures_type: type[ResponseSchema], sort_name: str
+        self, figures_type: type[ResponseSchema], sort_name: str, *sources: MeasureSource
     ) -> dict[str, Any]:
         """Return the fields of `Report`, with the rows that have the most `sort_name`."""
         context, query = self.context, self.context.query
+        sums = GroupedSums()
+        for source in sources:
+            source.add_to(sums)
         zeros = dict.fromkeys(figures_type.model_fields, 0)
-        groups, row_count = self.sums.list_groups(sort_name, self.row_limit)
+        groups, row_count = sums.list_groups(sort_name, self.row_limit)
         names = context.load_names(query.group_by, groups)
         return {
             "period": ReportPeriod(
@@ -153,15 +159,15 @@ class ReportBuilder:
             ),
             "breadcrumbs": self.breadcrumbs,
             "group_by": query.group_by,
-            "totals": zeros | self.sums.totals,
+            "totals": zeros | sums.totals,
             "rows": [
                 {
                     "dimension": query.group_by,
                     "id": group_id or None,
                     "name": names.get(group_id),
-                    "figures": zeros | sums,
+                    "figures": zeros | group_sums,
                 }
-                for group_id, sums in groups.items()
+                for group_id, group_sums in groups.items()
             ],
             "row_count": row_count,
         }

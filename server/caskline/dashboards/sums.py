@@ -3,10 +3,9 @@
 from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from itertools import count
-from typing import Any
+from typing import Protocol
 
 import numpy as np
-from sqlalchemy import Result
 
 from caskline.dashboards.records import Values, sum_by_index
 
@@ -47,13 +46,6 @@ class GroupedSums:
         self.add_totals(columns)
         self.add_groups(group_keys, columns)
 
-    def add_result(self, result: Result[*tuple[Any, ...]]) -> None:
-        """Add a query result whose first column is the group key and whose others are measures."""
-        _, *names = result.keys()
-        rows = result.all()
-        values = np.array([row[1:] for row in rows], np.float64).reshape(len(rows), len(names))
-        self.add([row[0] for row in rows], dict(zip(names, values.T, strict=True)))
-
     def add_totals(self, columns: Columns) -> None:
         self.totals.update({name: float(values.sum()) for name, values in columns.items()})
 
@@ -90,3 +82,7 @@ class GroupedSums:
             for index in largest
         }
         return groups, len(indexes)
+
+
+class MeasureSource(Protocol):
+    def add_to(self, sums: GroupedSums) -> None: ...

@@ -2,23 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    SQLColumnExpression,
-    Subquery,
-    any_,
-    exists,
-    func,
-    or_,
-    select,
-    tuple_,
-)
+from sqlalchemy import ColumnElement, SQLColumnExpression, any_, exists, func, or_, select, tuple_
 from sqlalchemy.orm import aliased
 
 from caskline.accounts.models import Account
 from caskline.dashboards.context import ReportContext
+from caskline.dashboards.counts import CountQuery
 from caskline.dashboards.schemas import RANKING_LENGTH, ObjectiveRank
-from caskline.dashboards.sums import GroupedSums
 from caskline.objectives.models import ExecutionStatus, Objective, ObjectiveExecution
 
 
@@ -37,27 +27,9 @@ def filter_objectives(
     return conditions
 
 
-def filter_done_pairs(context: ReportContext) -> list[ColumnElement[bool]]:
-    """Join `Account` to the latest execution of each eligible objective, where that is done."""
-    execution, later = ObjectiveExecution, aliased(ObjectiveExecution)
-    return [
-        execution.org_id == context.scope.org_id,
-        execution.account_id == Account.id,
-        execution.objective_id == Objective.id,
-        execution.status == ExecutionStatus.DONE,
-        ~exists().where(
-            later.objective_id == execution.objective_id,
-            later.account_id == execution.account_id,
-            tuple_(later.executed_at, later.id) > tuple_(execution.executed_at, execution.id),
-        ),
-        ~Account.archived,
-        *filter_objectives(context, Account.market_id),
-    ]
-
-
-def count_active_accounts(context: ReportContext) -> Subquery:
+def count_eligible_pairs(context: ReportContext) -> CountQuery:
     group_column = context.get_group_column()
-    return (
+    accounts = (
         select(
             context.format_group_key(group_column).label("group_key"),
             Account.market_id,
@@ -66,53 +38,53 @@ def count_active_accounts(context: ReportContext) -> Subquery:
         .where(~Account.archived, *context.filter_served_accounts())
         .group_by(group_column, Account.market_id)
         .subquery()
-    )
-
-
-def add_objectives(context: ReportContext, sums: GroupedSums) -> None:
-    accounts = count_active_accounts(context).c
-    eligible = (
-        select(
-            accounts.group_key, func.sum(accounts.account_count).label("eligible_objective_count")
-        )
+    ).c
+    pair_count = func.sum(accounts.account_count).label("eligible_objective_count")
+    return CountQuery(
+        select(accounts.group_key, Objective.id, pair_count)
         .where(*filter_objectives(context, accounts.market_id))
-        .group_by(accounts.group_key)
+        .group_by(func.grouping_sets(accounts.group_key, Objective.id))
     )
-    done = (
-        context.select_groups()
+
+
+def count_done_pairs(context: ReportContext) -> CountQuery:
+    execution, later = ObjectiveExecution, aliased(ObjectiveExecution)
+    has_later_execution = exists().where(
+        later.objective_id == execution.objective_id,
+        later.account_id == execution.account_id,
+        tuple_(later.executed_at, later.id) > tuple_(execution.executed_at, execution.id),
+    )
+    return CountQuery(
+        context.select_groups(subject_id=Objective.id)
         .add_columns(func.count().label("done_objective_count"))
-        .where(*filter_done_pairs(context))
+        .where(
+            execution.account_id == Account.id,
+            execution.objective_id == Objective.id,
+            execution.status == ExecutionStatus.DONE,
+            ~has_later_execution,
+            ~Account.archived,
+            *filter_objectives(context, Account.market_id),
+        )
     )
-    sums.add_result(context.session.execute(eligible))
-    sums.add_result(context.session.execute(done))
 
 
-def rank_objectives(context: ReportContext) -> list[ObjectiveRank]:
+def rank_objectives(
+    context: ReportContext, eligible: CountQuery, done: CountQuery
+) -> list[ObjectiveRank]:
     """Return the progress of the objectives that end last."""
-    accounts = count_active_accounts(context).c
+    eligible_counts, done_counts = eligible.get_subject_counts(), done.get_subject_counts()
     objectives = context.session.execute(
-        select(Objective.id, Objective.title, func.sum(accounts.account_count))
-        .where(*filter_objectives(context, accounts.market_id))
-        .group_by(Objective.id)
+        select(Objective.id, Objective.title)
+        .where(Objective.id.in_(eligible_counts))
         .order_by(Objective.end_date.desc(), Objective.title)
         .limit(RANKING_LENGTH)
-    ).all()
-    done_rows = context.session.execute(
-        select(Objective.id, func.count())
-        .where(
-            Objective.id.in_([objective.id for objective in objectives]),
-            *context.filter_served_accounts(),
-            *filter_done_pairs(context),
-        )
-        .group_by(Objective.id)
     )
-    done_counts = dict(done_rows.all())
     return [
         ObjectiveRank(
             id=objective_id,
             name=title,
             done_objective_count=done_counts.get(objective_id, 0),
-            eligible_objective_count=eligible_count,
+            eligible_objective_count=eligible_counts[objective_id],
         )
-        for objective_id, title, eligible_count in objectives
+        for objective_id, title in objectives
     ]

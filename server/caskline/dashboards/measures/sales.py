@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 import numpy as np
+from numpy.typing import NDArray
 from sqlalchemy import Text, cast, select
 
 from caskline.accounts.models import Account
@@ -21,6 +22,7 @@ from caskline.dashboards.records import (
     list_row_indexes,
     stream_columns,
     sum_by_index,
+    sum_runs,
     unpack_records,
 )
 from caskline.dashboards.schemas import CaseUnit, Dimension, SalesPoint
@@ -129,14 +131,14 @@ class SalesScan:
         cases_per_unit = self.cases_per_unit[positions] * is_selected
 
         lines = unpack_records(packed_lines, LINE_RECORD)
-        days = lines["day"].astype(np.intp)
-        units = lines["units"].astype(np.float64)
-        cents = lines["amount_cents"].astype(np.float64)
+        days = lines["day"].astype(np.int16)
+        units = lines["units"].astype(np.int64)
+        cents = lines["amount_cents"].astype(np.int64)
         line_counts = headers["line_count"].astype(np.intp)
-        first_lines = line_counts.cumsum() - line_counts
+        series_ends = line_counts.cumsum()
 
-        def sum_lines(values: Values) -> Values:
-            return np.add.reduceat(values, first_lines) * is_selected
+        def sum_lines(values: NDArray[np.int64]) -> Values:
+            return sum_runs(values, series_ends) * is_selected
 
         is_current = self.period.match_days(days)
         is_last_year = self.period.get_last_year().match_days(days)

@@ -21,6 +21,7 @@ from caskline.dashboards.records import (
     list_row_indexes,
     stream_columns,
     sum_by_index,
+    sum_runs,
     unpack_records,
 )
 from caskline.dashboards.rollups import SECTION_NUMBERS
@@ -110,13 +111,12 @@ class ShelfScan:
             days[photos["section_number"] != SECTION_NUMBERS[section]] = 0
 
         detections = unpack_records(packed_detections, DETECTION_RECORD)
-        photo_indexes = np.repeat(np.arange(len(photos)), photos["detection_count"])
+        detection_counts = photos["detection_count"].astype(np.intp)
+        photo_ends = detection_counts.cumsum()
         positions = self.products.find_positions(detections)
-        facings = detections["facings"].astype(np.float64)
-        total_by_photo = sum_by_index(photo_indexes, facings, len(photos))
-        counted_by_photo = sum_by_index(
-            photo_indexes, facings * self.is_counted_product[positions], len(photos)
-        )
+        facings = detections["facings"].astype(np.int64)
+        total_by_photo = sum_runs(facings, photo_ends)
+        counted_by_photo = sum_runs(facings * self.is_counted_product.take(positions), photo_ends)
 
         def sum_by_account(values: Values, latest: Indexes) -> Values:
             return sum_by_index(account_indexes[latest], values[latest], len(group_keys))
@@ -136,7 +136,7 @@ class ShelfScan:
 
         is_current_photo = np.zeros(len(photos), np.bool_)
         is_current_photo[current] = True
-        is_current = is_current_photo[photo_indexes]
+        is_current = np.repeat(is_current_photo, detection_counts)
         self.facings_by_product += sum_by_index(
             positions[is_current], facings[is_current], len(self.facings_by_product)
         )

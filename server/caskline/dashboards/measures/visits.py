@@ -49,7 +49,7 @@ class VisitScan:
     ) -> None:
         records = unpack_records(packed_days, VISIT_DAY_RECORD)
         row_indexes = list_row_indexes(packed_days, VISIT_DAY_RECORD)
-        days = records["day"].astype(np.intp)
+        days = records["day"].astype(np.int16)
         is_in_period = self.context.period.match_days(days)
         completed = records["completed_count"] * is_in_period
         is_due = is_in_period & (days <= np.array(current_days)[row_indexes])

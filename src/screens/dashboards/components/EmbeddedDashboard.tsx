@@ -6,7 +6,7 @@ import { ErrorState } from '../../../components';
 import { parsePageMessage, type HostState } from '../../../features/dashboards/messages';
 import { useDataVersion } from '../../../features/dashboards/useDataVersion';
 import type { DashboardView } from '../../../features/dashboards/view';
-import { useAppDispatch, useReportActivity } from '../../../hooks';
+import { useApiClient, useAppDispatch, useReportActivity } from '../../../hooks';
 import { usePlatform, type WebViewHandle } from '../../../platform';
 import { generatedApi } from '../../../services/generatedApi';
 import { useTheme } from '../../../theme';
@@ -36,6 +36,7 @@ function DashboardFrame({
   const { WebView } = usePlatform();
   const { scheme } = useTheme();
   const dispatch = useAppDispatch();
+  const apiClient = useApiClient();
   const reportActivity = useReportActivity();
   const dataVersion = useDataVersion(useIsFocused());
   const webViewRef = useRef<WebViewHandle>(null);
@@ -47,10 +48,10 @@ function DashboardFrame({
     dispatch(generatedApi.endpoints.getDashboardEmbed.initiate(undefined, options))
       .unwrap()
       .then(
-        embed => setUrl(embed.url),
+        embed => setUrl(apiClient.resolveUrl(embed.path)),
         () => setStatus('failed'),
       );
-  }, [dispatch]);
+  }, [apiClient, dispatch]);
 
   useEffect(() => {
     if (status !== 'loading') {
