@@ -24,7 +24,7 @@ from caskline.spreadsheets.dates import DateOrder
 from caskline.spreadsheets.errors import FileError
 from caskline.spreadsheets.limits import check_limits
 from caskline.spreadsheets.numbers import DecimalMark
-from caskline.spreadsheets.options import MapOption, parse_map_options
+from caskline.spreadsheets.options import MapOption, apply_map_options
 from caskline.spreadsheets.table import Table
 
 JsonObject = dict[str, object]
@@ -53,12 +53,8 @@ def preview_import(
     except FileError as error:
         typer.echo(f"{file.name}: {error}", err=True)
         raise typer.Exit(1) from error
-    overrides = parse_map_options(table, map_options, FIELDS_BY_KIND[kind])
-    mapping: ColumnMapping = {
-        field: index
-        for field, index in suggest_mapping(kind, table).items()
-        if field not in overrides and index not in overrides.values()
-    } | {field: index for field, index in overrides.items() if index is not None}
+    suggested = suggest_mapping(kind, table)
+    mapping = apply_map_options(table, suggested, map_options, FIELDS_BY_KIND[kind])
     columns = {field: table.columns[index].header or index + 1 for field, index in mapping.items()}
     result = _parse_rows(kind, table, mapping, ValueFormats(date_order, decimal_mark))
     typer.echo(json.dumps({"mapping": columns, **result}))

@@ -25,7 +25,8 @@ _POINT_PATTERNS = [
     for pattern in (
         rf"POINT ?Z? ?\( ?(?P<lng>{_NUMBER}),? (?P<lat>{_NUMBER})[^)]*\)",
         rf"\{{.*coordinates\W+?\[ ?(?P<lng>{_NUMBER}), ?(?P<lat>{_NUMBER}).*",
-        rf"\{{(?=.*lat\w*[\"':= ]+(?P<lat>{_NUMBER}))(?=.*(?:lon|lng)\w*[\"':= ]+(?P<lng>{_NUMBER})).*",
+        rf"\{{(?=.*lat\w*[\"':= ]+(?P<lat>{_NUMBER}))"
+        rf"(?=.*(?:lon|lng)\w*[\"':= ]+(?P<lng>{_NUMBER})).*",
         rf"\( ?(?P<lat>{_NUMBER})°?, ?(?P<lng>{_NUMBER})°? ?\)$",
         rf"^\[? ?(?P<lat>{_DECIMAL})°?(?:[,;] ?| )(?P<lng>{_DECIMAL})°? ?\]?$",
         r"^(?P<lat>0), ?(?P<lng>0)$",

@@ -19,10 +19,10 @@ MapOption = Annotated[
 ]
 
 
-def parse_map_options(
-    table: Table, options: list[str] | None, fields: Iterable[Field]
-) -> dict[Field, int | None]:
-    """Return the 0-based column index of each named field, None for an unmapped one."""
+def apply_map_options(
+    table: Table, suggested: dict[Field, int], options: list[str] | None, fields: Iterable[Field]
+) -> dict[Field, int]:
+    """Return `suggested`, a 0-based column index by field, overridden by `options`."""
     fields_by_name = {field.lower(): field for field in fields}
     indexes: dict[Field, int | None] = {}
     for option in options or []:
@@ -34,4 +34,9 @@ def parse_map_options(
         indexes[field] = table.find_column(reference) if reference else None
         if reference and indexes[field] is None:
             raise typer.BadParameter(f"the file has no column {reference!r}")
-    return indexes
+    kept = {
+        field: index
+        for field, index in suggested.items()
+        if field not in indexes and index not in indexes.values()
+    }
+    return kept | {field: index for field, index in indexes.items() if index is not None}

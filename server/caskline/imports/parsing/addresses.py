@@ -40,7 +40,8 @@ class _AddressCell(NamedTuple):
 
 def read_places(reader: CellReader) -> list[Place]:
     """Return each row's address, empty if it has none, and its point, if known."""
-    columns = [
+    places = map(
+        cache(_build_place),
         reader.read_values(ImportField.ADDRESS, _parse_address_cell),
         reader.read_values(ImportField.LOCATION, _parse_location_cell),
         reader.read_values(ImportField.LAT, parse_degrees),
@@ -48,8 +49,8 @@ def read_places(reader: CellReader) -> list[Place]:
         reader.read_codes(ImportField.STREET_NUMBER, is_essential=False),
         reader.read_codes(ImportField.POSTAL_CODE, is_essential=False),
         *(reader.read_texts(field) for field in _TEXT_FIELDS),
-    ]
-    return list(map(cache(_build_place), *columns))
+    )
+    return list(places)
 
 
 def _parse_address_cell(cell: str) -> _AddressCell:

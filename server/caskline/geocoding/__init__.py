@@ -1,0 +1,1 @@
+"""Coordinates for a typed address, from loaded address points and a built-in gazetteer."""
