@@ -48,7 +48,6 @@ def preview_import(
 ) -> None:
     """Print as JSON how FILE would be imported. Needs no database."""
     try:
-        check_limits(file)
         table = read_import_table(kind, file, sheet)
     except FileError as error:
         typer.echo(f"{file.name}: {error}", err=True)

@@ -5,11 +5,13 @@ from pathlib import Path
 
 from caskline.imports.fields import ImportKind
 from caskline.imports.mapping.headers import is_known_header
-from caskline.spreadsheets.limits import check_row_count
+from caskline.spreadsheets.limits import check_limits, check_row_count
 from caskline.spreadsheets.table import Table, read_table
 
 
 def read_import_table(kind: ImportKind, path: Path, sheet_name: str | None = None) -> Table:
+    with path.open("rb") as file:
+        check_limits(file)
     table = read_table(path, partial(is_known_header, kind), sheet_name)
     check_row_count(table.row_count)
     return table

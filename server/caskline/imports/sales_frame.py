@@ -27,7 +27,6 @@ def read_sales_frame(
     An account or product without a code is identified by its name.
     """
     try:
-        check_limits(path)
         table = read_import_table(ImportKind.SALES, path)
         mapping = suggest_mapping(ImportKind.SALES, table)
         if missing_fields := list_missing_fields(ImportKind.SALES, mapping):

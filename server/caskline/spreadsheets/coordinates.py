@@ -3,8 +3,7 @@
 import re
 from typing import NamedTuple
 
-from caskline.spreadsheets.errors import CellError
-from caskline.spreadsheets.numbers import is_number
+from caskline.spreadsheets.numbers import DecimalMark, parse_number
 from caskline.spreadsheets.text import clean_value
 
 
@@ -38,9 +37,8 @@ def parse_degrees(cell: str) -> float | None:
     """Parse decimal degrees or degrees, minutes and seconds. A projected value is None."""
     match = _DEGREES.fullmatch(clean_value(cell))
     if match is None:
-        if is_number(cell):
-            return None
-        raise CellError(f"{cell!r} is not a coordinate")
+        number = float(parse_number(cell, DecimalMark.POINT))
+        return number if abs(number) <= 180 else None
     prefix, degrees, minutes, seconds, suffix = match.groups("")
     value = abs(float(degrees.replace(",", "."))) + float(minutes or 0) / 60
     value += float(seconds or 0) / 3600

@@ -1,7 +1,8 @@
 """Records of CSV and TSV files."""
 
 import csv
-import io
+import math
+import re
 from collections import Counter
 from collections.abc import Iterable, Iterator
 from itertools import chain, islice
@@ -13,16 +14,22 @@ from caskline.spreadsheets.errors import FileError, FileErrorCode
 SEPARATORS = ",;\t|"
 SNIFFED_LINE_COUNT = 200
 
+# Unlike StringIO, which holds four bytes per character, this needs no copy of the text.
+_LINE = re.compile(r"[^\r\n]*(?:\r\n?|\n)|[^\r\n]+")
+
 
 def decode_lines(data: bytes) -> Iterator[str]:
-    match = charset_normalizer.from_bytes(data, cp_isolation=["utf_8", "utf_16", "cp1252"]).best()
+    # The last three arguments turn off the scoring of how plausible the text looks. That scoring
+    # prefers Windows-1252 for some valid UTF-8, and would read "€" as three other characters.
+    match = charset_normalizer.from_bytes(
+        data, cp_isolation=["utf_8", "utf_16", "cp1252"], steps=1, chunk_size=1, threshold=math.inf
+    ).best()
     if match is None:
         raise FileError(
             FileErrorCode.UNREADABLE,
             "The file is not UTF-8, UTF-16 or Windows-1252 text. Save it as CSV or XLSX.",
         )
-    # StringIO would hold four bytes per character.
-    return io.TextIOWrapper(io.BytesIO(str(match).encode()), encoding="utf-8", newline="")
+    return (line[0] for line in _LINE.finditer(str(match)))
 
 
 def read_delimited_records(lines: Iterator[str]) -> Iterator[list[str]]:

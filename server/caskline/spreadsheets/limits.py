@@ -1,14 +1,14 @@
 """Size and row limits, checked in constant memory before a file is parsed."""
 
 import gzip
+import os
 import re
 import zipfile
 import zlib
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from enum import Enum, auto
-from pathlib import Path
-from typing import Protocol
+from typing import BinaryIO, Protocol
 
 from caskline.spreadsheets.errors import FileError, FileErrorCode
 
@@ -30,10 +30,11 @@ class _Readable(Protocol):
     def read(self, size: int, /) -> bytes: ...
 
 
-def detect_container(path: Path) -> Container:
+def detect_container(file: BinaryIO) -> Container:
     """Identify the container by signature, because file extensions are often wrong."""
-    with path.open("rb") as file:
-        signature = file.read(4)
+    file.seek(0)
+    signature = file.read(4)
+    file.seek(0)
     if signature.startswith(b"\x1f\x8b"):
         return Container.GZIP
     if signature == b"PK\x03\x04":
@@ -55,19 +56,19 @@ def translate_archive_errors() -> Iterator[None]:
         raise FileError(FileErrorCode.UNREADABLE, message) from error
 
 
-def check_limits(path: Path) -> None:
+def check_limits(file: BinaryIO) -> None:
     """Raise FileError if the file is empty or past a limit, also after decompression."""
-    byte_count = path.stat().st_size
+    byte_count = file.seek(0, os.SEEK_END)
     if byte_count == 0:
         raise FileError(FileErrorCode.EMPTY, "The file is empty.")
     _check_byte_count(byte_count)
-    container = detect_container(path)
+    container = detect_container(file)
     with translate_archive_errors():
         if container is Container.XLSX:
-            _check_workbook(path)
+            _check_workbook(file)
         else:
-            with gzip.open(path) if container is Container.GZIP else path.open("rb") as file:
-                _check_line_count(read_chunks(file))
+            _check_line_count(read_chunks(gzip.GzipFile(fileobj=file, mode="rb") if container is Container.GZIP else file))
+    file.seek(0)
 
 
 def read_chunks(file: _Readable) -> Iterator[bytes]:
@@ -117,8 +118,8 @@ def _check_line_count(chunks: Iterable[bytes]) -> None:
         check_row_count(row_count)
 
 
-def _check_workbook(path: Path) -> None:
-    with zipfile.ZipFile(path) as archive:
+def _check_workbook(file: BinaryIO) -> None:
+    with zipfile.ZipFile(file) as archive:
         _check_byte_count(sum(member.file_size for member in archive.infolist()))
         worksheets = list_worksheet_members(archive)
         if not worksheets:

@@ -74,13 +74,14 @@ def read_table(
     path: Path, is_known_header: Callable[[str], bool], sheet_name: str | None = None
 ) -> Table:
     """Read a CSV, TSV, gzipped CSV or XLSX file. Call `check_limits` first on an upload."""
-    container = detect_container(path)
-    with translate_archive_errors():
+    with path.open("rb") as file, translate_archive_errors():
+        container = detect_container(file)
         if container is Container.XLSX:
             sheet = read_worksheet(path, sheet_name)
             return _build_table(sheet.records, is_known_header, sheet.name, sheet.sibling_names)
-        with gzip.open(path) if container is Container.GZIP else path.open("rb") as file:
-            lines = decode_lines(file.read())
+        data = file.read()
+        lines = decode_lines(gzip.decompress(data) if container is Container.GZIP else data)
+        del data
     return _build_table(read_delimited_records(lines), is_known_header, None, [])
 
 

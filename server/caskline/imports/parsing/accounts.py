@@ -103,7 +103,7 @@ def read_account_values(
 def _parse_phone(cell: str) -> str:
     phone = re.sub(r" ?/ ?", " ", parse_code(cell))
     digit_count = sum(map(str.isdigit, phone))
-    if not re.fullmatch(r"\+?[\d ().-]+", phone) or not 7 <= digit_count <= 15:
+    if not re.fullmatch(r"\+?[0-9 ().-]{7,39}", phone) or not 7 <= digit_count <= 15:
         raise CellError(f"{cell!r} is not a phone number of 7 to 15 digits")
     return phone
 

@@ -30,6 +30,7 @@ _TEXT_FIELDS = (
 
 class Place(NamedTuple):
     address: str
+    has_street: bool
     point: Point | None
 
 
@@ -99,7 +100,7 @@ def _build_place(
         for part in (city, region, postal_code, country)
     )
     region_line = " ".join(filter(None, (region, postal_code)))
-    return Place(", ".join(filter(None, (lines, city, region_line, country))), point)
+    return Place(", ".join(filter(None, (lines, city, region_line, country))), bool(street), point)
 
 
 def _has_locality_part(address: str, part: str) -> bool:

@@ -34,14 +34,6 @@ DECIMAL_MARK_SAMPLE_SIZE = 1000
 
 Value = TypeVar("Value")
 
-_NUMBER_FIELDS = (
-    ImportField.AMOUNT,
-    ImportField.UNIT_PRICE,
-    ImportField.UNIT_COUNT,
-    ImportField.CASE_COUNT,
-    ImportField.LAT,
-    ImportField.SIZE,
-)
 _TOTAL_LABEL = re.compile(r"(grand |sub-?)?(totals?|totales|sum)\W*", re.IGNORECASE)
 
 
@@ -156,21 +148,13 @@ class CellReader:
 
     def get_decimal_mark(self, field: ImportField) -> DecimalMark | None:
         """Prefer the user's answer, then the column's own values, then the other columns'."""
-        return (
-            self._formats.decimal_mark
-            or self._infer_decimal_mark([field])
-            or self._file_decimal_mark
-        )
+        column = self.get_column(field)
+        column_mark = _infer_decimal_mark([column] if column else [])
+        return self._formats.decimal_mark or column_mark or self._file_decimal_mark
 
     @cached_property
     def _file_decimal_mark(self) -> DecimalMark | None:
-        return self._formats.decimal_mark or self._infer_decimal_mark(_NUMBER_FIELDS)
-
-    def _infer_decimal_mark(self, fields: Iterable[ImportField]) -> DecimalMark | None:
-        columns = filter(None, map(self.get_column, fields))
-        return infer_decimal_mark(
-            cell for column in columns for cell in column.sample_values(DECIMAL_MARK_SAMPLE_SIZE)
-        )
+        return self._formats.decimal_mark or _infer_decimal_mark(self.table.columns)
 
     def _build_issue(
         self, row_index: int, code: IssueCode, field: ImportField, value: str | None = None
@@ -198,6 +182,12 @@ class CellReader:
                     self.issues.add_error(RowIssue(row_number, IssueCode.REPEATED_HEADER))
                 elif _is_totals_row(cells):
                     self.issues.add_error(RowIssue(row_number, IssueCode.TOTALS_ROW))
+
+
+def _infer_decimal_mark(columns: Iterable[Column]) -> DecimalMark | None:
+    return infer_decimal_mark(
+        cell for column in columns for cell in column.sample_values(DECIMAL_MARK_SAMPLE_SIZE)
+    )
 
 
 def _is_totals_row(cells: list[str]) -> bool:
