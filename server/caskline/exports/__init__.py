@@ -1,0 +1,1 @@
+"""CSV and XLSX downloads of the records that a user may see."""
