@@ -47,8 +47,12 @@ def filter_by_search(scope: Scope, search: str) -> ColumnElement[bool]:
     )
 
 
-def build_account_conditions(scope: Scope, filters: AccountFilter) -> list[ColumnElement[bool]]:
-    conditions = [filter_visible_accounts(scope), Account.archived == filters.archived]
+def build_account_conditions(
+    scope: Scope, filters: AccountFilter, *, includes_archived: bool = False
+) -> list[ColumnElement[bool]]:
+    conditions = [filter_visible_accounts(scope)]
+    if filters.archived or not includes_archived:
+        conditions.append(Account.archived == filters.archived)
     if filters.search:
         conditions.append(filter_by_search(scope, filters.search))
     if filters.market_id:

@@ -4,8 +4,6 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
-from sqlalchemy import select
-from sqlalchemy.orm import Session
 
 from caskline.accounts.location import relocate_approximate_accounts
 from caskline.core.database import begin_transaction

@@ -18,11 +18,16 @@ COUNTRY_SEARCH_DEGREES = 1.0
 
 class Place(NamedTuple):
     is_alternate_name: bool
+    name: str
     country: str
     region: str
     population: int
     lat: float
     lng: float
+    time_zone: str
+
+
+_SELECT_PLACES = f"SELECT {', '.join(Place._fields)} FROM places"
 
 
 def prepare_gazetteer() -> Path:
@@ -53,9 +58,17 @@ class Gazetteer:
         self._connection.close()
 
     def find_places(self, normalized_name: str) -> list[Place]:
+        query = f"{_SELECT_PLACES} WHERE normalized_name = ?"
+        return [Place(*row) for row in self._connection.execute(query, (normalized_name,))]
+
+    def search_places(self, normalized_prefix: str, area_code: str, limit: int) -> list[Place]:
+        """Return the most populous places that start with the prefix. An exact name counts more."""
         rows = self._connection.execute(
-            "SELECT is_alternate, country, region, population, lat, lng FROM places WHERE name = ?",
-            (normalized_name,),
+            f"{_SELECT_PLACES} WHERE normalized_name BETWEEN :prefix AND :prefix || char(1114111) "
+            "AND (normalized_name = :prefix OR NOT is_alternate_name) "
+            "AND :area_code IN ('', region, country) GROUP BY lat, lng "
+            "ORDER BY max(population * iif(normalized_name = :prefix, 10, 1)) DESC LIMIT :limit",
+            {"prefix": normalized_prefix, "area_code": area_code, "limit": limit},
         )
         return [Place(*row) for row in rows]
 

@@ -67,7 +67,11 @@ def _is_in_area(place: Place, address: ParsedAddress, market_country: str | None
 def _rank_place(place: Place, market_center: Point) -> float:
     """Lower is likelier: near the market, populous, and under its primary name."""
     distance_km = _measure_m(place, market_center) / 1000
-    return math.log(distance_km + 50) - 0.3 * math.log(place.population + 500) + place.is_alternate_name
+    return (
+        math.log(distance_km + 50)
+        - 0.3 * math.log(place.population + 500)
+        + place.is_alternate_name
+    )
 
 
 def _measure_m(first: Place | Point, second: Point) -> float:

@@ -32,7 +32,9 @@ def match_street(typed_street: str, street_names: Collection[str]) -> str | None
     # Trailing words are dropped only after a street type, so that "Elm Hill Rd" is not "Elm St".
     for phrase in phrases:
         if phrase == typed_street or phrase.rpartition(" ")[2] in STREET_TYPES:
-            match = _match_abbreviated(phrase, street_names) or _match_misspelled(phrase, street_names)
+            match = _match_abbreviated(phrase, street_names) or _match_misspelled(
+                phrase, street_names
+            )
             if match:
                 return match
     return None
@@ -54,7 +56,10 @@ def _is_abbreviation(words: list[str], name_words: list[str]) -> bool:
         name_words = name_words[:-1]
     return len(words) == len(name_words) and all(
         word == name_word
-        or (len(word) >= MIN_ABBREVIATION_LENGTH <= len(name_word) - len(word) and name_word.startswith(word))
+        or (
+            len(word) >= MIN_ABBREVIATION_LENGTH <= len(name_word) - len(word)
+            and name_word.startswith(word)
+        )
         for word, name_word in zip(words, name_words, strict=True)
     )
 

@@ -59,15 +59,21 @@ class Geocoder:
             for segment in segments:
                 ids_by_name[segment.name].append(segment.id)
             name = match_street(address.street, ids_by_name)
-            if name and (point := locate_house(address.house_number, self._list_points(ids_by_name[name]))):
+            if name and (
+                point := locate_house(address.house_number, self._list_points(ids_by_name[name]))
+            ):
                 return point
         return None
 
     def _query_streets(self, center: Point) -> list[_StreetSegment]:
         lng_range = STREET_SEARCH_DEGREES / max(0.1, math.cos(math.radians(center.lat)))
         rows = self._session.execute(
-            select(Street.id, Street.name, Street.city, Street.postal_code, Street.lat, Street.lng).where(
-                Street.lat.between(center.lat - STREET_SEARCH_DEGREES, center.lat + STREET_SEARCH_DEGREES),
+            select(
+                Street.id, Street.name, Street.city, Street.postal_code, Street.lat, Street.lng
+            ).where(
+                Street.lat.between(
+                    center.lat - STREET_SEARCH_DEGREES, center.lat + STREET_SEARCH_DEGREES
+                ),
                 Street.lng.between(center.lng - lng_range, center.lng + lng_range),
             )
         )

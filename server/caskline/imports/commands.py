@@ -22,7 +22,6 @@ from caskline.imports.parsing.products import ProductRow, parse_products
 from caskline.imports.parsing.sales import SalesRow, parse_sales
 from caskline.spreadsheets.dates import DateOrder
 from caskline.spreadsheets.errors import FileError
-from caskline.spreadsheets.limits import check_limits
 from caskline.spreadsheets.numbers import DecimalMark
 from caskline.spreadsheets.options import MapOption, apply_map_options
 from caskline.spreadsheets.table import Table

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Identity, Index
+from sqlalchemy import ForeignKey, Identity, Index, func
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -58,7 +58,7 @@ class ImportJob(Timestamped, OrgRecord):
     value_counts: Mapped[list[JsonObject] | None] = mapped_column(deferred=True)
     progress: Mapped[float] = mapped_column(default=0, server_default="0")
     attempt_count: Mapped[int] = mapped_column(default=0, server_default="0")
-    queued_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    queued_at: Mapped[datetime] = mapped_column(default=get_current_time, server_default=func.now())
     finished_at: Mapped[datetime | None]
 
     @property

@@ -13,7 +13,11 @@ def notify_success(session: Session, job: ImportJob, summary: ImportSummary) -> 
     content = NotificationContent(
         type=NotificationType.SYSTEM,
         code="import_finished",
-        params={"fileName": job.file_name, "count": accepted_count, "rejectedCount": rejected_count},
+        params={
+            "fileName": job.file_name,
+            "count": accepted_count,
+            "rejectedCount": rejected_count,
+        },
         title="Import finished",
         body=f"{job.file_name}: {accepted_count:,} rows imported, {rejected_count:,} rejected.",
         subject_type=SubjectType.IMPORT,

@@ -12,7 +12,6 @@ from caskline.imports.parsing.cells import AmbiguousFormatError, CellReader, Val
 from caskline.imports.parsing.sales import parse_sales
 from caskline.spreadsheets.dates import DateOrder
 from caskline.spreadsheets.errors import FileError
-from caskline.spreadsheets.limits import check_limits
 
 
 class SalesFileError(Exception):

@@ -82,7 +82,9 @@ def list_column_values(
         raise NotFoundError(f"Import {job_id} has no column {query.column_index}")
     choices = Choices(session, scope.org_id)
     items = [
-        ColumnValue(value=value, row_count=count, suggested_target=choices.resolve(query.field, value))
+        ColumnValue(
+            value=value, row_count=count, suggested_target=choices.resolve(query.field, value)
+        )
         for value, count in value_counts[query.column_index].items()
     ]
     return ColumnValues(items=sorted(items, key=lambda item: (-item.row_count, item.value)))
@@ -154,14 +156,18 @@ def _queue_step(session: Session, job: ImportJob, status: ImportStatus) -> None:
 
 def _get_profile(job: ImportJob) -> FileProfile:
     if job.profile is None:
-        raise ConflictError(f"The file of import {job.id} is unreadable", code="import_file_unreadable")
+        raise ConflictError(
+            f"The file of import {job.id} is unreadable", code="import_file_unreadable"
+        )
     return FileProfile.model_validate(job.profile)
 
 
 def _validate_mapping(job: ImportJob, settings: ImportSettings) -> None:
     mapping = settings.get_mapping()
     column_count = len(_get_profile(job).columns)
-    if len(settings.column_fields) != column_count or not set(mapping) <= set(FIELDS_BY_KIND[job.kind]):
+    if len(settings.column_fields) != column_count or not set(mapping) <= set(
+        FIELDS_BY_KIND[job.kind]
+    ):
         raise InvalidInputError(
             f"columnFields must have {column_count} entries, each null or a field of {job.kind}",
             fields={"columnFields": "invalid"},
@@ -178,11 +184,15 @@ def _validate_references(
 ) -> None:
     defaults = settings.defaults
     is_sales = job.kind is ImportKind.SALES
-    creates_accounts = job.kind is ImportKind.ACCOUNTS or (is_sales and settings.creates_missing_records)
+    creates_accounts = job.kind is ImportKind.ACCOUNTS or (
+        is_sales and settings.creates_missing_records
+    )
     if creates_accounts and defaults.market_id is None:
         raise InvalidInputError("defaults.marketId is required", fields={"marketId": "missing"})
     if is_sales and defaults.distributor_id is None:
-        raise InvalidInputError("defaults.distributorId is required", fields={"distributorId": "missing"})
+        raise InvalidInputError(
+            "defaults.distributorId is required", fields={"distributorId": "missing"}
+        )
     for model, record_id in (
         (Market, defaults.market_id),
         (Distributor, defaults.distributor_id),
@@ -191,5 +201,7 @@ def _validate_references(
         require_scoped_ids(session, scope, model, [record_id] if record_id else [])
     choices = Choices(session, scope.org_id)
     for mapping in settings.value_mappings:
-        if mapping.target is not None and not choices.is_valid_target(mapping.field, mapping.target):
+        if mapping.target is not None and not choices.is_valid_target(
+            mapping.field, mapping.target
+        ):
             raise NotFoundError(f"{mapping.field} {mapping.target} not found")

@@ -67,7 +67,11 @@ def check_limits(file: BinaryIO) -> None:
         if container is Container.XLSX:
             _check_workbook(file)
         else:
-            _check_line_count(read_chunks(gzip.GzipFile(fileobj=file, mode="rb") if container is Container.GZIP else file))
+            _check_line_count(
+                read_chunks(
+                    gzip.GzipFile(fileobj=file, mode="rb") if container is Container.GZIP else file
+                )
+            )
     file.seek(0)
 
 

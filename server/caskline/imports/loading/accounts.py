@@ -44,7 +44,9 @@ class AccountLoader:
         self._choices = choices
         self._geocoder = geocoder
         markets = session.scalars(select(Market).where(Market.org_id == org_id))
-        self._centers = {market.id: Point(market.center_lat, market.center_lng) for market in markets}
+        self._centers = {
+            market.id: Point(market.center_lat, market.center_lng) for market in markets
+        }
         stored_keys = select(Account.duplicate_key, Account.id).where(Account.org_id == org_id)
         self._id_by_key = dict(session.execute(stored_keys).all())
         self._keys: dict[tuple[str, str], UUID] = {}
@@ -59,7 +61,9 @@ class AccountLoader:
         """Have the database compute the duplicate keys that `rows` need, in one query."""
         self._fetch_keys(list({(get_display_name(row), row.place.address) for row in rows}))
 
-    def find(self, values: AccountValues, distributor_id: UUID | None = None) -> AccountState | None:
+    def find(
+        self, values: AccountValues, distributor_id: UUID | None = None
+    ) -> AccountState | None:
         """Match by external id, else by name and address."""
         if account := self._find_by_code(values, distributor_id):
             return account
@@ -128,7 +132,9 @@ class AccountLoader:
         channel = choices.resolve(ChoiceField.CHANNEL, values.channel)
         account.channel = Channel(channel or account.channel)
         account.tier = Tier(choices.resolve(ChoiceField.TIER, values.tier) or account.tier)
-        account.market_id = choices.resolve_id(ChoiceField.MARKET, values.market) or account.market_id
+        account.market_id = (
+            choices.resolve_id(ChoiceField.MARKET, values.market) or account.market_id
+        )
         owner_id = choices.resolve_id(ChoiceField.OWNER, values.owner)
         account.owner_user_id = owner_id or account.owner_user_id
         self.add_distributors(account, choices.resolve_distributor_ids(values.distributor))
@@ -141,7 +147,9 @@ class AccountLoader:
             location = self._geocoder.locate(account.address, self._centers[account.market_id])
             account.lat, account.lng, account.location_precision = location
 
-    def _find_by_code(self, values: AccountValues, distributor_id: UUID | None) -> AccountState | None:
+    def _find_by_code(
+        self, values: AccountValues, distributor_id: UUID | None
+    ) -> AccountState | None:
         if values.external_id is None:
             return None
         matches = [
@@ -174,7 +182,11 @@ class AccountLoader:
 
 
 def get_display_name(values: AccountValues) -> str:
-    return values.name if values.name and len(values.name) > 1 else f"#{values.external_id or values.name}"
+    return (
+        values.name
+        if values.name and len(values.name) > 1
+        else f"#{values.external_id or values.name}"
+    )
 
 
 def _build_street_key(name: str, address: str) -> tuple[str, str, str, str] | None:
@@ -185,7 +197,9 @@ def _build_street_key(name: str, address: str) -> tuple[str, str, str, str] | No
     return fold_text(name), parsed.house_number, parsed.street, parsed.postal_code
 
 
-def _is_same_outlet(account: AccountState, values: AccountValues, distributor_id: UUID | None) -> bool:
+def _is_same_outlet(
+    account: AccountState, values: AccountValues, distributor_id: UUID | None
+) -> bool:
     """Return whether the row agrees with an account of the same code.
 
     Two sources can use one code for different outlets, so the name or the street must be similar
@@ -200,7 +214,10 @@ def _is_same_outlet(account: AccountState, values: AccountValues, distributor_id
 
 
 def _may_share_codes(account: AccountState, distributor_id: UUID | None) -> bool:
-    return not (distributor_id and account.distributor_ids) or distributor_id in account.distributor_ids
+    return (
+        not (distributor_id and account.distributor_ids)
+        or distributor_id in account.distributor_ids
+    )
 
 
 def _has_similar_street(account: AccountState, values: AccountValues) -> bool:

@@ -19,7 +19,9 @@ class CodeBook:
         self._stored_without_zeros: dict[tuple[UUID, str], UUID] = {}
         self._added: dict[tuple[UUID, str], UUID] = {}
         self._distributor_ids: defaultdict[UUID, set[UUID]] = defaultdict(set)
-        query = select(model.distributor_id, model.code, model.record_id).where(model.org_id == org_id)
+        query = select(model.distributor_id, model.code, model.record_id).where(
+            model.org_id == org_id
+        )
         for distributor_id, code, record_id in session.execute(query):
             self._stored[distributor_id, code] = record_id
             self._stored_without_zeros[distributor_id, normalize_code(code)] = record_id
@@ -42,7 +44,12 @@ class CodeBook:
 
     def save(self) -> None:
         rows = [
-            {"org_id": self._org_id, "distributor_id": distributor_id, "code": code, "record_id": id_}
+            {
+                "org_id": self._org_id,
+                "distributor_id": distributor_id,
+                "code": code,
+                "record_id": id_,
+            }
             for (distributor_id, code), id_ in self._added.items()
         ]
         if rows:

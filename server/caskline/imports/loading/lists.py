@@ -1,6 +1,7 @@
 """Loading of account lists and product lists. Each function returns its merged row count."""
 
 from collections import defaultdict
+from collections.abc import Iterable
 from typing import TypeVar
 from uuid import UUID
 
@@ -15,19 +16,24 @@ from caskline.imports.parsing.cells import Issues
 from caskline.imports.parsing.products import ProductRow, ProductValues
 from caskline.spreadsheets.text import fold_text
 
-Values = TypeVar("Values", AccountValues, ProductValues)
+Value = TypeVar("Value")
 
 
-def merge_values(candidates: list[Values]) -> Values:
+def merge_products(candidates: list[ProductValues]) -> ProductValues:
     """Take each field from the first of `candidates` that has it."""
-    merged = candidates[0]._make(
-        next(filter(None, values), None) for values in zip(*candidates, strict=True)
-    )
-    if isinstance(merged, AccountValues):
-        places = [c.place for c in candidates if c.place.has_street] or [merged.place]
-        points = (place.point for place in places if place.address == places[0].address)
-        return merged._replace(place=places[0]._replace(point=next(filter(None, points), None)))
-    return merged
+    return ProductValues._make(map(_get_first_filled, zip(*candidates, strict=True)))
+
+
+def merge_accounts(candidates: list[AccountValues]) -> AccountValues:
+    """Like `merge_products`, but a point is only taken together with its own address."""
+    merged = AccountValues._make(map(_get_first_filled, zip(*candidates, strict=True)))
+    places = [values.place for values in candidates if values.place.has_street] or [merged.place]
+    points = (place.point for place in places if place.address == places[0].address)
+    return merged._replace(place=places[0]._replace(point=_get_first_filled(points)))
+
+
+def _get_first_filled(values: Iterable[Value | None]) -> Value | None:
+    return next(filter(None, values), None)
 
 
 def load_accounts(
@@ -43,13 +49,15 @@ def load_accounts(
     loaded_ids: set[UUID] = set()
     accepted_count = 0
     for group in groups.values():
-        values = merge_values([row.account for row in group])
+        values = merge_accounts([row.account for row in group])
         try:
             account = _load_account(values, accounts, loaded_ids)
         except DuplicateAccountError:
             for row in group:
                 code = IssueCode.DUPLICATE_ACCOUNT
-                issues.add_error(RowIssue(row.row_number, code, ImportField.NAME, values.name or ""))
+                issues.add_error(
+                    RowIssue(row.row_number, code, ImportField.NAME, values.name or "")
+                )
             continue
         accepted_count += len(group)
         for row in group:
@@ -88,8 +96,10 @@ def load_products(rows: list[ProductRow], products: ProductLoader, issues: Issue
         else:
             group.append(values)
     for group in groups.values():
-        values = merge_values(group)
-        namesakes = (p for p in products.list_namesakes(values) if not (p.item_code and values.item_code))
+        values = merge_products(group)
+        namesakes = (
+            p for p in products.list_namesakes(values) if not (p.item_code and values.item_code)
+        )
         product = products.find_by_code(values) or next(namesakes, None)
         if product is None:
             products.create(values)

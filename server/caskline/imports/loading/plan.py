@@ -11,7 +11,11 @@ from caskline.imports.fields import ImportField, ImportKind
 from caskline.imports.issues import IssueCode, RowIssue
 from caskline.imports.loading.accounts import AccountLoader, get_display_name
 from caskline.imports.loading.contacts import ContactLoader
-from caskline.imports.loading.depletions import save_staged_lines, stage_lines, summarize_staged_lines
+from caskline.imports.loading.depletions import (
+    save_staged_lines,
+    stage_lines,
+    summarize_staged_lines,
+)
 from caskline.imports.loading.lists import load_accounts, load_products
 from caskline.imports.loading.products import ProductLoader
 from caskline.imports.loading.sales import SalesLoader
@@ -20,7 +24,13 @@ from caskline.imports.parsing.accounts import parse_accounts
 from caskline.imports.parsing.cells import CellReader, ValueFormats
 from caskline.imports.parsing.products import parse_products
 from caskline.imports.parsing.sales import SalesRow, parse_sales
-from caskline.imports.schemas import ImportSettings, ImportSummary, IssueRead, SalesTotals, SampleRow
+from caskline.imports.schemas import (
+    ImportSettings,
+    ImportSummary,
+    IssueRead,
+    SalesTotals,
+    SampleRow,
+)
 from caskline.spreadsheets.table import Table
 
 SAMPLE_ROW_COUNT = 5
@@ -86,7 +96,9 @@ class ImportPlan:
         issues = self.reader.issues
         self._merged_row_count = load_accounts(rows, self._accounts, self._contacts, issues)
         self._sample_rows = [
-            SampleRow(row_number=number, title=get_display_name(values), detail=values.place.address)
+            SampleRow(
+                row_number=number, title=get_display_name(values), detail=values.place.address
+            )
             for number, values, _ in rows[:SAMPLE_ROW_COUNT]
         ]
 
@@ -107,11 +119,15 @@ class ImportPlan:
         rows = parse_sales(self.reader)
         self._report_progress(0.35)
         issues = self.reader.issues
-        conflicting_numbers = set(stage_lines(self._session, self._sales.resolve_lines(rows, issues)))
+        conflicting_numbers = set(
+            stage_lines(self._session, self._sales.resolve_lines(rows, issues))
+        )
         for row in rows:
             if row.row_number in conflicting_numbers:
                 code = IssueCode.CONFLICTING_LINE
-                issues.add_error(RowIssue(row.row_number, code, ImportField.LINE_ID, row.line_id or ""))
+                issues.add_error(
+                    RowIssue(row.row_number, code, ImportField.LINE_ID, row.line_id or "")
+                )
         self._sales_totals = summarize_staged_lines(self._session)
         self._sample_rows = [_sample_sale(row) for row in rows[:SAMPLE_ROW_COUNT]]
 

@@ -34,7 +34,9 @@ class ProductLoader:
 
     def find_by_code(self, values: ProductValues) -> ProductState | None:
         """Match a product that existed before this import."""
-        candidates = self._by_code.get(normalize_code(values.item_code), []) if values.item_code else []
+        candidates = (
+            self._by_code.get(normalize_code(values.item_code), []) if values.item_code else []
+        )
         return max(
             candidates,
             key=lambda p: (p.item_code == values.item_code, measure_similarity(p, values)),

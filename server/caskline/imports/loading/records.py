@@ -117,7 +117,9 @@ class RecordSet(Generic[State]):
         """Insert the new records, and write only the changed fields of the others."""
         changes = list(self._list_changes())
         updates = [{"id": id_, **after} for id_, before, after in changes if before]
-        inserts = [{"org_id": self._org_id, **after} for _, before, after in changes if before is None]
+        inserts = [
+            {"org_id": self._org_id, **after} for _, before, after in changes if before is None
+        ]
         if updates:
             self._session.execute(update(self.model), sorted(updates, key=sorted))
         if inserts:
@@ -136,7 +138,9 @@ class RecordSet(Generic[State]):
             for record_id, before, after in self._list_changes()
         ]
         if entries:
-            self._session.execute(insert(ImportChange).execution_options(render_nulls=True), entries)
+            self._session.execute(
+                insert(ImportChange).execution_options(render_nulls=True), entries
+            )
 
     def _list_changes(self) -> Iterator[tuple[UUID, JsonObject | None, JsonObject]]:
         for record_id, original in self._originals.items():

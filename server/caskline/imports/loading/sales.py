@@ -15,7 +15,7 @@ from caskline.imports.issues import IssueCode, RowIssue
 from caskline.imports.loading.accounts import AccountLoader
 from caskline.imports.loading.codes import CodeBook
 from caskline.imports.loading.depletions import StagedLine
-from caskline.imports.loading.lists import merge_values
+from caskline.imports.loading.lists import merge_accounts, merge_products
 from caskline.imports.loading.products import ProductLoader, measure_similarity
 from caskline.imports.loading.records import ProductState
 from caskline.imports.models import AccountCode, ProductCode
@@ -69,7 +69,8 @@ class SalesLoader:
         target = self._choices.resolve(ChoiceField.DISTRIBUTOR, row.account.distributor)
         return target or self._default_distributor_id
 
-    def _load_account(self, distributor_id: UUID, values: AccountValues) -> UUID | None:
+    def _load_account(self, distributor_id: UUID, spellings: list[AccountValues]) -> UUID | None:
+        values = merge_accounts(spellings)
         account_id = self.account_codes.find_record_id(distributor_id, values.external_id)
         account = self._accounts.records.by_id[account_id] if account_id else None
         account = account or self._accounts.find(values, distributor_id)
@@ -81,7 +82,8 @@ class SalesLoader:
         self.account_codes.add(distributor_id, values.external_id, account.id)
         return account.id
 
-    def _load_product(self, distributor_id: UUID, values: ProductValues) -> UUID | None:
+    def _load_product(self, distributor_id: UUID, spellings: list[ProductValues]) -> UUID | None:
+        values = merge_products(spellings)
         product = self._find_product(distributor_id, values)
         if product is None:
             if not self._settings.creates_missing_records:
@@ -104,7 +106,9 @@ class SalesLoader:
                 return product
         for product in self._products.list_namesakes(values):
             # Two codes of one distributor are two products, such as two vintages.
-            if not values.item_code or distributor_id not in self.product_codes.get_distributor_ids(product.id):
+            if not values.item_code or distributor_id not in self.product_codes.get_distributor_ids(
+                product.id
+            ):
                 return product
         return None
 
@@ -127,7 +131,9 @@ class SalesLoader:
             if row.line_id:
                 line_key = _hash_text(f"id:{row.line_id}")
             else:
-                content_key = _hash_text("|".join(map(str, (distributor_id, row.invoice_number, *content))))
+                content_key = _hash_text(
+                    "|".join(map(str, (distributor_id, row.invoice_number, *content)))
+                )
                 occurrences[content_key] += 1
                 line_key = _hash_text(f"{content_key.hex()}:{occurrences[content_key]}")
             yield row.row_number, distributor_id, line_key.hex(), *content
@@ -148,15 +154,17 @@ def _identify_product(values: ProductValues) -> object:
 def _resolve_records(
     last_sale_dates: LastSaleDates[Values],
     identify: Callable[[Values], object],
-    load: Callable[[UUID, Values], UUID | None],
+    load: Callable[[UUID, list[Values]], UUID | None],
 ) -> dict[tuple[str, Values], str | None]:
-    """Load each record once, from its most recent spelling, and return every spelling's id."""
+    """Load each record once, with its spellings newest first, and return every spelling's id."""
     groups: defaultdict[tuple[str, object], list[Values]] = defaultdict(list)
-    for distributor_id, values in sorted(last_sale_dates, key=last_sale_dates.__getitem__, reverse=True):
+    for distributor_id, values in sorted(
+        last_sale_dates, key=last_sale_dates.__getitem__, reverse=True
+    ):
         groups[distributor_id, identify(values)].append(values)
     record_ids = {}
     for (distributor_id, _), spellings in groups.items():
-        record_id = load(UUID(distributor_id), merge_values(spellings))
+        record_id = load(UUID(distributor_id), spellings)
         for values in spellings:
             record_ids[distributor_id, values] = str(record_id) if record_id else None
     return record_ids

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import TypeAdapter
 from pydantic_core import to_jsonable_python
-from sqlalchemy import any_, delete, exists, func, select, update
+from sqlalchemy import ARRAY, Uuid, literal, any_, delete, except_, bindparam, func, select, update
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
@@ -114,7 +114,7 @@ class _Undo:
             else:
                 removed_ids.append(change.record_id)
         self._session.execute(
-            delete(model).where(model.id == any_(removed_ids)),
+            delete(model).where(model.id == any_(literal(removed_ids, ARRAY(Uuid)))),
             execution_options={"synchronize_session": False},
         )
         self.summary.removed_record_count += len(removed_ids)
@@ -130,7 +130,9 @@ class _Undo:
         ).all():
             self._session.execute(
                 update(Account)
-                .where(Account.id == account_id, ~Account.distributor_ids.contains([distributor_id]))
+                .where(
+                    Account.id == account_id, ~Account.distributor_ids.contains([distributor_id])
+                )
                 .values(distributor_ids=func.array_append(Account.distributor_ids, distributor_id))
             )
 
@@ -182,13 +184,25 @@ class _Undo:
             self.summary.reverted_record_count += 1
 
     def _forget_unused_codes(self) -> None:
-        for model, column in ((AccountCode, Depletion.account_id), (ProductCode, Depletion.product_id)):
-            has_lines = exists().where(
-                Depletion.org_id == self._job.org_id,
-                Depletion.distributor_id == model.distributor_id,
-                column == model.record_id,
+        org_id = self._job.org_id
+        for model, column in (
+            (AccountCode, Depletion.account_id),
+            (ProductCode, Depletion.product_id),
+        ):
+            # EXCEPT scans each table once whatever the statistics, which an import has outdated.
+            unused_pairs = except_(
+                select(model.distributor_id, model.record_id).where(model.org_id == org_id),
+                select(Depletion.distributor_id, column).where(Depletion.org_id == org_id),
             )
-            self._session.execute(delete(model).where(model.org_id == self._job.org_id, ~has_lines))
+            pairs = self._session.execute(unused_pairs).all()
+            if pairs:
+                self._session.connection().execute(
+                    delete(model).where(
+                        model.distributor_id == bindparam("distributor"),
+                        model.record_id == bindparam("record"),
+                    ),
+                    [{"distributor": pair[0], "record": pair[1]} for pair in pairs],
+                )
 
 
 def _was_edited(change: ImportChange, current: JsonObject) -> bool:
