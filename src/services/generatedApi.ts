@@ -7,6 +7,9 @@ export const addTagTypes = [
   "dashboards",
   "reports",
   "documents",
+  "exports",
+  "geocoding",
+  "imports",
   "insights",
   "media",
   "notes",
@@ -566,6 +569,193 @@ const injectedRtkApi = api
           },
         }),
         invalidatesTags: ["documents"],
+      }),
+      exportAccounts: build.query<
+        ExportAccountsApiResponse,
+        ExportAccountsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/exports/accounts`,
+          params: {
+            search: queryArg.search,
+            marketId: queryArg.marketId,
+            distributorId: queryArg.distributorId,
+            supplierId: queryArg.supplierId,
+            ownerUserId: queryArg.ownerUserId,
+            channel: queryArg.channel,
+            tier: queryArg.tier,
+            notVisitedDays: queryArg.notVisitedDays,
+            archived: queryArg.archived,
+            format: queryArg.format,
+            language: queryArg.language,
+            accountId: queryArg.accountId,
+          },
+        }),
+        providesTags: ["exports"],
+      }),
+      exportVisits: build.query<ExportVisitsApiResponse, ExportVisitsApiArg>({
+        query: (queryArg) => ({
+          url: `/exports/visits`,
+          params: {
+            search: queryArg.search,
+            marketId: queryArg.marketId,
+            distributorId: queryArg.distributorId,
+            supplierId: queryArg.supplierId,
+            ownerUserId: queryArg.ownerUserId,
+            channel: queryArg.channel,
+            tier: queryArg.tier,
+            notVisitedDays: queryArg.notVisitedDays,
+            archived: queryArg.archived,
+            format: queryArg.format,
+            language: queryArg.language,
+            accountId: queryArg.accountId,
+            userId: queryArg.userId,
+            status: queryArg.status,
+            flaggedOnly: queryArg.flaggedOnly,
+            since: queryArg.since,
+            before: queryArg.before,
+          },
+        }),
+        providesTags: ["exports"],
+      }),
+      exportSales: build.query<ExportSalesApiResponse, ExportSalesApiArg>({
+        query: (queryArg) => ({
+          url: `/exports/sales`,
+          params: {
+            search: queryArg.search,
+            marketId: queryArg.marketId,
+            distributorId: queryArg.distributorId,
+            supplierId: queryArg.supplierId,
+            ownerUserId: queryArg.ownerUserId,
+            channel: queryArg.channel,
+            tier: queryArg.tier,
+            notVisitedDays: queryArg.notVisitedDays,
+            archived: queryArg.archived,
+            format: queryArg.format,
+            language: queryArg.language,
+            accountId: queryArg.accountId,
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+          },
+        }),
+        providesTags: ["exports"],
+      }),
+      searchCities: build.query<SearchCitiesApiResponse, SearchCitiesApiArg>({
+        query: (queryArg) => ({
+          url: `/geocoding/cities`,
+          params: {
+            query: queryArg.query,
+          },
+        }),
+        providesTags: ["geocoding"],
+      }),
+      listImports: build.query<ListImportsApiResponse, ListImportsApiArg>({
+        query: (queryArg) => ({
+          url: `/imports`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["imports"],
+      }),
+      createImport: build.mutation<CreateImportApiResponse, CreateImportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/imports`,
+            method: "POST",
+            body: queryArg.bodyCreateImport,
+            headers: {
+              "Idempotency-Key": queryArg["Idempotency-Key"],
+            },
+          }),
+          invalidatesTags: ["imports"],
+        },
+      ),
+      getImport: build.query<GetImportApiResponse, GetImportApiArg>({
+        query: (queryArg) => ({ url: `/imports/${queryArg.importId}` }),
+        providesTags: ["imports"],
+      }),
+      discardImport: build.mutation<
+        DiscardImportApiResponse,
+        DiscardImportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/${queryArg.importId}`,
+          method: "DELETE",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["imports"],
+      }),
+      listImportValues: build.query<
+        ListImportValuesApiResponse,
+        ListImportValuesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/${queryArg.importId}/values`,
+          params: {
+            field: queryArg.field,
+            columnIndex: queryArg.columnIndex,
+          },
+        }),
+        providesTags: ["imports"],
+      }),
+      selectImportSheet: build.mutation<
+        SelectImportSheetApiResponse,
+        SelectImportSheetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/${queryArg.importId}/sheet`,
+          method: "POST",
+          body: queryArg.sheetSelection,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["imports"],
+      }),
+      previewImport: build.mutation<
+        PreviewImportApiResponse,
+        PreviewImportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/${queryArg.importId}/preview`,
+          method: "POST",
+          body: queryArg.importSettings,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["imports"],
+      }),
+      startImport: build.mutation<StartImportApiResponse, StartImportApiArg>({
+        query: (queryArg) => ({
+          url: `/imports/${queryArg.importId}/start`,
+          method: "POST",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["imports"],
+      }),
+      undoImport: build.mutation<UndoImportApiResponse, UndoImportApiArg>({
+        query: (queryArg) => ({
+          url: `/imports/${queryArg.importId}/undo`,
+          method: "POST",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["imports"],
+      }),
+      downloadImportIssues: build.query<
+        DownloadImportIssuesApiResponse,
+        DownloadImportIssuesApiArg
+      >({
+        query: (queryArg) => ({ url: `/imports/${queryArg.importId}/issues` }),
+        providesTags: ["imports"],
       }),
       listInsights: build.query<ListInsightsApiResponse, ListInsightsApiArg>({
         query: (queryArg) => ({
@@ -1243,6 +1433,122 @@ export type CreatePresentationLogApiResponse =
 export type CreatePresentationLogApiArg = {
   "Idempotency-Key"?: string | null;
   presentationLogCreate: PresentationLogCreate;
+};
+export type ExportAccountsApiResponse = unknown;
+export type ExportAccountsApiArg = {
+  search?: string;
+  marketId?: string[];
+  distributorId?: string[];
+  supplierId?: string[];
+  ownerUserId?: string[];
+  channel?: Channel[];
+  tier?: Tier[];
+  notVisitedDays?: number | null;
+  archived?: boolean;
+  format: ExportFormat;
+  language?: Language;
+  accountId?: string | null;
+};
+export type ExportVisitsApiResponse = unknown;
+export type ExportVisitsApiArg = {
+  search?: string;
+  marketId?: string[];
+  distributorId?: string[];
+  supplierId?: string[];
+  ownerUserId?: string[];
+  channel?: Channel[];
+  tier?: Tier[];
+  notVisitedDays?: number | null;
+  archived?: boolean;
+  format: ExportFormat;
+  language?: Language;
+  accountId?: string | null;
+  userId?: string | null;
+  status?: VisitStatus | null;
+  flaggedOnly?: boolean;
+  since?: string | null;
+  before?: string | null;
+};
+export type ExportSalesApiResponse = unknown;
+export type ExportSalesApiArg = {
+  search?: string;
+  marketId?: string[];
+  distributorId?: string[];
+  supplierId?: string[];
+  ownerUserId?: string[];
+  channel?: Channel[];
+  tier?: Tier[];
+  notVisitedDays?: number | null;
+  archived?: boolean;
+  format: ExportFormat;
+  language?: Language;
+  accountId?: string | null;
+  startDate?: string | null;
+  endDate?: string | null;
+};
+export type SearchCitiesApiResponse =
+  /** status 200 Successful Response */ CityList;
+export type SearchCitiesApiArg = {
+  query: string;
+};
+export type ListImportsApiResponse =
+  /** status 200 Successful Response */ PageImportJobListItem;
+export type ListImportsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateImportApiResponse =
+  /** status 201 Successful Response */ ImportJobRead;
+export type CreateImportApiArg = {
+  "Idempotency-Key"?: string | null;
+  bodyCreateImport: BodyCreateImport;
+};
+export type GetImportApiResponse =
+  /** status 200 Successful Response */ ImportJobRead;
+export type GetImportApiArg = {
+  importId: string;
+};
+export type DiscardImportApiResponse = unknown;
+export type DiscardImportApiArg = {
+  importId: string;
+  "Idempotency-Key"?: string | null;
+};
+export type ListImportValuesApiResponse =
+  /** status 200 Successful Response */ ColumnValues;
+export type ListImportValuesApiArg = {
+  importId: string;
+  field: ChoiceField;
+  columnIndex: number;
+};
+export type SelectImportSheetApiResponse =
+  /** status 200 Successful Response */ ImportJobRead;
+export type SelectImportSheetApiArg = {
+  importId: string;
+  "Idempotency-Key"?: string | null;
+  sheetSelection: SheetSelection;
+};
+export type PreviewImportApiResponse =
+  /** status 200 Successful Response */ ImportJobRead;
+export type PreviewImportApiArg = {
+  importId: string;
+  "Idempotency-Key"?: string | null;
+  importSettings: ImportSettings;
+};
+export type StartImportApiResponse =
+  /** status 200 Successful Response */ ImportJobRead;
+export type StartImportApiArg = {
+  importId: string;
+  "Idempotency-Key"?: string | null;
+};
+export type UndoImportApiResponse =
+  /** status 200 Successful Response */ ImportJobRead;
+export type UndoImportApiArg = {
+  importId: string;
+  "Idempotency-Key"?: string | null;
+};
+export type DownloadImportIssuesApiResponse = unknown;
+export type DownloadImportIssuesApiArg = {
+  importId: string;
 };
 export type ListInsightsApiResponse =
   /** status 200 Successful Response */ PageInsightRead;
@@ -2127,6 +2433,238 @@ export type PresentationLogCreate = {
   /** The start time. */
   presentedAt?: string;
 };
+export type ExportFormat = "csv" | "xlsx";
+export type VisitStatus = "open" | "completed" | "abandoned";
+export type CityRead = {
+  name: string;
+  /** A state code such as IA, or empty. */
+  region: string;
+  /** The ISO 3166-1 alpha-2 code. */
+  country: string;
+  lat: number;
+  lng: number;
+  timeZone: string;
+};
+export type CityList = {
+  items: CityRead[];
+};
+export type ImportKind = "accounts" | "products" | "sales";
+export type ImportStatus =
+  | "reading"
+  | "draft"
+  | "previewing"
+  | "previewed"
+  | "importing"
+  | "done"
+  | "undoing"
+  | "undone"
+  | "failed";
+export type RowCounts = {
+  acceptedRowCount: number;
+  rejectedRowCount: number;
+};
+export type ImportJobListItem = {
+  id: string;
+  kind: ImportKind;
+  status: ImportStatus;
+  fileName: string;
+  userId: string;
+  createdAt: string;
+  summary: RowCounts | null;
+};
+export type PageImportJobListItem = {
+  items: ImportJobListItem[];
+  nextCursor: string | null;
+};
+export type ColumnProfile = {
+  header: string | null;
+  sampleValues: string[];
+};
+export type ImportField =
+  | "name"
+  | "legalName"
+  | "externalId"
+  | "licenseNumber"
+  | "address"
+  | "streetNumber"
+  | "streetDirection"
+  | "streetType"
+  | "addressLine2"
+  | "addressLine3"
+  | "city"
+  | "region"
+  | "postalCode"
+  | "country"
+  | "lat"
+  | "lng"
+  | "location"
+  | "channel"
+  | "tier"
+  | "market"
+  | "distributor"
+  | "owner"
+  | "contactName"
+  | "contactTitle"
+  | "phone"
+  | "email"
+  | "itemCode"
+  | "productName"
+  | "brand"
+  | "supplier"
+  | "category"
+  | "sizeMl"
+  | "unitsPerCase"
+  | "date"
+  | "lineId"
+  | "invoiceNumber"
+  | "accountExternalId"
+  | "accountName"
+  | "unitCount"
+  | "caseCount"
+  | "amount"
+  | "unitPrice";
+export type FileProfile = {
+  rowCount: number;
+  columns: ColumnProfile[];
+  sheetNames: string[];
+  isMappingRemembered: boolean;
+  fields: ImportField[];
+  requiredFieldGroups: ImportField[][];
+};
+export type ImportDefaults = {
+  marketId: string | null;
+  distributorId: string | null;
+  supplierId: string | null;
+  channel: Channel;
+  tier: Tier;
+  category: Category;
+  sizeMl: number;
+  unitsPerCase: number;
+};
+export type ChoiceField =
+  "channel" | "tier" | "market" | "distributor" | "owner" | "category";
+export type ValueMapping = {
+  field: ChoiceField;
+  value: string;
+  /** An id or enum value; null: the default. */
+  target: string | null;
+};
+export type DateOrder = "month_first" | "day_first";
+export type DecimalMark = "point" | "comma";
+export type ImportSettings = {
+  columnFields: (ImportField | null)[];
+  defaults: ImportDefaults;
+  valueMappings: ValueMapping[];
+  /** For sales: unknown accounts and products. */
+  createsMissingRecords: boolean;
+  dateOrder: DateOrder | null;
+  decimalMark: DecimalMark | null;
+};
+export type RecordCounts = {
+  createdCount: number;
+  updatedCount: number;
+  unchangedCount: number;
+};
+export type SalesTotals = {
+  newLineCount: number;
+  existingLineCount: number;
+  unitCount: number;
+  amountCents: number;
+  firstDate: string | null;
+  lastDate: string | null;
+};
+export type SampleRow = {
+  rowNumber: number;
+  title: string;
+  detail: string;
+  saleDate: string | null;
+  unitCount: number | null;
+  amountCents: number | null;
+};
+export type IssueCode =
+  | "missing_value"
+  | "invalid_value"
+  | "invalid_date"
+  | "invalid_number"
+  | "invalid_count"
+  | "invalid_code"
+  | "invalid_length"
+  | "surplus_cells"
+  | "totals_row"
+  | "repeated_header"
+  | "repeated_line"
+  | "conflicting_id"
+  | "conflicting_line"
+  | "duplicate_account"
+  | "unmatched_account"
+  | "unmatched_product"
+  | "unknown_case_size";
+export type IssueRead = {
+  rowNumber: number;
+  code: IssueCode;
+  field: ImportField | null;
+  value: string;
+  isRejected: boolean;
+};
+export type ImportSummary = {
+  acceptedRowCount: number;
+  rejectedRowCount: number;
+  /** Accepted rows that repeat an earlier row's record. */
+  mergedRowCount: number;
+  warningCount: number;
+  accounts: RecordCounts;
+  contacts: RecordCounts;
+  products: RecordCounts;
+  suppliers: RecordCounts;
+  sales: SalesTotals | null;
+  sampleRows: SampleRow[];
+  issues: IssueRead[];
+};
+export type UndoSummary = {
+  removedLineCount: number;
+  keptLineCount: number;
+  removedRecordCount: number;
+  keptRecordCount: number;
+  revertedRecordCount: number;
+};
+export type ImportProblem = {
+  code: string;
+  message: string;
+  rowNumber: number | null;
+  question: ("dateOrder" | "decimalMark") | null;
+  example: string | null;
+};
+export type ImportJobRead = {
+  id: string;
+  kind: ImportKind;
+  status: ImportStatus;
+  fileName: string;
+  sheetName: string | null;
+  userId: string;
+  createdAt: string;
+  finishedAt: string | null;
+  progress: number;
+  profile: FileProfile | null;
+  settings: ImportSettings | null;
+  summary: ImportSummary | null;
+  undoSummary: UndoSummary | null;
+  problem: ImportProblem | null;
+};
+export type BodyCreateImport = {
+  kind: ImportKind;
+  file: Blob;
+};
+export type ColumnValue = {
+  value: string;
+  rowCount: number;
+  suggestedTarget: string | null;
+};
+export type ColumnValues = {
+  items: ColumnValue[];
+};
+export type SheetSelection = {
+  sheetName: string;
+};
 export type InsightCode =
   | "lapse_risk"
   | "reorder_late"
@@ -2440,7 +2978,6 @@ export type SavedFilterCreate = {
     [key: string]: string | number | boolean | string[] | null;
   };
 };
-export type VisitStatus = "open" | "completed" | "abandoned";
 export type VisitRead = {
   id: string;
   accountId: string;
@@ -2586,6 +3123,20 @@ export const {
   useGetDocumentThumbnailQuery,
   useListPresentationLogsQuery,
   useCreatePresentationLogMutation,
+  useExportAccountsQuery,
+  useExportVisitsQuery,
+  useExportSalesQuery,
+  useSearchCitiesQuery,
+  useListImportsQuery,
+  useCreateImportMutation,
+  useGetImportQuery,
+  useDiscardImportMutation,
+  useListImportValuesQuery,
+  useSelectImportSheetMutation,
+  usePreviewImportMutation,
+  useStartImportMutation,
+  useUndoImportMutation,
+  useDownloadImportIssuesQuery,
   useListInsightsQuery,
   useCountInsightsQuery,
   useUpdateInsightMutation,

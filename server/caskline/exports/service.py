@@ -79,9 +79,9 @@ def export_visits(session: Session, scope: Scope, query: VisitExportQuery) -> Ex
     visit_filter = VisitQuery.model_validate(
         query.model_dump(include={"user_id", "status", "flagged_only", "since", "before"})
     )
-    notes = select(func.string_agg(Note.text, aggregate_order_by(literal("\n"), Note.created_at))).where(
-        Note.account_id == Visit.account_id, Note.visit_id == Visit.id
-    )
+    notes = select(
+        func.string_agg(Note.text, aggregate_order_by(literal("\n"), Note.created_at))
+    ).where(Note.account_id == Visit.account_id, Note.visit_id == Visit.id)
     statement = (
         select(Visit, Account, Market, User.name, notes.scalar_subquery())
         .join(Account, Account.id == Visit.account_id)

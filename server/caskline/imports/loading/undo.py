@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import TypeAdapter
 from pydantic_core import to_jsonable_python
-from sqlalchemy import ARRAY, Uuid, literal, any_, delete, except_, bindparam, func, select, update
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, except_, func, literal, select, update
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
