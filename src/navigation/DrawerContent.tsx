@@ -7,10 +7,8 @@ import { Avatar, Button, Icon, joinClasses, Logo, Text } from '../components';
 import { useCurrentUser, useOrg } from '../hooks';
 import { useSignOut } from '../screens/auth/useSignOut';
 import { useBreakpoint } from '../theme';
-import { hasAccess } from './access';
 import { useOpenSection } from './hooks';
-import { ROUTES } from './routes';
-import { findSectionByTabName, SECTION_ICONS, SECTION_NAMES, type SectionName } from './sections';
+import { findSectionByTabName, listSections, SECTION_ICONS, type SectionName } from './sections';
 
 function BrandHeader() {
   const { t } = useTranslation();
@@ -77,7 +75,7 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
   const isHidden = useDrawerStatus() === 'closed' && !isWide;
   const focusedSection =
     findSectionByTabName(getFocusedRouteNameFromRoute(state.routes[0])) ?? 'Home';
-  const sections = SECTION_NAMES.filter(section => hasAccess(user, ROUTES[section].access));
+  const sections = listSections(user);
 
   return (
     <View

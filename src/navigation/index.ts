@@ -2,5 +2,5 @@
 export { hasAccess, type Access } from './access';
 export { useAppNavigation, useOpenSection } from './hooks';
 export type { RouteTable } from './RouteTable';
-export { SECTION_ICONS, type SectionName } from './sections';
+export { getTabBarSections, listSections, SECTION_ICONS, type SectionName } from './sections';
 export type { AppParams, ScreenProps } from './types';

@@ -1,5 +1,5 @@
 import type { IconName } from '../components';
-import type { UserRights } from './access';
+import { hasAccess, type Access, type UserRights } from './access';
 
 /** The drawer's entries in order. Each has its own stack, rooted at the route of the same name. */
 export const SECTION_NAMES = [
@@ -33,6 +33,18 @@ export const SECTION_ICONS: Record<SectionName, { idle: IconName; active: IconNa
   Admin: { idle: 'shield-account-outline', active: 'shield-account' },
   Profile: { idle: 'account-outline', active: 'account' },
 };
+
+const RESTRICTED_SECTIONS: Partial<Record<SectionName, Access>> = {
+  TeamVisits: 'managers',
+  Admin: 'admins',
+};
+
+/** Returns the sections that the drawer and Home offer to `user`. */
+export function listSections(user: UserRights): SectionName[] {
+  return SECTION_NAMES.filter(section =>
+    hasAccess(user, RESTRICTED_SECTIONS[section] ?? 'everyone'),
+  );
+}
 
 export function getTabBarSections(user: UserRights): SectionName[] {
   return ['Home', 'Accounts', user.role === 'inside' ? 'Calls' : 'Plan', 'Insights', 'Dashboards'];

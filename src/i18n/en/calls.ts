@@ -1,1 +1,46 @@
-export const calls = {};
+export const calls = {
+  title: 'Calls',
+  call: 'Call',
+  views: { toCall: 'To call', followUps: 'Follow-ups', calledToday: 'Called today' },
+  outcomes: {
+    connected: 'Spoke',
+    order_placed: 'Took an order',
+    voicemail: 'Voicemail',
+    no_answer: 'No answer',
+  },
+  fields: {
+    outcome: 'Outcome',
+    note: 'Note',
+    minutes: 'Length in minutes',
+    contact: 'Contact',
+    caller: 'Called by',
+    duration: 'Length',
+  },
+  list: {
+    lastContact: 'Last contact {{date}}',
+    noRecentContact: 'No recent contact',
+    emptyTitle: 'Nobody left to call',
+    emptyMessage: 'Accounts appear here when a follow-up, an action or a check-in is due.',
+    noCallsToday: 'No calls logged today',
+  },
+  log: {
+    title: 'Log the call',
+    withAccount: 'Log a call with {{name}}',
+    outcomeRequired: 'Choose how the call went.',
+    save: 'Save call',
+    saved: 'Call logged.',
+    openTasks: 'Objectives and surveys',
+  },
+  followUps: {
+    label: 'Follow up',
+    presets: { tomorrow: 'Tomorrow', nextWeek: 'In a week', twoWeeks: 'In two weeks' },
+    date: 'Follow-up date',
+    text: 'Remind me to',
+    summary: '{{text}} · due {{date}}',
+    complete: 'Mark the follow-up at {{name}} as done',
+    completed: 'Follow-up done.',
+    emptyTitle: 'No open follow-ups',
+    emptyMessage: 'Set one when you log a call.',
+  },
+  detail: { noNote: 'No note was written.', missingTitle: 'Call not available' },
+};

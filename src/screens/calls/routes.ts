@@ -1,10 +1,19 @@
 import type { RouteTable } from '../../navigation';
-import { UnbuiltScreen } from '../../navigation/UnbuiltScreen';
+import { CallsScreen } from './CallsScreen';
+import { PhoneCallScreen } from './PhoneCallScreen';
 
 export type CallsParams = {
-  Calls: undefined;
+  /** `accountId` is the account shown beside the list on a wide window. */
+  Calls: { accountId?: string } | undefined;
+  PhoneCall: { callId: string };
 };
 
 export const callsRoutes: RouteTable<CallsParams> = {
-  Calls: { component: UnbuiltScreen, path: 'calls', section: 'Calls', access: 'everyone' },
+  Calls: { component: CallsScreen, path: 'calls', section: 'Calls', access: 'everyone' },
+  PhoneCall: {
+    component: PhoneCallScreen,
+    path: 'calls/:callId',
+    section: 'Calls',
+    access: 'everyone',
+  },
 };

@@ -1,13 +1,29 @@
-import type { ReactNode } from 'react';
+import { useState } from 'react';
 
-import type { Account, Contact } from '../../features/accounts/types';
-import { useExternalApps } from '../../hooks/useExternalApps';
+import type { Contact } from '../../features/accounts/types';
+import type { CallAttempt } from '../../features/calls/logCall';
+import { useExternalApps } from '../../hooks';
+import { LogCallSheet } from './LogCallSheet';
 
-/** Returns the call action of an account's screens. The caller renders `callSheet`. */
-export function useContactCall(_account: Account): {
-  startCall: (contact: Contact) => void;
-  callSheet: ReactNode;
-} {
+/**
+ * `startCall` dials a contact and opens the log sheet; `openCallLog` only opens the sheet.
+ * The caller renders `callSheet`.
+ */
+export function useContactCall() {
   const { dialPhone } = useExternalApps();
-  return { startCall: contact => contact.phone && dialPhone(contact.phone), callSheet: null };
+  const [attempt, setAttempt] = useState<CallAttempt | null>(null);
+
+  function openCallLog(accountId: string, contactId: string | null = null) {
+    setAttempt({ accountId, contactId, calledAt: new Date().toISOString() });
+  }
+
+  function startCall(contact: Contact) {
+    if (contact.phone) dialPhone(contact.phone);
+    openCallLog(contact.accountId, contact.id);
+  }
+
+  const callSheet = attempt && <LogCallSheet attempt={attempt} onClose={() => setAttempt(null)} />;
+  return { startCall, openCallLog, callSheet };
 }
+
+export type ContactCall = ReturnType<typeof useContactCall>;

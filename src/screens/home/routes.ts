@@ -1,10 +1,10 @@
 import type { RouteTable } from '../../navigation';
-import { UnbuiltScreen } from '../../navigation/UnbuiltScreen';
+import { HomeScreen } from './HomeScreen';
 
 export type HomeParams = {
   Home: undefined;
 };
 
 export const homeRoutes: RouteTable<HomeParams> = {
-  Home: { component: UnbuiltScreen, path: '', section: 'Home', access: 'everyone' },
+  Home: { component: HomeScreen, path: '', section: 'Home', access: 'everyone' },
 };

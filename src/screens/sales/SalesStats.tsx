@@ -4,7 +4,7 @@ import { computeChange } from '../../features/sales/salesMeasures';
 import { useFormatters } from '../../i18n';
 import type { PeriodSales } from '../../services/generatedApi';
 
-function useChangeDetail(current: number, previous: number): StatDetail | undefined {
+export function useChangeDetail(current: number, previous: number): StatDetail | undefined {
   const { formatPercent } = useFormatters();
   const change = computeChange(current, previous);
   if (change === null) return undefined;

@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenu, ActionSheet, Button, IconButton, Sheet } from '../../../components';
+import { ActionMenu, Button, IconButton, Sheet } from '../../../components';
 import { useAppNavigation } from '../../../navigation';
-import { useContactCall } from '../../calls/useContactCall';
+import { CallAccountButton } from '../../calls/CallAccountButton';
 import { NoteEditor, useHasNoteDraft } from '../../notes/NoteEditor';
 import { SaveNoteButton } from '../../notes/SaveNoteButton';
 import { useStartVisit } from '../../visits/useStartVisit';
 import { useToggleArchived } from '../useToggleArchived';
 import type { AccountProps } from './AccountProps';
-import { useAccountContacts } from './useAccountContacts';
 
 function NoteButton({ account }: AccountProps) {
   const { t } = useTranslation();
@@ -35,37 +34,6 @@ function NoteButton({ account }: AccountProps) {
       >
         <NoteEditor target={target} />
       </Sheet>
-    </>
-  );
-}
-
-function CallButton({ account }: AccountProps) {
-  const { t } = useTranslation();
-  const { startCall, callSheet } = useContactCall(account);
-  const contacts = useAccountContacts(account).contacts.filter(contact => contact.phone);
-  const [isChoosing, setIsChoosing] = useState(false);
-  if (contacts.length === 0) return null;
-  return (
-    <>
-      <IconButton
-        variant="outline"
-        size="large"
-        icon="phone-outline"
-        accessibilityLabel={t('accounts.contacts.callTitle')}
-        onPress={() => (contacts.length === 1 ? startCall(contacts[0]) : setIsChoosing(true))}
-      />
-      <ActionSheet
-        isOpen={isChoosing}
-        onClose={() => setIsChoosing(false)}
-        title={t('accounts.contacts.callTitle')}
-        actions={contacts.map(contact => ({
-          label: contact.name,
-          description: [contact.title, contact.phone].filter(Boolean).join(' · '),
-          icon: 'phone-outline',
-          onPress: () => startCall(contact),
-        }))}
-      />
-      {callSheet}
     </>
   );
 }
@@ -96,7 +64,7 @@ export function AccountFooterActions({ account }: AccountProps) {
         className="flex-1"
       />
       <NoteButton account={account} />
-      <CallButton account={account} />
+      <CallAccountButton account={account} size="large" />
     </>
   );
 }

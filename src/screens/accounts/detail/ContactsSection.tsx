@@ -21,7 +21,7 @@ export function ContactsSection({ account }: AccountProps) {
   const { t } = useTranslation();
   const { contacts, query } = useAccountContacts(account);
   const { composeEmail } = useExternalApps();
-  const { startCall, callSheet } = useContactCall(account);
+  const { startCall, callSheet } = useContactCall();
   const [editing, setEditing] = useState<{ contact?: Contact } | null>(null);
 
   function renderContact(contact: Contact) {

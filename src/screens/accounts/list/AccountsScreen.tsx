@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import {
-  EmptyState,
   Fab,
   Notice,
   Screen,
@@ -14,30 +13,17 @@ import {
 } from '../../../components';
 import { EMPTY_FILTERS } from '../../../features/accounts/accountFilters';
 import { filtersChanged } from '../../../features/accounts/accountListSlice';
-import { useAppDispatch, usePosition, useRecord, useSyncRefresh } from '../../../hooks';
+import { useAppDispatch, usePosition, useSyncRefresh } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation';
 import { usePlatform } from '../../../platform';
 import { SPLIT_BREAKPOINT } from '../../../theme';
 import { AccountMap } from '../../map/AccountMap';
-import { AccountPane } from '../detail/AccountPane';
+import { SelectedAccount } from '../detail/SelectedAccount';
 import { AccountList } from './AccountList';
 import { AccountsEmptyState } from './AccountsEmptyState';
 import { FilterChips } from './FilterChips';
 import { SortButton } from './SortButton';
 import { useAccountSearch } from './useAccountSearch';
-
-function SelectedAccount({ accountId }: { accountId?: string }) {
-  const { t } = useTranslation();
-  const account = useRecord('accounts', accountId);
-  if (account) return <AccountPane key={account.id} account={account} />;
-  return (
-    <EmptyState
-      icon="store-outline"
-      title={t('accounts.empty.selectTitle')}
-      message={t('accounts.empty.selectMessage')}
-    />
-  );
-}
 
 export function AccountsScreen({ navigation, route }: ScreenProps<'Accounts'>) {
   const { t } = useTranslation();

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Chip, ChipRow, EmptyState, Screen, ScreenBody } from '../../components';
+import { listOpenFollowUps } from '../../features/calls/followUps';
+import { useRecords, useSyncRefresh } from '../../hooks';
+import type { ScreenProps } from '../../navigation';
+import { SPLIT_BREAKPOINT } from '../../theme';
+import { SelectedAccount } from '../accounts/detail/SelectedAccount';
+import { CallListRows } from './components/CallListRows';
+import { FollowUpRows } from './components/FollowUpRows';
+import { LoggedCallRows } from './components/LoggedCallRows';
+import { useCallList } from './useCallList';
+
+const VIEWS = ['toCall', 'followUps', 'calledToday'] as const;
+
+export function CallsScreen({ navigation, route }: ScreenProps<'Calls'>) {
+  const { t } = useTranslation();
+  const refreshRecords = useSyncRefresh();
+  const hasPane = useWindowDimensions().width >= SPLIT_BREAKPOINT;
+  const { entries, callsToday } = useCallList();
+  const followUps = listOpenFollowUps(useRecords('followUps'));
+  const [view, setView] = useState<(typeof VIEWS)[number]>('toCall');
+
+  const selectedAccountId = route.params?.accountId;
+  const counts = {
+    toCall: entries.length,
+    followUps: followUps.length,
+    calledToday: callsToday.length,
+  };
+  const openAccount = (accountId: string) =>
+    hasPane
+      ? navigation.setParams({ accountId })
+      : navigation.navigate('AccountDetail', { accountId });
+
+  return (
+    <Screen title={t('calls.title')} isScrollable={false}>
+      <View className="flex-1 flex-row">
+        <View className={hasPane ? 'w-[420px]' : 'flex-1'}>
+          <ScreenBody onRefresh={refreshRecords}>
+            <ChipRow>
+              {VIEWS.map(name => (
+                <Chip
+                  key={name}
+                  label={t(`calls.views.${name}`)}
+                  count={counts[name]}
+                  isSelected={name === view}
+                  onPress={() => setView(name)}
+                />
+              ))}
+            </ChipRow>
+            {view === 'toCall' && (
+              <CallListRows
+                entries={entries}
+                selectedAccountId={hasPane ? selectedAccountId : undefined}
+                onOpen={openAccount}
+              />
+            )}
+            {view === 'followUps' &&
+              (followUps.length > 0 ? (
+                <FollowUpRows followUps={followUps} onOpen={openAccount} />
+              ) : (
+                <EmptyState
+                  isCompact
+                  icon="bell-ring-outline"
+                  title={t('calls.followUps.emptyTitle')}
+                  message={t('calls.followUps.emptyMessage')}
+                />
+              ))}
+            {view === 'calledToday' && <LoggedCallRows calls={callsToday} />}
+          </ScreenBody>
+        </View>
+        {hasPane && (
+          <View className="flex-1 border-l border-border">
+            <SelectedAccount accountId={selectedAccountId} />
+          </View>
+        )}
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,104 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, IconButton, ListRow, RowGroup, type ListRowProps } from '../../../components';
+import type { CallListEntry, CallReason } from '../../../features/calls/callList';
+import { useInsightText } from '../../../features/insights/useInsightText';
+import { useFormatters } from '../../../i18n';
+import { useAccountContacts } from '../../accounts/detail/useAccountContacts';
+import { INSIGHT_STYLES } from '../../insights/insightStyles';
+import { useContactCall, type ContactCall } from '../useContactCall';
+import { useFollowUpAppearance } from './FollowUpRows';
+
+interface CallListRowsProps {
+  entries: CallListEntry[];
+  selectedAccountId?: string;
+  onOpen: (accountId: string) => void;
+}
+
+function useReasonAppearance(reason: CallReason): Pick<ListRowProps, 'icon' | 'tone' | 'subtitle'> {
+  const { t } = useTranslation();
+  const { formatRelativeDay } = useFormatters();
+  const getInsightText = useInsightText();
+  const getFollowUpAppearance = useFollowUpAppearance();
+  switch (reason.kind) {
+    case 'followUp':
+      return getFollowUpAppearance(reason.followUp);
+    case 'insight':
+      return {
+        ...INSIGHT_STYLES[reason.insight.code],
+        subtitle: getInsightText(reason.insight).action,
+      };
+    case 'lastContact':
+      return {
+        icon: 'clock-outline',
+        tone: 'neutral',
+        subtitle: Number.isFinite(reason.lastContactMs)
+          ? t('calls.list.lastContact', { date: formatRelativeDay(reason.lastContactMs) })
+          : t('calls.list.noRecentContact'),
+      };
+  }
+}
+
+interface CallRowProps extends CallListEntry, Pick<ListRowProps, 'isSelected' | 'onPress'> {
+  contactCall: ContactCall;
+}
+
+/** The button dials the first contact with a number, so that a call takes one tap. */
+function CallRow({ account, reason, contactCall, ...rowProps }: CallRowProps) {
+  const { t } = useTranslation();
+  const contact = useAccountContacts(account).contacts.find(({ phone }) => phone);
+  return (
+    <ListRow
+      {...rowProps}
+      {...useReasonAppearance(reason)}
+      testID="call-row"
+      title={account.name}
+      actions={
+        <IconButton
+          variant="tinted"
+          tone={contact ? 'success' : 'neutral'}
+          icon={contact ? 'phone-outline' : 'phone-log-outline'}
+          accessibilityLabel={
+            contact
+              ? t('accounts.contacts.call', { name: contact.name })
+              : t('calls.log.withAccount', { name: account.name })
+          }
+          onPress={() =>
+            contact ? contactCall.startCall(contact) : contactCall.openCallLog(account.id)
+          }
+        />
+      }
+    />
+  );
+}
+
+export function CallListRows({ entries, selectedAccountId, onOpen }: CallListRowsProps) {
+  const { t } = useTranslation();
+  const contactCall = useContactCall();
+  return (
+    <>
+      {entries.length > 0 ? (
+        <RowGroup>
+          {entries.map(entry => (
+            <CallRow
+              key={entry.account.id}
+              {...entry}
+              contactCall={contactCall}
+              isSelected={entry.account.id === selectedAccountId}
+              onPress={() => onOpen(entry.account.id)}
+            />
+          ))}
+        </RowGroup>
+      ) : (
+        <EmptyState
+          isCompact
+          icon="phone-check-outline"
+          tone="success"
+          title={t('calls.list.emptyTitle')}
+          message={t('calls.list.emptyMessage')}
+        />
+      )}
+      {contactCall.callSheet}
+    </>
+  );
+}
