@@ -4,7 +4,7 @@ import re
 from datetime import UTC, datetime, timedelta
 from typing import Any
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, or_, select, union_all
+from sqlalchemy import ColumnElement, SQLColumnExpression, any_, func, or_, select, union_all
 from sqlalchemy.orm import Session, aliased
 
 from caskline.accounts.models import Account, Contact
@@ -33,18 +33,18 @@ def filter_by_search(scope: Scope, search: str) -> ColumnElement[bool]:
     contact_terms = [re.sub(r"[^0-9]", "", search)] if PHONE_QUERY.fullmatch(search) else terms
     account = aliased(Account)
     # A union lets each table use its trigram index, which an OR across tables would prevent.
-    return Account.id.in_(
-        union_all(
-            select(account.id).where(
-                account.org_id == scope.org_id,
-                *(match_term(account.search_text, term) for term in terms),
-            ),
-            select(Contact.account_id).where(
-                Contact.org_id == scope.org_id,
-                *(match_term(Contact.search_text, term) for term in contact_terms),
-            ),
-        )
+    matching_ids = union_all(
+        select(account.id).where(
+            account.org_id == scope.org_id,
+            *(match_term(account.search_text, term) for term in terms),
+        ),
+        select(Contact.account_id).where(
+            Contact.org_id == scope.org_id,
+            *(match_term(Contact.search_text, term) for term in contact_terms),
+        ),
     )
+    # ARRAY runs the search once. With IN, stale statistics can make it run once per account.
+    return Account.id == any_(func.array(matching_ids.scalar_subquery()))
 
 
 def build_account_conditions(

@@ -12,6 +12,9 @@ from caskline.core.scope import Scope, get_scoped_record
 
 REPLICATED_ACTIVITY_PERIOD = timedelta(days=90)
 
+# An alias keeps these subqueries independent of an enclosing query that also selects accounts.
+ParentAccount = aliased(Account)
+
 
 def filter_visible_accounts(scope: Scope) -> ColumnElement[bool]:
     return and_(Account.org_id == scope.org_id, scope.filter_market(Account.market_id))
@@ -19,15 +22,19 @@ def filter_visible_accounts(scope: Scope) -> ColumnElement[bool]:
 
 def filter_assigned_markets(scope: Scope, model: type[AccountRecord]) -> ColumnElement[bool]:
     """Match rows of accounts in the user's own `marketIds`, for a manager too."""
-    account = aliased(Account)
-    market_ids = sorted(scope.assigned_market_ids)
-    return model.account_id.in_(select(account.id).where(account.market_id.in_(market_ids)))
+    # One primary key lookup per row. A join can take quadratic time for an org that PostgreSQL has
+    # no statistics on yet, which is when its first sync happens.
+    market_id = select(ParentAccount.market_id).where(ParentAccount.id == model.account_id)
+    return market_id.scalar_subquery().in_(sorted(scope.assigned_market_ids))
 
 
 def filter_by_account(scope: Scope, model: type[AccountRecord]) -> ColumnElement[bool]:
     """Match rows of `model` whose account the user can see."""
     is_in_org = model.org_id == scope.org_id
-    return is_in_org if scope.is_manager else and_(is_in_org, filter_assigned_markets(scope, model))
+    if scope.is_manager:
+        return is_in_org
+    account_ids = select(ParentAccount.id).where(scope.filter_market(ParentAccount.market_id))
+    return and_(is_in_org, model.account_id.in_(account_ids))
 
 
 def filter_replicated_activity(

@@ -85,5 +85,8 @@ class ChangeTracked:
 
 
 def build_change_index(partition_column: str = "org_id") -> Index:
-    """Return the index that the change feed pages a `ChangeTracked` table by."""
+    """Return the index that the change feed pages a `ChangeTracked` table by.
+
+    `partition_column` is "user_id" if only that user replicates the row, and otherwise "org_id".
+    """
     return Index(None, partition_column, "change_xid", "id")

@@ -1,11 +1,23 @@
 """Pages through tombstones and then each collection, in (change_xid, id) order."""
 
 from collections import defaultdict
+from functools import cache
 from typing import Any
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import ColumnElement, Select, and_, func, literal, or_, select, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    and_,
+    bindparam,
+    exists,
+    func,
+    literal,
+    or_,
+    select,
+    tuple_,
+)
 from sqlalchemy.orm import Session
 
 from caskline.core.clock import get_current_time
@@ -50,15 +62,46 @@ def list_changes(session: Session, scope: Scope, query: ChangesQuery) -> Changes
     )
 
 
+@cache
+def build_change_probe() -> Select[Any]:
+    """Select one boolean per table, each answered from the table's change index."""
+    probes = []
+    for table_name in TABLE_NAMES:
+        model = COLLECTIONS[table_name].model if table_name in COLLECTIONS else Tombstone
+        partition_name = get_partition_column_name(model.__table__)
+        is_changed = exists().where(
+            getattr(model, partition_name) == bindparam(partition_name),
+            model.change_xid >= bindparam("since_xid"),
+        )
+        probes.append(is_changed.label(table_name))
+    return select(*probes)
+
+
+def get_partition_column_name(table: Any) -> str:
+    index_columns = (index.columns.keys() for index in table.indexes)
+    return next((names[0] for names in index_columns if "change_xid" in names), "org_id")
+
+
+def find_changed_tables(session: Session, scope: Scope, since_xid: int) -> set[str]:
+    """Most pulls concern one or two tables; this one query saves querying all the others."""
+    parameters = {"org_id": scope.org_id, "user_id": scope.user_id, "since_xid": since_xid}
+    row = session.execute(build_change_probe(), parameters).one()
+    return {name for name, is_changed in zip(TABLE_NAMES, row, strict=True) if is_changed}
+
+
 def read_page(
     session: Session, scope: Scope, cursor: Cursor, snapshot: Snapshot, limit: int
 ) -> tuple[RowsByTable, Position | None]:
     """Return up to `limit` rows, and the position of the last one if the page is full."""
     rows_by_table: RowsByTable = {}
     position = cursor.position
-    # A full sync starts from an empty replica, so it skips the tombstones at index 0.
-    first_index = position.table_index if position else int(cursor.since_xid is None)
-    for table_index, table_name in list(enumerate(TABLE_NAMES))[first_index:]:
+    # A full sync starts from an empty replica, so it needs no tombstones.
+    relevant_tables = set(COLLECTIONS)
+    if cursor.since_xid is not None:
+        relevant_tables = find_changed_tables(session, scope, cursor.since_xid)
+    for table_index, table_name in enumerate(TABLE_NAMES):
+        if table_name not in relevant_tables or (position and table_index < position.table_index):
+            continue
         model, query = select_table_rows(scope, table_name)
         if cursor.since_xid is not None:
             # The upper bound skips restored rows, whose ids come from another cluster.
