@@ -17,19 +17,22 @@ from caskline.sales.measures import ML_PER_CASE, get_distributor_through_dates
 
 HISTORY_DAYS = 3 * 365
 
-# Ids travel as list indexes, which take a fraction of the memory of UUIDs.
+# Ids travel as list indexes, which take a fraction of the memory of UUIDs. The sorted lateral
+# subquery reads each account through its index; a plain join hashes every org's lines.
 COPY_LINES = """
     COPY (
         SELECT account.index - 1, product.index - 1, distributor.index - 1,
                line.date, line.units, line.amount_cents
-        FROM depletions AS line
-        JOIN unnest(%(account_ids)s::uuid[]) WITH ORDINALITY AS account (id, index)
-            ON account.id = line.account_id
+        FROM unnest(%(account_ids)s::uuid[]) WITH ORDINALITY AS account (id, index)
+        CROSS JOIN LATERAL (
+            SELECT * FROM depletions
+            WHERE account_id = account.id AND date BETWEEN %(start_date)s AND %(end_date)s
+            ORDER BY date
+        ) AS line
         JOIN unnest(%(product_ids)s::uuid[]) WITH ORDINALITY AS product (id, index)
             ON product.id = line.product_id
         JOIN unnest(%(distributor_ids)s::uuid[]) WITH ORDINALITY AS distributor (id, index)
             ON distributor.id = line.distributor_id
-        WHERE line.date BETWEEN %(start_date)s AND %(end_date)s
     ) TO STDOUT (FORMAT csv)
 """
 LINE_SCHEMA = pl.Schema(

@@ -1,0 +1,37 @@
+import { connectApi, expect, getButton, signIn } from '../support';
+import { DEMO_USERS, test } from '../support/screenshots';
+
+async function getLateAccountId(): Promise<string> {
+  const api = await connectApi(DEMO_USERS.field);
+  const [insight] = await api.list('/insights?code=reorder_late&limit=1');
+  return insight.accountId;
+}
+
+test('insights', async ({ page, capture }) => {
+  await signIn(page, DEMO_USERS.field, '/insights');
+  await expect(page.getByTestId('insight-card').first()).toBeVisible();
+  await capture('insights');
+
+  await getButton(page, 'Done').click();
+  await expect(getButton(page, /^Reopen/).first()).toBeVisible();
+  await capture('insights-done');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText('Available when online')).toBeVisible();
+  await capture('insights-offline');
+});
+
+test('no insights', async ({ page, capture }) => {
+  await signIn(page, DEMO_USERS.emptyOrgAdmin, '/insights');
+  await expect(page.getByText('Insights appear after your first visits')).toBeVisible();
+  await capture('insights-empty');
+});
+
+test('account sales', async ({ page, capture }) => {
+  await signIn(page, DEMO_USERS.field, `/accounts/${await getLateAccountId()}/sales`);
+  await expect(page.getByText('Products bought')).toBeVisible();
+  await capture('account-sales');
+
+  await page.getByRole('radio', { name: 'Table' }).click();
+  await capture('account-sales-table');
+});
