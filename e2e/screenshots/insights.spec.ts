@@ -35,3 +35,13 @@ test('account sales', async ({ page, capture }) => {
   await page.getByRole('radio', { name: 'Table' }).click();
   await capture('account-sales-table');
 });
+
+test("an account's sales overview and insights", async ({ page, capture }) => {
+  await signIn(page, DEMO_USERS.field, `/accounts/${await getLateAccountId()}`);
+  await expect(getButton(page, 'Sales details')).toBeVisible();
+  await capture('account-sales-overview');
+
+  await page.getByRole('tab', { name: 'Insights' }).first().click();
+  await expect(page.getByTestId('insight-card').first()).toBeVisible();
+  await capture('account-insights');
+});

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow, SelectChip } from '../../components';
 import type { InsightFilters } from '../../features/insights/insightsApi';
 import { useAccountOwnerId } from '../../features/insights/useTopInsights';
-import { useRecords } from '../../hooks/useRecords';
+import { useRecordOptions } from '../../hooks';
 import { useCountInsightsQuery, type InsightCode } from '../../services/generatedApi';
 import { INSIGHT_STYLES } from './insightStyles';
 
@@ -17,7 +17,7 @@ const RESOLVED_STATUSES = ['done', 'dismissed'] as const;
 export function InsightFilterChips({ filters, onChange }: InsightFilterChipsProps) {
   const { t } = useTranslation();
   const ownerId = useAccountOwnerId();
-  const markets = useRecords('markets');
+  const markets = useRecordOptions('markets');
   const { code: selectedCode, ...countFilters } = filters;
   const counts = useCountInsightsQuery(countFilters).data?.items ?? [];
   const getCount = (code: InsightCode) => counts.find(item => item.code === code)?.count;
@@ -54,9 +54,7 @@ export function InsightFilterChips({ filters, onChange }: InsightFilterChipsProp
           <SelectChip
             label={t('insights.filters.market')}
             emptyLabel={t('insights.filters.allMarkets')}
-            options={markets
-              .map(market => ({ value: market.id, label: market.name }))
-              .sort((first, second) => first.label.localeCompare(second.label))}
+            options={markets}
             value={filters.marketId}
             onChange={marketId => onChange({ marketId: marketId ?? undefined })}
           />

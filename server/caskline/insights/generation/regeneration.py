@@ -93,8 +93,7 @@ def _store_best(
         execution_options={"synchronize_session": False},
     )
     _upsert_insights(session, market.org_id, best, owner_ids)
-    if best or stale_ids:
-        publish_event(session, EventType.INSIGHT_UPDATED, market.org_id, market_id=market.id)
+    publish_event(session, EventType.INSIGHT_UPDATED, market.org_id, market_id=market.id)
 
 
 def _upsert_insights(
