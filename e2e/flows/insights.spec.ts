@@ -46,6 +46,22 @@ test('a new insight appears live and stays away once dismissed', async ({ page, 
   await expect(getButton(page, `Reopen: ${REORDER}`)).toBeVisible();
 });
 
+test('an insight adds its account to the plan, with the action as the note', async ({
+  page,
+  org,
+}) => {
+  await createLateAccount(org);
+  await regenerateInsights(org);
+  await signIn(page, org.users.field, '/insights');
+
+  await getButton(page, `Add to plan: ${REORDER}`).click();
+  await page.getByRole('dialog').getByRole('radio').first().click();
+  await expect(page.getByRole('status').filter({ hasText: 'Added' })).toBeVisible();
+  await page.goto('/plan');
+
+  await expect(page.getByText(REORDER)).toBeVisible();
+});
+
 test("an account's sales list the late product", async ({ page, org }) => {
   const account = await createLateAccount(org);
   await signIn(page, org.users.field, `/accounts/${account.id}/sales`);

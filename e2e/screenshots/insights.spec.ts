@@ -45,3 +45,18 @@ test("an account's sales overview and insights", async ({ page, capture }) => {
   await expect(page.getByTestId('insight-card').first()).toBeVisible();
   await capture('account-insights');
 });
+
+test('talking points of a visit', async ({ page, capture }) => {
+  const api = await connectApi(DEMO_USERS.admin);
+  const visit = await api.post('/visits', {
+    accountId: await getLateAccountId(),
+    checkInAt: new Date().toISOString(),
+  });
+  await signIn(page, DEMO_USERS.admin, `/visits/${visit.id}`);
+  await page.getByTestId('insight-row').last().scrollIntoViewIfNeeded();
+  await capture('visit-talking-points');
+
+  await page.getByTestId('insight-row').first().click();
+  await capture('insight-sheet');
+  await api.patch(`/visits/${visit.id}`, { status: 'abandoned' });
+});

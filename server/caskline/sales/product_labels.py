@@ -13,4 +13,5 @@ def format_product_label(product: Product) -> str:
     if SIZE_PATTERN.search(label):
         return label
     size_ml = product.size_ml
-    return f"{label} {size_ml / 1000:g} L" if size_ml >= 1000 else f"{label} {size_ml} mL"
+    amount, unit = (f"{size_ml / 1000:g}", "L") if size_ml >= 1000 else (str(size_ml), "mL")
+    return f"{label} {amount}\N{NO-BREAK SPACE}{unit}"

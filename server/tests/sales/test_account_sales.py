@@ -87,7 +87,7 @@ def test_product_has_its_last_order_and_usual_interval(
     assert get_summary(rep_client, account)["products"] == [
         {
             "productId": str(gin.id),
-            "productName": "Norrland Dry Gin 750 mL",
+            "productName": "Norrland Dry Gin 750\xa0mL",
             "cases": 8,
             "lastOrderDate": "2025-05-28",
             "lastOrderCases": 2,

@@ -40,7 +40,8 @@ export function BarChart({
           showYAxisLabels={hasValueAxis}
           showHorizontalGridLines={hasValueAxis}
           formatXLabel={category => bars[Number(category)].label}
-          formatYLabel={formatValue ?? formatCompact}
+          // chart-kit reserves the width of these labels even when it hides them.
+          formatYLabel={hasValueAxis ? (formatValue ?? formatCompact) : () => ''}
           accessibilityLabel={accessibilityLabel}
           renderBar={({ bar, fill }) => (
             <Rect

@@ -45,7 +45,7 @@ test('a late reorder cites the interval and the last order', () => {
   expect(formatIn('en', REORDER_LATE_PARAMS)).toEqual({
     action: 'Take a reorder of Solano Blanco 750 mL',
     reason:
-      'They order about every 14 days. The last order was 6 cases on May 28, 2025, then nothing in the 23 days to Jun 20, 2025.',
+      'They order about every 14 days. The last order was 6 cases on May 28, then nothing in the 23 days to Jun 20, 2025.',
     summary: '9 days late',
   });
 });

@@ -29,7 +29,7 @@ function formatParams(params: InsightParams, t: TFunction, formatters: Formatter
         interval: formatDays(params.intervalDays),
         idle: formatDays(params.idleDays),
         delay: formatDays(params.idleDays - params.intervalDays),
-        orderDate: formatDate(params.lastOrderDate),
+        orderDate: formatDate(params.lastOrderDate, 'short'),
         throughDate: formatDate(params.salesThroughDate),
       };
     }
@@ -47,7 +47,7 @@ function formatParams(params: InsightParams, t: TFunction, formatters: Formatter
         previousFacings: params.previousFacings,
         share: formatPercent(params.share),
         previousShare: formatPercent(params.previousShare),
-        date: formatDate(params.previousDate),
+        date: formatDate(params.previousDate, 'short'),
       };
     case 'visit_overdue':
       return {

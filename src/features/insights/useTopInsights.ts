@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
-import { useCurrentUser } from '../../hooks/useIdentity';
-import { useRecords } from '../../hooks/useRecords';
+import { useCurrentUser, useRecords } from '../../hooks';
 import { useListInsightsQuery } from '../../services/generatedApi';
 
 /** Returns the user's id if they own an account, whose insights they then see first. */

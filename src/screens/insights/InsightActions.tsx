@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Tag } from '../../components';
 import { useInsightText } from '../../features/insights/useInsightText';
 import { useFormatters } from '../../i18n';
 import type { InsightRead, InsightStatus } from '../../services/generatedApi';
+import { AddToPlanSheet } from '../plan/AddToPlanSheet';
 import { useInsightStatus } from './useInsightStatus';
 
 interface InsightActionsProps {
@@ -22,6 +24,7 @@ export function InsightActions({ insight, onStatusSaved }: InsightActionsProps) 
   const { formatDate } = useFormatters();
   const { action } = useInsightText()(insight);
   const { saveStatus, savingStatus } = useInsightStatus(insight.id);
+  const [isPlanning, setIsPlanning] = useState(false);
 
   function renderStatusButton(status: InsightStatus) {
     const { labelKey, variant } = STATUS_BUTTONS[status];
@@ -52,10 +55,26 @@ export function InsightActions({ insight, onStatusSaved }: InsightActionsProps) 
     );
   }
 
+  const planLabel = t('insights.actions.addToPlan');
   return (
     <View className="flex-row flex-wrap gap-2">
+      <Button
+        size="medium"
+        className="grow"
+        label={planLabel}
+        accessibilityLabel={t('insights.actions.label', { verb: planLabel, action })}
+        onPress={() => setIsPlanning(true)}
+      />
       {renderStatusButton('done')}
       {renderStatusButton('dismissed')}
+      {isPlanning && (
+        <AddToPlanSheet
+          isOpen
+          accountId={insight.accountId}
+          note={action}
+          onClose={() => setIsPlanning(false)}
+        />
+      )}
     </View>
   );
 }

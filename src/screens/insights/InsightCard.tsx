@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, ListRow, Text } from '../../components';
 import { useInsightText } from '../../features/insights/useInsightText';
-import { useRecord } from '../../hooks/useRecords';
+import { useRecord } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
 import type { InsightRead } from '../../services/generatedApi';
 import { InsightActions } from './InsightActions';

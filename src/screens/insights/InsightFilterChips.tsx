@@ -24,23 +24,25 @@ export function InsightFilterChips({ filters, onChange }: InsightFilterChipsProp
 
   return (
     <>
-      <ChipRow>
-        <Chip
-          label={t('common.all')}
-          count={counts.reduce((sum, { count }) => sum + count, 0)}
-          isSelected={!selectedCode}
-          onPress={() => onChange({ code: undefined })}
-        />
-        {CODES.filter(code => getCount(code) || code === selectedCode).map(code => (
+      {(counts.length > 0 || selectedCode) && (
+        <ChipRow>
           <Chip
-            key={code}
-            label={t(`insights.codes.${code}`)}
-            count={getCount(code)}
-            isSelected={code === selectedCode}
-            onPress={() => onChange({ code })}
+            label={t('common.all')}
+            count={counts.reduce((sum, { count }) => sum + count, 0)}
+            isSelected={!selectedCode}
+            onPress={() => onChange({ code: undefined })}
           />
-        ))}
-      </ChipRow>
+          {CODES.filter(code => getCount(code) || code === selectedCode).map(code => (
+            <Chip
+              key={code}
+              label={t(`insights.codes.${code}`)}
+              count={getCount(code)}
+              isSelected={code === selectedCode}
+              onPress={() => onChange({ code })}
+            />
+          ))}
+        </ChipRow>
+      )}
       <ChipRow>
         {ownerId && (
           <Chip

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineState, QueryState } from '../../components';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsOnline } from '../../hooks';
 
 const OFFLINE_ICON = 'lightbulb-on-outline';
 

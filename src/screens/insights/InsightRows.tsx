@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup, Sheet, Text, Card } from '../../components';
 import { useInsightText } from '../../features/insights/useInsightText';
-import { useRecordsById } from '../../hooks/useRecords';
+import { useRecordsById } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
 import type { InsightRead } from '../../services/generatedApi';
 import { InsightActions } from './InsightActions';

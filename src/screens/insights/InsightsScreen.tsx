@@ -16,8 +16,7 @@ import {
   type InsightFilters,
 } from '../../features/insights/insightsApi';
 import { useAccountOwnerId } from '../../features/insights/useTopInsights';
-import { useAppDispatch } from '../../hooks/useAppStore';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useAppDispatch, useIsOnline } from '../../hooks';
 import { useOpenSection } from '../../navigation';
 import { generatedApi } from '../../services/generatedApi';
 import { useBreakpoint } from '../../theme';

@@ -31,7 +31,7 @@ function MonthlyCasesCard({ summary, onOpen }: { summary: SalesSummary; onOpen: 
         }))}
         highlightedIndex={summary.months.length - 1}
         accessibilityLabel={useChartLabel(summary.months)}
-        height={112}
+        height={124}
       />
       <View className="-my-2.5 flex-row flex-wrap items-center gap-x-1.5">
         {countProductFlags(summary.products).map(({ flag, count }) => (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState, Hero, QueryState, Screen, Text } from '../../components';
-import { useRecord } from '../../hooks/useRecords';
+import { useRecord } from '../../hooks';
 import { useFormatters } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
 import { useGetAccountSalesQuery, type SalesSummary } from '../../services/generatedApi';
