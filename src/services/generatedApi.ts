@@ -6,8 +6,8 @@ export const addTagTypes = [
   "catalog",
   "dashboards",
   "reports",
-  "documents",
   "exports",
+  "documents",
   "geocoding",
   "imports",
   "insights",
@@ -468,6 +468,30 @@ const injectedRtkApi = api
           providesTags: ["reports"],
         },
       ),
+      exportReport: build.query<ExportReportApiResponse, ExportReportApiArg>({
+        query: (queryArg) => ({
+          url: `/exports/report`,
+          params: {
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+            groupBy: queryArg.groupBy,
+            marketId: queryArg.marketId,
+            supplierId: queryArg.supplierId,
+            distributorId: queryArg.distributorId,
+            repId: queryArg.repId,
+            channel: queryArg.channel,
+            tier: queryArg.tier,
+            category: queryArg.category,
+            brand: queryArg.brand,
+            section: queryArg.section,
+            caseUnit: queryArg.caseUnit,
+            report: queryArg.report,
+            format: queryArg.format,
+            language: queryArg.language,
+          },
+        }),
+        providesTags: ["exports"],
+      }),
       createDocument: build.mutation<
         CreateDocumentApiResponse,
         CreateDocumentApiArg
@@ -1384,6 +1408,25 @@ export type GetTeamReportApiArg = {
   section?: ShelfSection | null;
   caseUnit?: CaseUnit;
 };
+export type ExportReportApiResponse = unknown;
+export type ExportReportApiArg = {
+  startDate: string;
+  endDate: string;
+  groupBy?: Dimension;
+  marketId?: string | null;
+  supplierId?: string | null;
+  distributorId?: string | "none" | null;
+  repId?: string | "none" | null;
+  channel?: Channel | null;
+  tier?: Tier | null;
+  category?: Category | null;
+  brand?: string | null;
+  section?: ShelfSection | null;
+  caseUnit?: CaseUnit;
+  report: ReportName;
+  format: ExportFormat;
+  language?: Language;
+};
 export type CreateDocumentApiResponse =
   /** status 201 Successful Response */ DocumentRead;
 export type CreateDocumentApiArg = {
@@ -2106,6 +2149,7 @@ export type RowOverviewFiguresRead = {
 };
 export type SalesPoint = {
   startDate: string;
+  endDate: string;
   cases: number;
   lastYearCases: number;
 };
@@ -2209,6 +2253,7 @@ export type RowShelfFiguresRead = {
 };
 export type SharePoint = {
   startDate: string;
+  endDate: string;
   share: number | null;
 };
 export type BrandShelfShare = {
@@ -2359,6 +2404,7 @@ export type RowTeamFiguresRead = {
 };
 export type VisitPoint = {
   startDate: string;
+  endDate: string;
   visitCount: number;
   plannedVisitCount: number;
 };
@@ -2380,6 +2426,8 @@ export type TeamReportRead = {
   rowCount: number;
   visitTrend: VisitPoint[];
 };
+export type ReportName = "overview" | "sales" | "shelf" | "execution" | "team";
+export type ExportFormat = "csv" | "xlsx";
 export type DocumentKind = "pitchbook" | "sell_sheet" | "other";
 export type DocumentRead = {
   id: string;
@@ -2433,7 +2481,6 @@ export type PresentationLogCreate = {
   /** The start time. */
   presentedAt?: string;
 };
-export type ExportFormat = "csv" | "xlsx";
 export type VisitStatus = "open" | "completed" | "abandoned";
 export type CityRead = {
   name: string;
@@ -3115,6 +3162,7 @@ export const {
   useGetShelfReportQuery,
   useGetExecutionReportQuery,
   useGetTeamReportQuery,
+  useExportReportQuery,
   useCreateDocumentMutation,
   useListDocumentsQuery,
   useUpdateDocumentMutation,

@@ -8,15 +8,18 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
+    ARRAY,
     CTE,
     ColumnElement,
     Date,
     Select,
     SQLColumnExpression,
     Text,
+    Uuid,
     any_,
     cast,
     func,
+    literal,
     null,
     or_,
     select,
@@ -167,7 +170,8 @@ class ReportContext:
         record_ids = [UUID(record_id) for record_id in ids if record_id]
         rows = self.session.execute(
             select(cast(model.id, Text), model.name).where(
-                model.org_id == self.scope.org_id, model.id == any_(record_ids)
+                model.org_id == self.scope.org_id,
+                model.id == any_(literal(record_ids, ARRAY(Uuid))),
             )
         )
         return dict(rows.all())

@@ -3,11 +3,11 @@
 `rollups.py` writes the same fields in the same order with PostgreSQL's big-endian `intNsend`.
 """
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Generator, Iterator, Sequence
 from contextlib import closing
 from datetime import date
 from itertools import islice
-from typing import Any
+from typing import Any, cast
 
 import numpy as np
 from numpy.typing import NDArray
@@ -58,12 +58,12 @@ def stream_columns(
     size of `bytea`. Batches keep memory flat and the arrays within the CPU's cache.
     """
     compiled = statement.compile(session.connection(), compile_kwargs={"render_postcompile": True})
-    with (
-        get_driver_connection(session).cursor(binary=True) as cursor,
-        closing(cursor.stream(str(compiled).encode(), compiled.params, size=batch_size)) as rows,
-    ):
-        while batch := list(islice(rows, batch_size)):
-            yield tuple(zip(*batch, strict=True))
+    with get_driver_connection(session).cursor(binary=True) as cursor:
+        rows = cursor.stream(str(compiled).encode(), compiled.params, size=batch_size)
+        # An unfinished stream holds the connection's lock until it is closed.
+        with closing(cast(Generator[tuple[Any, ...]], rows)):
+            while batch := list(islice(rows, batch_size)):
+                yield tuple(zip(*batch, strict=True))
 
 
 def unpack_records(values: Sequence[bytes], record: np.dtype[np.void]) -> Records:

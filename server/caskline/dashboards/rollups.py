@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import any_, delete, func, select, text
+from sqlalchemy import ARRAY, Uuid, any_, delete, func, literal, select, text
 from sqlalchemy.orm import Session
 
 from caskline.dashboards.models import (
@@ -139,7 +139,9 @@ def rebuild_stale_rollups(session: Session, org_id: UUID, kind: RollupKind) -> N
     )
     account_ids = list(set(stale_ids))
     model, build_sql = BUILDERS[kind]
-    session.execute(delete(model).where(model.account_id == any_(account_ids)))
+    session.execute(
+        delete(model).where(model.account_id == any_(literal(account_ids, ARRAY(Uuid))))
+    )
     session.execute(
         text(build_sql),
         {

@@ -1,10 +1,11 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query, Response
+from fastapi.responses import StreamingResponse
 
 from caskline.auth.dependencies import AccessClaims, CurrentScope
 from caskline.core.database import DatabaseSession
-from caskline.dashboards import embed
+from caskline.dashboards import embed, export
 from caskline.dashboards.embed import ReportScope
 from caskline.dashboards.page import PAGE_PATH, serve_page_file
 from caskline.dashboards.schemas import (
@@ -69,3 +70,12 @@ def get_execution_report(builder: Builder) -> ExecutionReport:
 @router.get("/reports/team", tags=["reports"])
 def get_team_report(builder: Builder) -> TeamReport:
     return builder.build_team()
+
+
+@router.get("/exports/report", tags=["exports"], response_class=StreamingResponse)
+def export_report(
+    query: Annotated[export.ReportExportQuery, Query()],
+    session: DatabaseSession,
+    scope: CurrentScope,
+) -> StreamingResponse:
+    return export.export_report(session, scope, query)

@@ -183,19 +183,21 @@ class Report(ResponseSchema, Generic[FiguresT]):
     row_count: int
 
 
-class SalesPoint(ResponseSchema):
+class TrendPoint(ResponseSchema):
     start_date: date
+    end_date: date
+
+
+class SalesPoint(TrendPoint):
     cases: Cases
     last_year_cases: Cases
 
 
-class SharePoint(ResponseSchema):
-    start_date: date
+class SharePoint(TrendPoint):
     share: float | None
 
 
-class VisitPoint(ResponseSchema):
-    start_date: date
+class VisitPoint(TrendPoint):
     visit_count: int
     planned_visit_count: int
 

@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import timedelta
 
 from caskline.core.clock import get_current_time
@@ -18,3 +19,8 @@ get_sales_report = request_market_report
 get_shelf_report = request_market_report
 get_execution_report = request_market_report
 get_team_report = request_market_report
+
+
+def export_report(factory: Factory) -> ScopeRequest:
+    request = request_market_report(factory)
+    return replace(request, params={**request.params, "report": "team", "format": "csv"})

@@ -183,7 +183,7 @@ export const dashboards = {
   lastYear: 'Last year',
   completed: 'Completed',
   planned: 'Planned',
-  weekOf: 'Week of {{date}}',
+  toDate: 'To {{date}}',
   partOfTotal: '{{part}} of {{total}}',
   points: '{{value}} pts',
   hours: '{{value}} h',

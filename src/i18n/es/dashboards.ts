@@ -191,7 +191,7 @@ export const dashboards: typeof english = {
   lastYear: 'Año pasado',
   completed: 'Completadas',
   planned: 'Planificadas',
-  weekOf: 'Semana del {{date}}',
+  toDate: 'Hasta el {{date}}',
   partOfTotal: '{{part}} de {{total}}',
   points: '{{value}} pts',
   hours: '{{value}} h',

@@ -1,12 +1,19 @@
 import { BarChart, LineChart } from 'echarts/charts';
 import type { BarSeriesOption, LineSeriesOption } from 'echarts/charts';
-import { GridComponent, TooltipComponent } from 'echarts/components';
+import { GridComponent, MarkAreaComponent, TooltipComponent } from 'echarts/components';
 import type { GridComponentOption, TooltipComponentOption } from 'echarts/components';
 import { init, use as registerExtensions, type ComposeOption, type ECharts } from 'echarts/core';
 import { SVGRenderer } from 'echarts/renderers';
 import { useEffect, useRef } from 'react';
 
-registerExtensions([BarChart, LineChart, GridComponent, TooltipComponent, SVGRenderer]);
+registerExtensions([
+  BarChart,
+  LineChart,
+  GridComponent,
+  MarkAreaComponent,
+  TooltipComponent,
+  SVGRenderer,
+]);
 
 export type SeriesOption = BarSeriesOption | LineSeriesOption;
 export type ChartOption = ComposeOption<

@@ -16,6 +16,9 @@ export function ReportHeader({ breadcrumbs, period }: ReportHeaderProps) {
   const { t } = useTranslation();
   const { view, formats, changeView } = usePage();
   const { startDate, endDate, salesThroughDate } = period;
+  const rangeText = [startDate, endDate]
+    .map(date => formats.formatDate(date, 'medium'))
+    .join(' – ');
   const throughText =
     salesThroughDate &&
     t('dashboards.salesThrough', { date: formats.formatDate(salesThroughDate) });
@@ -29,9 +32,7 @@ export function ReportHeader({ breadcrumbs, period }: ReportHeaderProps) {
     <>
       <div className="context">
         {breadcrumbs.length > 0 && <Breadcrumbs groups={breadcrumbs} />}
-        <p className="caption">
-          {[formats.formatDateRange(startDate, endDate), throughText].filter(Boolean).join(' · ')}
-        </p>
+        <p className="caption">{[rangeText, throughText].filter(Boolean).join(' · ')}</p>
       </div>
       {salesThroughDate && salesThroughDate < startDate && (
         <div className="notice">

@@ -80,7 +80,7 @@ function ShareTrendCard({ report: { period, shareTrend } }: { report: Report }) 
       title={t(`dashboards.shareBy.${period.interval}`)}
       span="wide"
       interval={period.interval}
-      startDates={shareTrend.map(point => point.startDate)}
+      buckets={shareTrend}
       series={[
         {
           name: t('dashboards.measures.shareOfShelf'),

@@ -81,7 +81,7 @@ function VisitTrendCard({ report: { period, visitTrend } }: { report: Report }) 
       title={t(`dashboards.visitsBy.${period.interval}`)}
       span="full"
       interval={period.interval}
-      startDates={visitTrend.map(point => point.startDate)}
+      buckets={visitTrend}
       series={[
         {
           name: t('dashboards.completed'),

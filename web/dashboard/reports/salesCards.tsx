@@ -76,7 +76,7 @@ export function SalesTrendCard({ report: { period, salesTrend }, span }: SalesTr
       title={t(`dashboards.casesBy.${period.interval}`)}
       span={span}
       interval={period.interval}
-      startDates={salesTrend.map(point => point.startDate)}
+      buckets={salesTrend}
       series={[
         {
           name: t('dashboards.thisYear'),

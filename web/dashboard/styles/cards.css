@@ -128,7 +128,7 @@
   margin: 0 12px 10px;
 }
 
-.chart > [role='img'] {
+.chart > div {
   position: absolute !important;
   inset: 0;
 }

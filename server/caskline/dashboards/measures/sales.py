@@ -191,6 +191,7 @@ class SalesScan:
         return [
             SalesPoint(
                 start_date=bucket.start,
+                end_date=bucket.end,
                 cases=bucket.sum_days(self.cases_by_day),
                 last_year_cases=last_year.sum_days(self.cases_by_day),
             )

@@ -151,7 +151,9 @@ class ShelfScan:
 
     def build_trend(self) -> list[SharePoint]:
         return [
-            SharePoint(start_date=bucket.start, share=divide(facings, total_facings))
+            SharePoint(
+                start_date=bucket.start, end_date=bucket.end, share=divide(facings, total_facings)
+            )
             for bucket, facings, total_facings in zip(
                 self.buckets, self.facings_by_bucket, self.total_facings_by_bucket, strict=True
             )

@@ -78,6 +78,7 @@ class VisitScan:
         return [
             VisitPoint(
                 start_date=bucket.start,
+                end_date=bucket.end,
                 visit_count=int(bucket.sum_days(self.visits_by_day)),
                 planned_visit_count=int(bucket.sum_days(self.planned_by_day)),
             )
