@@ -26,7 +26,7 @@ export function useOpenSubject(): (notification: Notification) => void {
       case 'import':
         return navigation.navigate('Imports');
       case 'user':
-        return navigation.navigate('Admin');
+        return navigation.navigate('AdminUsers');
     }
   };
 }

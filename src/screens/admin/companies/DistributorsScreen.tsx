@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconTile } from '../../../components';
+import { searchRows } from '../../../features/admin/listRows';
+import { useFormatters } from '../../../i18n';
+import {
+  useCreateDistributorMutation,
+  useUpdateDistributorMutation,
+  type DistributorRead,
+} from '../../../services/generatedApi';
+import { ActiveTag } from '../components/ActiveTag';
+import { AdminList } from '../components/AdminList';
+import { useAccountCounts } from '../useAccountCounts';
+import { useActivation } from '../useActivation';
+import { useSortedRecords } from '../useSortedRecords';
+import { CompanySheet, type CompanyValues } from './CompanySheet';
+
+export function DistributorsScreen() {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const distributors = useSortedRecords('distributors');
+  const accountCounts = useAccountCounts();
+  const [createDistributor] = useCreateDistributorMutation();
+  const [updateDistributor] = useUpdateDistributorMutation();
+  const getActivation = useActivation((distributorId, active) =>
+    updateDistributor({ distributorId, distributorUpdate: { active } }),
+  );
+  const [query, setQuery] = useState('');
+  const [sheet, setSheet] = useState<{ company?: DistributorRead } | null>(null);
+
+  const save = ({ name }: CompanyValues) =>
+    sheet?.company
+      ? updateDistributor({ distributorId: sheet.company.id, distributorUpdate: { name } })
+      : createDistributor({ distributorCreate: { name } });
+
+  return (
+    <AdminList
+      kind="distributors"
+      icon="truck-outline"
+      rows={searchRows(distributors, query, distributor => distributor.name)}
+      isEmpty={distributors.length === 0}
+      query={query}
+      onQueryChange={setQuery}
+      onAdd={() => setSheet({})}
+      onEdit={company => setSheet({ company })}
+      getActions={distributor => [getActivation(distributor)]}
+      renderLeading={() => <IconTile icon="truck-outline" tone="success" />}
+      renderTags={distributor => <ActiveTag isActive={distributor.active} />}
+      getSummary={({ id }) => t('admin.accountCount', { count: accountCounts[id] ?? 0 })}
+      columns={[
+        { title: t('admin.accounts'), renderCell: ({ id }) => formatNumber(accountCounts[id] ?? 0) },
+      ]}
+    >
+      {sheet && (
+        <CompanySheet {...sheet} kind="distributors" save={save} onClose={() => setSheet(null)} />
+      )}
+    </AdminList>
+  );
+}

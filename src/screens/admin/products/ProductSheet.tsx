@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FormSelectField, FormTextField } from '../../../components';
+import { CATEGORIES, productSchema } from '../../../features/admin/adminSchemas';
+import { pickChangedFields } from '../../../features/admin/listRows';
+import {
+  useCreateProductMutation,
+  useUpdateProductMutation,
+  type ProductRead,
+} from '../../../services/generatedApi';
+import { FormSheet } from '../components/FormSheet';
+import { useAdminForm } from '../useAdminForm';
+import { useSortedRecords } from '../useSortedRecords';
+
+export function ProductSheet({ product, onClose }: { product?: ProductRead; onClose(): void }) {
+  const { t } = useTranslation();
+  const [createProduct] = useCreateProductMutation();
+  const [updateProduct] = useUpdateProductMutation();
+  const supplierOptions = useSortedRecords('suppliers')
+    .filter(({ id, active }) => active || id === product?.supplierId)
+    .map(({ id, name }) => ({ value: id, label: name }));
+  const { control, status } = useAdminForm({
+    schema: productSchema,
+    defaultValues: {
+      name: product?.name ?? '',
+      brand: product?.brand ?? '',
+      supplierId: product?.supplierId ?? '',
+      category: product?.category ?? 'spirits',
+      sizeMl: String(product?.sizeMl ?? 750),
+      unitsPerCase: String(product?.unitsPerCase ?? 12),
+      itemCode: product?.itemCode ?? '',
+    },
+    save: values =>
+      product
+        ? updateProduct({ productId: product.id, productUpdate: pickChangedFields(values, product) })
+        : createProduct({ productCreate: values }),
+    successMessage: t('admin.products.saved'),
+    onSaved: onClose,
+  });
+
+  return (
+    <FormSheet
+      title={t(product ? 'admin.products.edit' : 'admin.products.add')}
+      status={status}
+      onClose={onClose}
+    >
+      <FormTextField control={control} name="name" label={t('admin.name')} autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="brand"
+        label={t('admin.products.brand')}
+        autoCapitalize="words"
+      />
+      <FormSelectField
+        control={control}
+        name="supplierId"
+        label={t('admin.products.supplier')}
+        hint={supplierOptions.length === 0 ? t('admin.products.noSuppliers') : undefined}
+        options={supplierOptions}
+      />
+      <FormSelectField
+        control={control}
+        name="category"
+        label={t('admin.products.category')}
+        options={CATEGORIES.map(value => ({ value, label: t(`common.categories.${value}`) }))}
+      />
+      <View className="flex-row gap-3">
+        {(['sizeMl', 'unitsPerCase'] as const).map(name => (
+          <FormTextField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`admin.products.${name}`)}
+            inputMode="numeric"
+            className="flex-1"
+          />
+        ))}
+      </View>
+      <FormTextField
+        control={control}
+        name="itemCode"
+        label={t('admin.products.itemCode')}
+        hint={t('admin.products.itemCodeHint')}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+    </FormSheet>
+  );
+}
