@@ -61,6 +61,18 @@ def advance_last_visit(session: Session, account_id: UUID, visited_at: datetime)
     )
 
 
+def transfer_ownership(session: Session, from_user_id: UUID, to_user_id: UUID) -> set[UUID]:
+    """Return the markets of the accounts that changed owner."""
+    return set(
+        session.scalars(
+            update(Account)
+            .where(Account.owner_user_id == from_user_id)
+            .values(owner_user_id=to_user_id)
+            .returning(Account.market_id)
+        )
+    )
+
+
 def require_account_capacity(session: Session, org_id: UUID, additional_count: int) -> None:
     account_count = session.execute(
         select(func.count()).where(Account.org_id == org_id)

@@ -1,7 +1,16 @@
+from typing import Annotated
 from uuid import UUID
 
+from pydantic import Field
+
 from caskline.catalog.models import Category
-from caskline.core.schemas import ResponseSchema
+from caskline.core.names import RecordName
+from caskline.core.schemas import PatchSchema, RequestSchema, ResponseSchema
+
+ProductText = Annotated[str, Field(min_length=1, max_length=200)]
+SizeMl = Annotated[int, Field(ge=1, le=1_000_000)]
+UnitsPerCase = Annotated[int, Field(ge=1, le=1000)]
+ItemCode = Annotated[str, Field(min_length=1, max_length=100)]
 
 
 class SupplierRead(ResponseSchema):
@@ -27,3 +36,48 @@ class ProductRead(ResponseSchema):
     units_per_case: int
     item_code: str | None
     active: bool
+
+
+class CompanyCreate(RequestSchema):
+    name: RecordName
+
+
+class CompanyUpdate(PatchSchema):
+    name: RecordName | None = None
+    active: bool | None = None
+
+
+class SupplierCreate(CompanyCreate):
+    is_competitor: bool = False
+
+
+class SupplierUpdate(CompanyUpdate):
+    is_competitor: bool | None = None
+
+
+class ProductCreate(RequestSchema):
+    supplier_id: UUID
+    brand: ProductText
+    name: ProductText
+    category: Category
+    size_ml: SizeMl
+    units_per_case: UnitsPerCase = 12
+    item_code: ItemCode | None = None
+
+
+class ProductUpdate(PatchSchema):
+    nullable_fields = frozenset({"item_code"})
+
+    supplier_id: UUID | None = None
+    brand: ProductText | None = None
+    name: ProductText | None = None
+    category: Category | None = None
+    size_ml: SizeMl | None = None
+    units_per_case: UnitsPerCase | None = None
+    item_code: ItemCode | None = None
+    active: bool | None = None
+
+
+class BrandAssignment(RequestSchema):
+    product_ids: list[UUID] = Field(min_length=1, max_length=20_000)
+    brand: ProductText

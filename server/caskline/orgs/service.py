@@ -40,7 +40,8 @@ def list_markets(session: Session, scope: Scope, page_query: PageQuery) -> Page[
 
 
 def parse_version(version: str) -> tuple[int, ...]:
-    return tuple(int(part) for part in version.split("."))
+    """A missing part counts as 0, so that 1.4 equals 1.4.0."""
+    return (*map(int, version.split(".")), 0, 0)[:3]
 
 
 def get_app_config(session: Session, scope: Scope | None) -> AppConfigRead:

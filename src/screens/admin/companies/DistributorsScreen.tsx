@@ -24,15 +24,15 @@ export function DistributorsScreen() {
   const [createDistributor] = useCreateDistributorMutation();
   const [updateDistributor] = useUpdateDistributorMutation();
   const getActivation = useActivation((distributorId, active) =>
-    updateDistributor({ distributorId, distributorUpdate: { active } }),
+    updateDistributor({ distributorId, companyUpdate: { active } }),
   );
   const [query, setQuery] = useState('');
   const [sheet, setSheet] = useState<{ company?: DistributorRead } | null>(null);
 
   const save = ({ name }: CompanyValues) =>
     sheet?.company
-      ? updateDistributor({ distributorId: sheet.company.id, distributorUpdate: { name } })
-      : createDistributor({ distributorCreate: { name } });
+      ? updateDistributor({ distributorId: sheet.company.id, companyUpdate: { name } })
+      : createDistributor({ companyCreate: { name } });
 
   return (
     <AdminList
