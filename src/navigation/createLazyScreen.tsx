@@ -5,7 +5,7 @@ import { Screen, SkeletonList } from '../components';
 /** Returns a screen whose code is loaded when it first opens. */
 export function createLazyScreen<Props extends object>(
   loadScreen: () => Promise<ComponentType<Props>>,
-): ComponentType<Props> {
+) {
   const LoadedScreen = lazy(async () => ({ default: await loadScreen() }));
   return function LazyScreen(props: Props) {
     return (

@@ -1,4 +1,4 @@
-import axios, { type AxiosAdapter, type AxiosInstance } from 'axios';
+import axios, { AxiosError, type AxiosAdapter, type AxiosInstance, type AxiosResponse } from 'axios';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -30,12 +30,22 @@ export const defaultNetwork: Network = {
   },
 };
 
+/** A captive portal answers 200 with a page, which must not count as the API accepting a write. */
+function rejectHtmlResponse(response: AxiosResponse): AxiosResponse {
+  if (String(response.headers['content-type']).startsWith('text/html')) {
+    throw new AxiosError('The response is an HTML page', AxiosError.ERR_NETWORK, response.config);
+  }
+  return response;
+}
+
 export function createHttpClient(apiUrl: string, network: Network): AxiosInstance {
-  return axios.create({
+  const http = axios.create({
     baseURL: apiUrl,
     adapter: network.httpAdapter,
     timeout: REQUEST_TIMEOUT_MS,
     // FastAPI reads a list parameter as `id=1&id=2`, without brackets.
     paramsSerializer: { indexes: null },
   });
+  http.interceptors.response.use(rejectHtmlResponse);
+  return http;
 }

@@ -6,7 +6,7 @@ import type { Network, SocketHandlers } from '../../../src/services/network';
 import type { RealtimeEvent } from '../../../src/services/RealtimeConnection';
 import { AuthStandIn } from './AuthStandIn';
 import { FeedStandIn } from './FeedStandIn';
-import { createErrorReply, type Handler, type Reply, type StandInRequest } from './messages';
+import { createErrorReply, NETWORK_ERROR, type Handler, type Reply, type StandInRequest } from './messages';
 
 /** Runs around every request. It can delay it, fail it, or lose its response. */
 export type Interceptor = (request: StandInRequest, handle: () => Promise<Reply>) => Promise<Reply>;
@@ -89,13 +89,13 @@ export class ApiStandIn {
       idempotencyKey: config.headers['Idempotency-Key'],
     };
     this.requests.push(request);
-    const { status = 200, body } = this.isReachable
+    const { status = 200, headers = {}, body } = this.isReachable
       ? await this.interceptor(request, () => this.handleRequest(request))
-      : { status: null, body: undefined };
+      : NETWORK_ERROR;
     if (status === null) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     }
-    const response = { status, statusText: '', headers: {}, config, data: body };
+    const response = { status, statusText: '', headers, config, data: body ?? '' };
     if (status >= 400) {
       throw new AxiosError(`Status ${status}`, undefined, config, undefined, response);
     }

@@ -11,6 +11,7 @@ export interface StandInRequest {
 export interface Reply {
   /** Defaults to 200. Null is a network error. */
   status?: number | null;
+  headers?: Record<string, string>;
   body?: unknown;
 }
 
