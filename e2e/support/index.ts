@@ -1,10 +1,12 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 import type { Credentials } from './api';
+import { submitSignIn } from './steps';
 import { createTestOrg, type TestOrg } from './testOrg';
 
 export { expect };
 export * from './api';
 export * from './server';
+export * from './steps';
 export * from './testOrg';
 
 export const test = baseTest.extend<{ org: TestOrg }>({
@@ -15,9 +17,7 @@ export const test = baseTest.extend<{ org: TestOrg }>({
 /** Opens `path`, signs in through the form and waits for the first sync to end. */
 export async function signIn(page: Page, { email, password }: Credentials, path = '/') {
   await page.goto(path);
-  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await submitSignIn(page, email, password);
   const headerButton = page.getByRole('button', { name: /^(Notifications|Back$)/ }).first();
   await expect(headerButton).toBeVisible({ timeout: 45_000 });
 }

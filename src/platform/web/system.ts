@@ -43,12 +43,28 @@ export const crashReporter: CrashReporter = {
   recordError: error => console.error(error),
 };
 
+/** Reloads once the service worker holds the deployed version, which a plain reload would skip. */
+async function reloadApp(): Promise<void> {
+  const registration = await navigator.serviceWorker?.getRegistration();
+  await Promise.allSettled([registration?.update()]);
+  const worker = registration?.installing ?? registration?.waiting;
+  if (!worker) {
+    window.location.reload();
+    return;
+  }
+  worker.addEventListener('statechange', () => {
+    if (worker.state === 'activated' || worker.state === 'redundant') {
+      window.location.reload();
+    }
+  });
+}
+
 export function createDevice(appVersion: string): Device {
   return {
     getAppVersion: () => appVersion,
     getLocale: () => navigator.language,
     openSettings: null,
-    reloadApp: () => window.location.reload(),
+    reloadApp,
     subscribeToInput: listener => listenOnWindow(INPUT_EVENT_TYPES, listener),
   };
 }
