@@ -55,7 +55,8 @@ test('a suspended user is told to contact their admin', async () => {
 
 test('a failed first sync can be retried', async () => {
   const { api, user } = await launchApp();
-  api.interceptor = async ({ path }, handle) => (path === '/sync/changes' ? NETWORK_ERROR : handle());
+  api.interceptor = async ({ path }, handle) =>
+    path === '/sync/changes' ? NETWORK_ERROR : handle();
   await signIn(user.email);
   const retryButton = await screen.findByRole('button', { name: 'Try again' });
 

@@ -7,7 +7,10 @@ const NOTIFICATIONS = [
   { type: 'document', title: 'Unread document', read: false },
 ];
 
-test('filtering to objective and unread lists only unread objective items', async ({ page, org }) => {
+test('filtering to objective and unread lists only unread objective items', async ({
+  page,
+  org,
+}) => {
   for (const { type, title, read } of NOTIFICATIONS) {
     await executeSql(
       `INSERT INTO notifications (id, org_id, user_id, type, title, read, code, params, body)

@@ -20,7 +20,9 @@ test('admin', async ({ page, capture }) => {
   await getButton(page, 'Add product').waitFor();
   await capture('admin-products');
   await getButton(page, 'Edit brands').click();
-  await getButton(page, /^Select (?!all)/).first().click();
+  await getButton(page, /^Select (?!all)/)
+    .first()
+    .click();
   await capture('admin-brands');
 
   await page.goto('/admin/settings');

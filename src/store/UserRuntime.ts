@@ -99,6 +99,8 @@ export class UserRuntime {
     this.subscriptions.forEach(unsubscribe => unsubscribe());
     this.realtime.close();
     this.accessTokens.revoke();
+    // Aborts running queries and clears the timers that would keep the store in memory.
+    this.store.dispatch(generatedApi.util.resetApiState());
   }
 
   setOnline(isOnline: boolean): void {

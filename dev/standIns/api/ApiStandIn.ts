@@ -6,7 +6,13 @@ import type { Network, SocketHandlers } from '../../../src/services/network';
 import type { RealtimeEvent } from '../../../src/services/RealtimeConnection';
 import { AuthStandIn } from './AuthStandIn';
 import { FeedStandIn } from './FeedStandIn';
-import { createErrorReply, NETWORK_ERROR, type Handler, type Reply, type StandInRequest } from './messages';
+import {
+  createErrorReply,
+  NETWORK_ERROR,
+  type Handler,
+  type Reply,
+  type StandInRequest,
+} from './messages';
 
 /** Runs around every request. It can delay it, fail it, or lose its response. */
 export type Interceptor = (request: StandInRequest, handle: () => Promise<Reply>) => Promise<Reply>;
@@ -89,7 +95,11 @@ export class ApiStandIn {
       idempotencyKey: config.headers['Idempotency-Key'],
     };
     this.requests.push(request);
-    const { status = 200, headers = {}, body } = this.isReachable
+    const {
+      status = 200,
+      headers = {},
+      body,
+    } = this.isReachable
       ? await this.interceptor(request, () => this.handleRequest(request))
       : NETWORK_ERROR;
     if (status === null) {

@@ -95,3 +95,7 @@ def test_time_zones_are_listed_by_place(admin_client: TestClient) -> None:
 
     assert "America/Chicago" in time_zones
     assert "EST" not in time_zones
+
+
+def test_a_new_market_needs_the_admin_flag(executive_client: TestClient) -> None:
+    assert executive_client.post("/markets", json=MARKET).status_code == 403

@@ -41,13 +41,18 @@ PUBLIC_ROUTES = {
 # These look up no record by id, and act only on the caller's own data.
 CALLER_ROUTES = {
     "change_password",
+    "create_distributor",
+    "create_market",
     "create_saved_filter",
+    "create_supplier",
     "get_dashboard_embed",
     "get_me",
+    "list_time_zones",
     "save_day_note",
     "send_heartbeat",
     "transcribe_recording",
     "update_me",
+    "update_org",
 }
 
 

@@ -89,8 +89,11 @@ export function buildSettingsSchema(appVersion: string) {
       ),
       latestVersion: version,
     })
-    .refine(settings => compareVersions(settings.minSupportedVersion, settings.latestVersion) <= 0, {
-      path: ['latestVersion'],
-      message: 'admin.errors.version_order',
-    });
+    .refine(
+      settings => compareVersions(settings.minSupportedVersion, settings.latestVersion) <= 0,
+      {
+        path: ['latestVersion'],
+        message: 'admin.errors.version_order',
+      },
+    );
 }

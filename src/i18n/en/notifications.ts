@@ -1,5 +1,10 @@
 export const notifications = {
-  notifications: { visit_left_open: { title: 'Visit still open', body: 'You are still checked in at {{accountName}}. Complete or abandon the visit.' } },
+  notifications: {
+    visit_left_open: {
+      title: 'Visit still open',
+      body: 'You are still checked in at {{accountName}}. Complete or abandon the visit.',
+    },
+  },
   title: 'Notifications',
   all: 'All',
   types: {

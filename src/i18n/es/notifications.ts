@@ -1,7 +1,12 @@
 import type { notifications as english } from '../en/notifications';
 
 export const notifications: typeof english = {
-  notifications: { visit_left_open: { title: 'Visita aún abierta', body: 'Tu visita a {{accountName}} sigue abierta. Complétala o abandónala.' } },
+  notifications: {
+    visit_left_open: {
+      title: 'Visita aún abierta',
+      body: 'Tu visita a {{accountName}} sigue abierta. Complétala o abandónala.',
+    },
+  },
   title: 'Notificaciones',
   all: 'Todas',
   types: {

@@ -7,7 +7,8 @@ import { DistributorsScreen, ProductsScreen, SettingsScreen, UsersScreen } from 
 
 const user = { isAdmin: true };
 
-const pressButton = (name: string | RegExp) => userEvent.press(screen.getByRole('button', { name }));
+const pressButton = (name: string | RegExp) =>
+  userEvent.press(screen.getByRole('button', { name }));
 const enterText = (label: string, text: string) =>
   userEvent.paste(screen.getByLabelText(label), text);
 

@@ -26,7 +26,11 @@ export function CompanySheet({ kind, company, save, onClose }: CompanySheetProps
     onSaved: onClose,
   });
   return (
-    <FormSheet title={t(`admin.${kind}.${company ? 'edit' : 'add'}`)} status={status} onClose={onClose}>
+    <FormSheet
+      title={t(`admin.${kind}.${company ? 'edit' : 'add'}`)}
+      status={status}
+      onClose={onClose}
+    >
       <FormTextField
         control={control}
         name="name"

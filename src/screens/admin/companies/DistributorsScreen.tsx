@@ -49,7 +49,10 @@ export function DistributorsScreen() {
       renderTags={distributor => <ActiveTag isActive={distributor.active} />}
       getSummary={({ id }) => t('admin.accountCount', { count: accountCounts[id] ?? 0 })}
       columns={[
-        { title: t('admin.accounts'), renderCell: ({ id }) => formatNumber(accountCounts[id] ?? 0) },
+        {
+          title: t('admin.accounts'),
+          renderCell: ({ id }) => formatNumber(accountCounts[id] ?? 0),
+        },
       ]}
     >
       {sheet && (

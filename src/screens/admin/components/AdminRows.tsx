@@ -87,7 +87,10 @@ export function AdminRows<Row extends NamedRow>({
     const tableColumns: TableColumn<Row>[] = [
       { title: t('admin.name'), flex: 2.6, renderCell: renderName },
       ...columns,
-      { title: t('admin.status'), renderCell: row => <View className="gap-1">{renderTags(row)}</View> },
+      {
+        title: t('admin.status'),
+        renderCell: row => <View className="gap-1">{renderTags(row)}</View>,
+      },
       { title: '', align: 'right', renderCell: renderControls },
     ];
     return <Table rows={rows} columns={tableColumns} getRowKey={row => row.id} />;

@@ -46,8 +46,14 @@ export function MarketsScreen() {
         `${t('admin.accountCount', { count: accountCounts[id] ?? 0 })} · ${t('admin.userCount', { count: userCounts[id] ?? 0 })}`
       }
       columns={[
-        { title: t('admin.accounts'), renderCell: ({ id }) => formatNumber(accountCounts[id] ?? 0) },
-        { title: t('admin.users.title'), renderCell: ({ id }) => formatNumber(userCounts[id] ?? 0) },
+        {
+          title: t('admin.accounts'),
+          renderCell: ({ id }) => formatNumber(accountCounts[id] ?? 0),
+        },
+        {
+          title: t('admin.users.title'),
+          renderCell: ({ id }) => formatNumber(userCounts[id] ?? 0),
+        },
       ]}
     >
       {sheet && <MarketSheet {...sheet} onClose={() => setSheet(null)} />}

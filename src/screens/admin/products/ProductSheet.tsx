@@ -33,7 +33,10 @@ export function ProductSheet({ product, onClose }: { product?: ProductRead; onCl
     },
     save: values =>
       product
-        ? updateProduct({ productId: product.id, productUpdate: pickChangedFields(values, product) })
+        ? updateProduct({
+            productId: product.id,
+            productUpdate: pickChangedFields(values, product),
+          })
         : createProduct({ productCreate: values }),
     successMessage: t('admin.products.saved'),
     onSaved: onClose,

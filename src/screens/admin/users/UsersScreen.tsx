@@ -86,7 +86,9 @@ export function UsersScreen() {
           title: t('admin.users.lastActive'),
           flex: 1.1,
           renderCell: ({ lastActiveAt }) =>
-            lastActiveAt ? capitalizeFirst(formatRelativeDay(lastActiveAt)) : t('admin.users.never'),
+            lastActiveAt
+              ? capitalizeFirst(formatRelativeDay(lastActiveAt))
+              : t('admin.users.never'),
         },
       ]}
       filters={
