@@ -308,6 +308,20 @@ const injectedRtkApi = api
           providesTags: ["catalog"],
         },
       ),
+      createSupplier: build.mutation<
+        CreateSupplierApiResponse,
+        CreateSupplierApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/suppliers`,
+          method: "POST",
+          body: queryArg.supplierCreate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["catalog"],
+      }),
       listDistributors: build.query<
         ListDistributorsApiResponse,
         ListDistributorsApiArg
@@ -321,6 +335,20 @@ const injectedRtkApi = api
         }),
         providesTags: ["catalog"],
       }),
+      createDistributor: build.mutation<
+        CreateDistributorApiResponse,
+        CreateDistributorApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/distributors`,
+          method: "POST",
+          body: queryArg.companyCreate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["catalog"],
+      }),
       listProducts: build.query<ListProductsApiResponse, ListProductsApiArg>({
         query: (queryArg) => ({
           url: `/products`,
@@ -330,6 +358,73 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["catalog"],
+      }),
+      createProduct: build.mutation<
+        CreateProductApiResponse,
+        CreateProductApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/products`,
+          method: "POST",
+          body: queryArg.productCreate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["catalog"],
+      }),
+      updateSupplier: build.mutation<
+        UpdateSupplierApiResponse,
+        UpdateSupplierApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/suppliers/${queryArg.supplierId}`,
+          method: "PATCH",
+          body: queryArg.supplierUpdate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["catalog"],
+      }),
+      updateDistributor: build.mutation<
+        UpdateDistributorApiResponse,
+        UpdateDistributorApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/distributors/${queryArg.distributorId}`,
+          method: "PATCH",
+          body: queryArg.companyUpdate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["catalog"],
+      }),
+      updateProduct: build.mutation<
+        UpdateProductApiResponse,
+        UpdateProductApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/products/${queryArg.productId}`,
+          method: "PATCH",
+          body: queryArg.productUpdate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["catalog"],
+      }),
+      assignBrand: build.mutation<AssignBrandApiResponse, AssignBrandApiArg>({
+        query: (queryArg) => ({
+          url: `/products/brand-assignments`,
+          method: "POST",
+          body: queryArg.brandAssignment,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["catalog"],
       }),
       getDashboardEmbed: build.query<
         GetDashboardEmbedApiResponse,
@@ -940,6 +1035,49 @@ const injectedRtkApi = api
         }),
         providesTags: ["orgs"],
       }),
+      createMarket: build.mutation<CreateMarketApiResponse, CreateMarketApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/markets`,
+            method: "POST",
+            body: queryArg.marketCreate,
+            headers: {
+              "Idempotency-Key": queryArg["Idempotency-Key"],
+            },
+          }),
+          invalidatesTags: ["orgs"],
+        },
+      ),
+      updateMarket: build.mutation<UpdateMarketApiResponse, UpdateMarketApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/markets/${queryArg.marketId}`,
+            method: "PATCH",
+            body: queryArg.marketUpdate,
+            headers: {
+              "Idempotency-Key": queryArg["Idempotency-Key"],
+            },
+          }),
+          invalidatesTags: ["orgs"],
+        },
+      ),
+      updateOrg: build.mutation<UpdateOrgApiResponse, UpdateOrgApiArg>({
+        query: (queryArg) => ({
+          url: `/org`,
+          method: "PATCH",
+          body: queryArg.orgUpdate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["orgs"],
+      }),
+      listTimeZones: build.query<ListTimeZonesApiResponse, ListTimeZonesApiArg>(
+        {
+          query: () => ({ url: `/time-zones` }),
+          providesTags: ["orgs"],
+        },
+      ),
       listPlannedVisits: build.query<
         ListPlannedVisitsApiResponse,
         ListPlannedVisitsApiArg
@@ -1102,6 +1240,55 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["users"],
+      }),
+      inviteUser: build.mutation<InviteUserApiResponse, InviteUserApiArg>({
+        query: (queryArg) => ({
+          url: `/users`,
+          method: "POST",
+          body: queryArg.userInvitation,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["users"],
+      }),
+      updateUser: build.mutation<UpdateUserApiResponse, UpdateUserApiArg>({
+        query: (queryArg) => ({
+          url: `/users/${queryArg.userId}`,
+          method: "PATCH",
+          body: queryArg.userUpdate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["users"],
+      }),
+      resendInvitation: build.mutation<
+        ResendInvitationApiResponse,
+        ResendInvitationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/${queryArg.userId}/invitations`,
+          method: "POST",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["users"],
+      }),
+      transferAccounts: build.mutation<
+        TransferAccountsApiResponse,
+        TransferAccountsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/${queryArg.userId}/account-transfers`,
+          method: "POST",
+          body: queryArg.accountTransfer,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["users"],
       }),
       listVisits: build.query<ListVisitsApiResponse, ListVisitsApiArg>({
         query: (queryArg) => ({
@@ -1303,17 +1490,61 @@ export type ListSuppliersApiArg = {
   cursor?: string | null;
   limit?: number;
 };
+export type CreateSupplierApiResponse =
+  /** status 201 Successful Response */ SupplierRead;
+export type CreateSupplierApiArg = {
+  "Idempotency-Key"?: string | null;
+  supplierCreate: SupplierCreate;
+};
 export type ListDistributorsApiResponse =
   /** status 200 Successful Response */ PageDistributorRead;
 export type ListDistributorsApiArg = {
   cursor?: string | null;
   limit?: number;
 };
+export type CreateDistributorApiResponse =
+  /** status 201 Successful Response */ DistributorRead;
+export type CreateDistributorApiArg = {
+  "Idempotency-Key"?: string | null;
+  companyCreate: CompanyCreate;
+};
 export type ListProductsApiResponse =
   /** status 200 Successful Response */ PageProductRead;
 export type ListProductsApiArg = {
   cursor?: string | null;
   limit?: number;
+};
+export type CreateProductApiResponse =
+  /** status 201 Successful Response */ ProductRead;
+export type CreateProductApiArg = {
+  "Idempotency-Key"?: string | null;
+  productCreate: ProductCreate;
+};
+export type UpdateSupplierApiResponse =
+  /** status 200 Successful Response */ SupplierRead;
+export type UpdateSupplierApiArg = {
+  supplierId: string;
+  "Idempotency-Key"?: string | null;
+  supplierUpdate: SupplierUpdate;
+};
+export type UpdateDistributorApiResponse =
+  /** status 200 Successful Response */ DistributorRead;
+export type UpdateDistributorApiArg = {
+  distributorId: string;
+  "Idempotency-Key"?: string | null;
+  companyUpdate: CompanyUpdate;
+};
+export type UpdateProductApiResponse =
+  /** status 200 Successful Response */ ProductRead;
+export type UpdateProductApiArg = {
+  productId: string;
+  "Idempotency-Key"?: string | null;
+  productUpdate: ProductUpdate;
+};
+export type AssignBrandApiResponse = unknown;
+export type AssignBrandApiArg = {
+  "Idempotency-Key"?: string | null;
+  brandAssignment: BrandAssignment;
 };
 export type GetDashboardEmbedApiResponse =
   /** status 200 Successful Response */ DashboardEmbed;
@@ -1683,6 +1914,28 @@ export type ListMarketsApiArg = {
   cursor?: string | null;
   limit?: number;
 };
+export type CreateMarketApiResponse =
+  /** status 201 Successful Response */ MarketRead;
+export type CreateMarketApiArg = {
+  "Idempotency-Key"?: string | null;
+  marketCreate: MarketCreate;
+};
+export type UpdateMarketApiResponse =
+  /** status 200 Successful Response */ MarketRead;
+export type UpdateMarketApiArg = {
+  marketId: string;
+  "Idempotency-Key"?: string | null;
+  marketUpdate: MarketUpdate;
+};
+export type UpdateOrgApiResponse =
+  /** status 200 Successful Response */ OrgRead;
+export type UpdateOrgApiArg = {
+  "Idempotency-Key"?: string | null;
+  orgUpdate: OrgUpdate;
+};
+export type ListTimeZonesApiResponse =
+  /** status 200 Successful Response */ string[];
+export type ListTimeZonesApiArg = void;
 export type ListPlannedVisitsApiResponse =
   /** status 200 Successful Response */ PagePlannedVisitRead;
 export type ListPlannedVisitsApiArg = {
@@ -1774,6 +2027,30 @@ export type ListUsersApiResponse =
 export type ListUsersApiArg = {
   cursor?: string | null;
   limit?: number;
+};
+export type InviteUserApiResponse =
+  /** status 201 Successful Response */ UserRead;
+export type InviteUserApiArg = {
+  "Idempotency-Key"?: string | null;
+  userInvitation: UserInvitation;
+};
+export type UpdateUserApiResponse =
+  /** status 200 Successful Response */ UserRead;
+export type UpdateUserApiArg = {
+  userId: string;
+  "Idempotency-Key"?: string | null;
+  userUpdate: UserUpdate;
+};
+export type ResendInvitationApiResponse = unknown;
+export type ResendInvitationApiArg = {
+  userId: string;
+  "Idempotency-Key"?: string | null;
+};
+export type TransferAccountsApiResponse = unknown;
+export type TransferAccountsApiArg = {
+  userId: string;
+  "Idempotency-Key"?: string | null;
+  accountTransfer: AccountTransfer;
 };
 export type ListVisitsApiResponse =
   /** status 200 Successful Response */ PageVisitRead;
@@ -2033,6 +2310,10 @@ export type PageSupplierRead = {
   items: SupplierRead[];
   nextCursor: string | null;
 };
+export type SupplierCreate = {
+  name: string;
+  isCompetitor?: boolean;
+};
 export type DistributorRead = {
   id: string;
   name: string;
@@ -2041,6 +2322,9 @@ export type DistributorRead = {
 export type PageDistributorRead = {
   items: DistributorRead[];
   nextCursor: string | null;
+};
+export type CompanyCreate = {
+  name: string;
 };
 export type Category = "beer" | "wine" | "spirits" | "rtd" | "non_alc";
 export type ProductRead = {
@@ -2057,6 +2341,38 @@ export type ProductRead = {
 export type PageProductRead = {
   items: ProductRead[];
   nextCursor: string | null;
+};
+export type ProductCreate = {
+  supplierId: string;
+  brand: string;
+  name: string;
+  category: Category;
+  sizeMl: number;
+  unitsPerCase?: number;
+  itemCode?: string | null;
+};
+export type SupplierUpdate = {
+  name?: string | null;
+  active?: boolean | null;
+  isCompetitor?: boolean | null;
+};
+export type CompanyUpdate = {
+  name?: string | null;
+  active?: boolean | null;
+};
+export type ProductUpdate = {
+  supplierId?: string | null;
+  brand?: string | null;
+  name?: string | null;
+  category?: Category | null;
+  sizeMl?: number | null;
+  unitsPerCase?: number | null;
+  itemCode?: string | null;
+  active?: boolean | null;
+};
+export type BrandAssignment = {
+  productIds: string[];
+  brand: string;
 };
 export type DashboardEmbed = {
   url: string;
@@ -2925,6 +3241,30 @@ export type PageMarketRead = {
   items: MarketRead[];
   nextCursor: string | null;
 };
+export type MarketCreate = {
+  name: string;
+  timeZone: string;
+  centerLat: number;
+  centerLng: number;
+};
+export type MarketUpdate = {
+  name?: string | null;
+  active?: boolean | null;
+  timeZone?: string | null;
+  centerLat?: number | null;
+  centerLng?: number | null;
+};
+export type OrgUpdate = {
+  name?: string | null;
+  sessionTimeoutMin?: number | null;
+  /** 0 is off. */
+  suspendAfterDays?: number | null;
+  minSupportedVersion?: string | null;
+  latestVersion?: string | null;
+  visitIntervalDaysA?: number | null;
+  visitIntervalDaysB?: number | null;
+  visitIntervalDaysC?: number | null;
+};
 export type PlannedVisitRead = {
   id: string;
   userId: string;
@@ -3103,6 +3443,26 @@ export type PageUserRead = {
   items: UserRead[];
   nextCursor: string | null;
 };
+export type UserInvitation = {
+  email: string;
+  name: string;
+  role: Role;
+  isAdmin?: boolean;
+  marketIds?: string[];
+  /** The invitation's language. */
+  language?: Language;
+};
+export type UserUpdate = {
+  name?: string | null;
+  role?: Role | null;
+  isAdmin?: boolean | null;
+  marketIds?: string[] | null;
+  /** Reactivating a user who has no password invites them again. */
+  status?: ("active" | "suspended") | null;
+};
+export type AccountTransfer = {
+  toUserId: string;
+};
 export type PageVisitRead = {
   items: VisitRead[];
   nextCursor: string | null;
@@ -3153,8 +3513,15 @@ export const {
   useCreateFollowUpMutation,
   useUpdateFollowUpMutation,
   useListSuppliersQuery,
+  useCreateSupplierMutation,
   useListDistributorsQuery,
+  useCreateDistributorMutation,
   useListProductsQuery,
+  useCreateProductMutation,
+  useUpdateSupplierMutation,
+  useUpdateDistributorMutation,
+  useUpdateProductMutation,
+  useAssignBrandMutation,
   useGetDashboardEmbedQuery,
   useCreateReportTokenMutation,
   useGetOverviewReportQuery,
@@ -3199,6 +3566,10 @@ export const {
   useGetHealthQuery,
   useGetConfigQuery,
   useListMarketsQuery,
+  useCreateMarketMutation,
+  useUpdateMarketMutation,
+  useUpdateOrgMutation,
+  useListTimeZonesQuery,
   useListPlannedVisitsQuery,
   useListDayNotesQuery,
   useAddStopMutation,
@@ -3214,6 +3585,10 @@ export const {
   useGetMeQuery,
   useUpdateMeMutation,
   useListUsersQuery,
+  useInviteUserMutation,
+  useUpdateUserMutation,
+  useResendInvitationMutation,
+  useTransferAccountsMutation,
   useListVisitsQuery,
   useCreateVisitMutation,
   useGetVisitQuery,
