@@ -12,6 +12,7 @@ from caskline_dev.demo.accounts import seed_accounts
 from caskline_dev.demo.calls import seed_calls
 from caskline_dev.demo.catalog import seed_catalog
 from caskline_dev.demo.context import Demo
+from caskline_dev.demo.documents import seed_documents
 from caskline_dev.demo.insights import seed_insights
 from caskline_dev.demo.notifications import seed_notifications
 from caskline_dev.demo.plans import seed_plans
@@ -27,6 +28,7 @@ STEPS: list[Callable[[Demo], None]] = [
     seed_sales,
     seed_plans,
     seed_calls,
+    seed_documents,
     seed_notifications,
     # Last, because it reads sales, visits, shelf photos and objectives.
     seed_insights,

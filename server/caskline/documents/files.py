@@ -12,9 +12,10 @@ import pypdfium2
 from caskline.core.errors import InvalidInputError
 from caskline.core.storage import get_storage
 from caskline.media.files import get_thumbnail_path
-from caskline.media.images import THUMBNAIL_DIMENSION, create_thumbnail, process_image
+from caskline.media.images import encode_jpeg, process_image
 
 MAX_DOCUMENT_BYTES = 100 * 1024 * 1024
+COVER_DIMENSION = 960
 PDF_SIGNATURE = b"%PDF-"
 IMAGE_FORMATS = ("JPEG", "PNG")
 
@@ -55,8 +56,8 @@ def _inspect_pdf(file: BinaryIO) -> tuple[int, bytes]:
     try:
         with PDFIUM_LOCK, closing(pypdfium2.PdfDocument(file)) as pdf:
             page = pdf[0]
-            with closing(page.render(scale=THUMBNAIL_DIMENSION / max(page.get_size()))) as bitmap:
-                return len(pdf), create_thumbnail(bitmap.to_pil().convert("RGB"))
+            with closing(page.render(scale=COVER_DIMENSION / max(page.get_size()))) as bitmap:
+                return len(pdf), encode_jpeg(bitmap.to_pil().convert("RGB"))
     except (pypdfium2.PdfiumError, ValueError) as error:
         raise InvalidInputError(
             "PDF is corrupt, empty or password-protected", code="corrupt_file"

@@ -111,6 +111,19 @@ def create_presentation_log(
     return log
 
 
+def describe_new_document(document: Document) -> NotificationContent:
+    return NotificationContent(
+        type=NotificationType.DOCUMENT,
+        code="document_added",
+        params={"title": document.title},
+        title="New document",
+        body=f"{document.title} is ready to present.",
+        subject_type=SubjectType.DOCUMENT,
+        subject_id=document.id,
+        deduplication_key=f"document_added/{document.id}",
+    )
+
+
 def _require_references(
     session: Session, scope: Scope, fields: DocumentFields | DocumentUpdate
 ) -> None:
@@ -122,14 +135,4 @@ def _require_references(
 def _notify_audience(session: Session, scope: Scope, document: Document) -> None:
     """Notify each other active user who can see `document`, at most once."""
     user_ids = set(list_market_user_ids(session, scope.org_id, document.market_ids))
-    content = NotificationContent(
-        type=NotificationType.DOCUMENT,
-        code="document_added",
-        params={"title": document.title},
-        title="New document",
-        body=f"{document.title} is ready to present.",
-        subject_type=SubjectType.DOCUMENT,
-        subject_id=document.id,
-        deduplication_key=f"document_added/{document.id}",
-    )
-    notify_users(session, scope.org_id, user_ids - {scope.user_id}, content)
+    notify_users(session, scope.org_id, user_ids - {scope.user_id}, describe_new_document(document))

@@ -45,13 +45,13 @@ def process_image(source: BinaryIO, formats: tuple[str, ...] = PHOTO_FORMATS) ->
         raise UnsupportedMediaTypeError(f"File is not one of {', '.join(formats)}") from error
     except (OSError, ValueError, EOFError, SyntaxError, RuntimeError) as error:
         raise InvalidInputError("Image data is corrupt", code="corrupt_file") from error
-    return ProcessedImage(_encode_jpeg(image), create_thumbnail(image), *image.size)
+    return ProcessedImage(encode_jpeg(image), _create_thumbnail(image), *image.size)
 
 
-def create_thumbnail(image: Image.Image) -> bytes:
+def _create_thumbnail(image: Image.Image) -> bytes:
     thumbnail = image.copy()
     thumbnail.thumbnail((THUMBNAIL_DIMENSION, THUMBNAIL_DIMENSION))
-    return _encode_jpeg(thumbnail)
+    return encode_jpeg(thumbnail)
 
 
 def _normalize_image(image: Image.Image) -> Image.Image:
@@ -74,7 +74,7 @@ def _normalize_image(image: Image.Image) -> Image.Image:
     return result
 
 
-def _encode_jpeg(image: Image.Image) -> bytes:
+def encode_jpeg(image: Image.Image) -> bytes:
     buffer = BytesIO()
     image.save(buffer, "JPEG", quality=88, icc_profile=image.info.get("icc_profile"))
     return buffer.getvalue()

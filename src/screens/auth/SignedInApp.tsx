@@ -4,6 +4,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import { joinClasses, OverlayProvider } from '../../components';
 import { SessionProvider, useSessionController } from '../../context/SessionContext';
 import type { Session } from '../../features/auth/SessionController';
+import { useOfflineFiles } from '../../features/downloads/useOfflineFiles';
 import { useAppSelector } from '../../hooks';
 import { AppNavigator } from '../../navigation/AppNavigator';
 import { selectHasReplica } from '../../sync';
@@ -11,6 +12,7 @@ import { FirstSyncScreen } from '../sync/FirstSyncScreen';
 import { LockScreen } from './LockScreen';
 
 function Workspace() {
+  useOfflineFiles();
   return useAppSelector(selectHasReplica) ? <AppNavigator /> : <FirstSyncScreen />;
 }
 

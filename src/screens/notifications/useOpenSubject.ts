@@ -22,7 +22,7 @@ export function useOpenSubject(): (notification: Notification) => void {
       case 'survey':
         return navigation.navigate('SurveyReports');
       case 'document':
-        return navigation.navigate('Documents');
+        return subjectId && navigation.navigate('DocumentViewer', { documentId: subjectId });
       case 'import':
         return navigation.navigate('Imports');
       case 'user':
