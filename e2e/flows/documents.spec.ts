@@ -33,7 +33,10 @@ test('a swipe turns the page', async ({ page, org }) => {
   await signIn(page, org.users.field, `/documents/${id}`);
   const cover = page.getByRole('img', { name: /TRADE PRESENTATION/ });
 
-  await cover.dragTo(cover, { sourcePosition: { x: 300, y: 90 }, targetPosition: { x: 60, y: 90 } });
+  await cover.dragTo(cover, {
+    sourcePosition: { x: 300, y: 90 },
+    targetPosition: { x: 60, y: 90 },
+  });
 
   await expect(page.getByRole('img', { name: /Why it sells/ })).toBeVisible();
 });
@@ -45,7 +48,13 @@ test('a rep presents offline and the time reaches the visit', async ({ page, con
   await getButton(page, 'Start visit').click();
   await getButton(page, /^Pitchbook/).click();
   await expect(page.getByRole('img', { name: /is saved for offline use/ })).toBeVisible();
-  await expect.poll(() => page.evaluate('performance.getEntriesByType("resource").some(entry => entry.name.includes("pdf.worker"))')).toBe(true);
+  await expect
+    .poll(() =>
+      page.evaluate(
+        'performance.getEntriesByType("resource").some(entry => entry.name.includes("pdf.worker"))',
+      ),
+    )
+    .toBe(true);
 
   await context.setOffline(true);
   await getButton(page, /^Solano spring range/).click();

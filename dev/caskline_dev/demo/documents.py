@@ -19,7 +19,11 @@ BRAND_BY_SUPPLIER = {
         accent_color="#F2C14E",
         story="Shoppers are trading up in tequila, and Solano is the step that they take first: "
         "additive-free, estate-grown and under forty dollars.",
-        facts=(("+24%", "cases against last year"), ("7 years", "of growth before each harvest"), ("94", "points for Reposado")),
+        facts=(
+            ("+24%", "cases against last year"),
+            ("7 years", "of growth before each harvest"),
+            ("94", "points for Reposado"),
+        ),
         bottles=(
             Bottle("Blanco", "#D5E8E4", "Citrus peel, white pepper and fresh agave.", 264, 31.99),
             Bottle("Reposado", "#D98E32", "Vanilla and roasted pineapple.", 298, 36.99),
@@ -38,7 +42,11 @@ BRAND_BY_SUPPLIER = {
         accent_color="#E9B872",
         story="Local whiskey earns repeat buyers. Old Anvil is grown, distilled and bottled "
         "within a day's drive of your door, and it is never on allocation.",
-        facts=(("6 years", "in new charred oak"), ("3 in 5", "buyers return for a second bottle"), ("+18%", "rye cases this year")),
+        facts=(
+            ("6 years", "in new charred oak"),
+            ("3 in 5", "buyers return for a second bottle"),
+            ("+18%", "rye cases this year"),
+        ),
         bottles=(
             Bottle("Bourbon", "#B5651D", "Caramel corn and toasted pecan.", 240, 28.99),
             Bottle("Rye", "#8F4A18", "Clove, mint and orange oil.", 262, 32.99),
@@ -57,7 +65,11 @@ BRAND_BY_SUPPLIER = {
         accent_color="#9FE2D0",
         story="Vodka turns faster than any other spirit on your shelf. Norrland gives you a "
         "premium bottle at a price that shoppers buy every week.",
-        facts=(("5×", "distilled in copper"), ("2.1", "cases a month in the average store"), ("+11%", "points of distribution")),
+        facts=(
+            ("5×", "distilled in copper"),
+            ("2.1", "cases a month in the average store"),
+            ("+11%", "points of distribution"),
+        ),
         bottles=(
             Bottle("Vodka", "#E3EEF5", "Soft, clean and faintly sweet.", 168, 19.99),
             Bottle("Citrus", "#F3E37C", "Lemon zest and bergamot.", 172, 20.99),

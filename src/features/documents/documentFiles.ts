@@ -19,7 +19,12 @@ export function getDocumentThumbnail({ id }: SalesDocument): RemoteFile {
 export function syncDocumentFiles(): AppThunk {
   return async (dispatch, getState) => {
     const documents = filterDocuments(selectRecords(getState(), 'documents'), {});
-    await dispatch(removeOtherFiles(DIRECTORY, documents.map(document => document.id)));
+    await dispatch(
+      removeOtherFiles(
+        DIRECTORY,
+        documents.map(document => document.id),
+      ),
+    );
     if (selectCurrentUser(getState()).role !== 'field') {
       return;
     }

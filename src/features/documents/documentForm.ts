@@ -27,7 +27,10 @@ export type DocumentFormValues = z.infer<typeof documentFormSchema>;
 /** Turns `solano_spring-2027.pdf` into `solano spring 2027`. */
 export function suggestTitle(fileName: string): string {
   const stem = fileName.replace(/\.\w+$/, '');
-  return stem.replace(/[\s_-]+/g, ' ').trim().slice(0, MAX_TITLE_LENGTH);
+  return stem
+    .replace(/[\s_-]+/g, ' ')
+    .trim()
+    .slice(0, MAX_TITLE_LENGTH);
 }
 
 interface DocumentUpload {

@@ -31,7 +31,12 @@ import { useUpdateDocumentMutation } from '../../services/generatedApi';
 import { DocumentFileField } from './components/DocumentFileField';
 import { useNamedOptions } from './useDocumentLabels';
 
-const NEW_DOCUMENT: DocumentFormValues = { title: '', kind: 'pitchbook', supplierId: null, marketIds: [] };
+const NEW_DOCUMENT: DocumentFormValues = {
+  title: '',
+  kind: 'pitchbook',
+  supplierId: null,
+  marketIds: [],
+};
 
 /** Uploads a document or edits its details. Online only. */
 export function DocumentFormScreen({ navigation, route }: ScreenProps<'DocumentForm'>) {
@@ -104,7 +109,9 @@ export function DocumentFormScreen({ navigation, route }: ScreenProps<'DocumentF
         />
       }
     >
-      {!isOnline && <Notice tone="warning" icon="cloud-off-outline" message={t('documents.form.offline')} />}
+      {!isOnline && (
+        <Notice tone="warning" icon="cloud-off-outline" message={t('documents.form.offline')} />
+      )}
       {errorMessage && <Notice tone="danger" message={errorMessage} />}
       {!document && (
         <DocumentFileField
@@ -120,7 +127,10 @@ export function DocumentFormScreen({ navigation, route }: ScreenProps<'DocumentF
           control={control}
           name="kind"
           label={t('documents.form.kind')}
-          options={DOCUMENT_KINDS.map(kind => ({ value: kind, label: t(`documents.kinds.${kind}`) }))}
+          options={DOCUMENT_KINDS.map(kind => ({
+            value: kind,
+            label: t(`documents.kinds.${kind}`),
+          }))}
         />
         <FormSelectField
           control={control}

@@ -31,7 +31,9 @@ function DocumentViewer({ document }: { document: SalesDocument }) {
       return <DownloadState title={document.title} download={download} onRetry={startDownload} />;
     }
     if (mode === 'failed') {
-      return <ErrorState message={t('documents.viewer.unreadable')} onRetry={() => setMode('viewing')} />;
+      return (
+        <ErrorState message={t('documents.viewer.unreadable')} onRetry={() => setMode('viewing')} />
+      );
     }
     const pagesProps = { ...pagingProps, uri, onError: () => setMode('failed') };
     if (mode === 'presenting') {
@@ -86,7 +88,10 @@ export function DocumentViewerScreen({ navigation, route }: ScreenProps<'Documen
         icon="file-remove-outline"
         title={t('documents.viewer.missingTitle')}
         message={t('documents.viewer.missingMessage')}
-        action={{ label: t('documents.viewer.seeDocuments'), onPress: () => navigation.popTo('Documents') }}
+        action={{
+          label: t('documents.viewer.seeDocuments'),
+          onPress: () => navigation.popTo('Documents'),
+        }}
       />
     </Screen>
   );

@@ -2,7 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipRow, EmptyState, Fab, Screen, SearchField, SelectChip } from '../../components';
-import { DOCUMENT_KINDS, filterDocuments, type DocumentFilter } from '../../features/documents/documents';
+import {
+  DOCUMENT_KINDS,
+  filterDocuments,
+  type DocumentFilter,
+} from '../../features/documents/documents';
 import { useCurrentUser, useRecords, useSyncRefresh } from '../../hooks';
 import type { ScreenProps } from '../../navigation';
 import { DocumentSection } from './components/DocumentSection';
@@ -19,7 +23,10 @@ export function DocumentsScreen({ navigation, route }: ScreenProps<'Documents'>)
   const supplierOptions = useNamedOptions('suppliers').filter(option =>
     allDocuments.some(document => document.supplierId === option.value),
   );
-  const upload = { label: t('documents.upload'), onPress: () => navigation.navigate('DocumentForm') };
+  const upload = {
+    label: t('documents.upload'),
+    onPress: () => navigation.navigate('DocumentForm'),
+  };
 
   if (allDocuments.length === 0) {
     return (
@@ -62,13 +69,21 @@ export function DocumentsScreen({ navigation, route }: ScreenProps<'Documents'>)
         />
       </ChipRow>
       {DOCUMENT_KINDS.map(kind => (
-        <DocumentSection key={kind} kind={kind} documents={documents.filter(document => document.kind === kind)} />
+        <DocumentSection
+          key={kind}
+          kind={kind}
+          documents={documents.filter(document => document.kind === kind)}
+        />
       ))}
       {documents.length === 0 && (
         <EmptyState
           icon="file-search-outline"
           title={t('documents.noMatches')}
-          action={{ label: t('documents.clearFilters'), variant: 'secondary', onPress: () => setFilter({}) }}
+          action={{
+            label: t('documents.clearFilters'),
+            variant: 'secondary',
+            onPress: () => setFilter({}),
+          }}
         />
       )}
     </Screen>

@@ -27,8 +27,19 @@ export function DocumentPages({ document, ...props }: DocumentPagesProps) {
 
   if (!isPdf(document)) {
     return (
-      <Pressable role="img" aria-label={document.title} tabIndex={-1} className="flex-1" onPress={props.onPress}>
-        <Image source={{ uri: props.uri }} resizeMode="contain" style={StyleSheet.absoluteFill} onError={props.onError} />
+      <Pressable
+        role="img"
+        aria-label={document.title}
+        tabIndex={-1}
+        className="flex-1"
+        onPress={props.onPress}
+      >
+        <Image
+          source={{ uri: props.uri }}
+          resizeMode="contain"
+          style={StyleSheet.absoluteFill}
+          onError={props.onError}
+        />
       </Pressable>
     );
   }
@@ -42,7 +53,12 @@ export function DocumentPages({ document, ...props }: DocumentPagesProps) {
   );
 }
 
-export function PageControls({ document, pageNumber, onPageChange, isOnDark }: PagingProps & { isOnDark?: boolean }) {
+export function PageControls({
+  document,
+  pageNumber,
+  onPageChange,
+  isOnDark,
+}: PagingProps & { isOnDark?: boolean }) {
   const { t } = useTranslation();
   const { pageCount } = document;
   const variant = isOnDark ? 'header' : 'tinted';

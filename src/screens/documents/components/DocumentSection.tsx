@@ -22,7 +22,10 @@ function DocumentItem({ document }: { document: SalesDocument }) {
   if (document.kind !== 'pitchbook') {
     const coverClassName = 'h-14 w-11 rounded-tag border border-border';
     return (
-      <ListRow {...rowProps} leading={<DocumentCover document={document} className={coverClassName} />} />
+      <ListRow
+        {...rowProps}
+        leading={<DocumentCover document={document} className={coverClassName} />}
+      />
     );
   }
   return (

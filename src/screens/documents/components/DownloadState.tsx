@@ -33,7 +33,10 @@ export function DownloadState({ title, download, onRetry }: DownloadStateProps) 
         {t('documents.viewer.downloading', { percent: formatPercent(progress) })}
       </Text>
       <View className="w-56">
-        <ProgressBar progress={progress} accessibilityLabel={t('documents.download.inProgress', { title })} />
+        <ProgressBar
+          progress={progress}
+          accessibilityLabel={t('documents.download.inProgress', { title })}
+        />
       </View>
     </View>
   );
