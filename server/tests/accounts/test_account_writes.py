@@ -4,8 +4,8 @@ import pytest
 from fastapi.testclient import TestClient
 
 from caskline.accounts import service
-from caskline.accounts.location import Location
 from caskline.accounts.models import LocationPrecision
+from caskline.geocoding.localities import Location
 from tests.support.concurrency import run_concurrently
 from tests.support.factory import Factory
 
