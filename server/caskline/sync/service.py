@@ -63,7 +63,7 @@ def list_changes(session: Session, scope: Scope, query: ChangesQuery) -> Changes
 
 
 @cache
-def build_change_probe() -> Select[Any]:
+def build_change_probe() -> Select[*tuple[Any, ...]]:
     """Select one boolean per table, each answered from the table's change index."""
     probes = []
     for table_name in TABLE_NAMES:
