@@ -129,3 +129,29 @@ export const buildNotification = defineBuilder('notifications', {
   read: false,
   createdAt: new Date().toISOString(),
 });
+
+export const buildPlannedVisit = defineBuilder('plannedVisits', {
+  userId: USER_ID,
+  accountId: createUuid(),
+  date: '2030-05-01',
+  order: 0,
+  note: null,
+});
+
+export const buildPhoneCall = defineBuilder('phoneCalls', {
+  accountId: createUuid(),
+  userId: USER_ID,
+  contactId: null,
+  outcome: 'connected',
+  calledAt: new Date().toISOString(),
+  durationSeconds: null,
+  note: null,
+});
+
+export const buildFollowUp = defineBuilder('followUps', {
+  accountId: createUuid(),
+  userId: USER_ID,
+  dueDate: '2020-05-01',
+  text: 'Send the price list',
+  completedAt: null,
+});
