@@ -1,9 +1,10 @@
-import { expect, getButton, signIn, test } from '../support';
+import { blockDialer, expect, getButton, signIn, test } from '../support';
 
 test('three taps from Home log a call, which appears in Activity', async ({ page, org }) => {
   const account = await org.createAccount();
   const contact = { accountId: account.id, name: 'Marta Ortiz', phone: '515 555 0142' };
   await org.adminApi.post('/contacts', contact);
+  await blockDialer(page);
   await signIn(page, org.users.inside);
 
   await getButton(page, 'Call Marta Ortiz').click();

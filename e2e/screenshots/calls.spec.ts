@@ -1,7 +1,8 @@
-import { getButton, signIn } from '../support';
+import { blockDialer, getButton, signIn } from '../support';
 import { DEMO_USERS, test } from '../support/screenshots';
 
 test('call list and log', async ({ page, capture }) => {
+  await blockDialer(page);
   await signIn(page, DEMO_USERS.inside, '/calls');
   await page.waitForLoadState('networkidle');
   await capture('calls');

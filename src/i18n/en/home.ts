@@ -12,7 +12,7 @@ export const home = {
   visits: {
     label: 'Visits today',
     progress: '{{done}} of {{total}}',
-    title: 'Today',
+    title: 'Today’s visits',
     openPlan: 'Open plan',
     nextStop: 'Next stop',
     empty: 'No visits planned today',

@@ -14,7 +14,7 @@ export const home: typeof english = {
   visits: {
     label: 'Visitas de hoy',
     progress: '{{done}} de {{total}}',
-    title: 'Hoy',
+    title: 'Visitas para hoy',
     openPlan: 'Abrir plan',
     nextStop: 'Próxima parada',
     empty: 'No hay visitas planificadas hoy',

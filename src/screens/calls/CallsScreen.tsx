@@ -23,7 +23,7 @@ export function CallsScreen({ navigation, route }: ScreenProps<'Calls'>) {
   const followUps = listOpenFollowUps(useRecords('followUps'));
   const [view, setView] = useState<(typeof VIEWS)[number]>('toCall');
 
-  const selectedAccountId = route.params?.accountId;
+  const selectedAccountId = route.params?.accountId ?? entries[0]?.account.id;
   const counts = {
     toCall: entries.length,
     followUps: followUps.length,

@@ -20,6 +20,7 @@ export function LogCallSheet({ attempt, onClose }: { attempt: CallAttempt; onClo
   const contact = useRecord('contacts', attempt.contactId);
   const { draft, clearDraft } = useCallDraft(attempt.accountId);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const contactLine = [contact?.name, contact?.phone].filter(Boolean).join(' · ');
 
   async function saveCall() {
     const { outcome } = draft;
@@ -48,7 +49,7 @@ export function LogCallSheet({ attempt, onClose }: { attempt: CallAttempt; onClo
       isOpen
       onClose={discardCall}
       title={t('calls.log.title')}
-      subtitle={[account?.name, contact?.name, contact?.phone].filter(Boolean).join(' · ')}
+      subtitle={[account?.name, contactLine].filter(Boolean).join('\n')}
       footer={
         <Button
           label={t('calls.log.save')}
