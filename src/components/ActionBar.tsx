@@ -17,12 +17,19 @@ export function ActionBar({ children, width = 'narrow', bottomInset = 0 }: Actio
     <View className="border-t border-border bg-card" style={{ paddingBottom: bottomInset }}>
       <View
         className={joinClasses(
-          'flex-row items-center gap-2 py-3',
+          'items-end py-3',
           isWide ? 'px-6' : 'px-4',
           CONTENT_WIDTH_CLASSES[width],
         )}
       >
-        {children}
+        <View
+          className={joinClasses(
+            'w-full flex-row items-center gap-2',
+            isWide && width !== 'narrow' && 'max-w-[520px]',
+          )}
+        >
+          {children}
+        </View>
       </View>
     </View>
   );

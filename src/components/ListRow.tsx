@@ -23,6 +23,8 @@ export interface ListRowProps {
   children?: ReactNode;
   onPress?: () => void;
   isSelected?: boolean;
+  /** Aligns the icon with the title, for a row with a paragraph of `children`. */
+  isTopAligned?: boolean;
   accessibilityLabel?: string;
   testID?: string;
 }
@@ -39,12 +41,14 @@ export function ListRow({
   children,
   onPress,
   isSelected,
+  isTopAligned,
   accessibilityLabel,
   testID,
 }: ListRowProps) {
   const hasChevron = onPress && trailing === undefined && !actions;
   const contentClassName = joinClasses(
-    'min-h-16 flex-1 flex-row items-center gap-3 py-3 pl-4',
+    'min-h-16 flex-1 flex-row gap-3 py-3 pl-4',
+    isTopAligned ? 'items-start' : 'items-center',
     actions ? 'pr-2' : 'pr-4',
   );
   const content = (
@@ -72,7 +76,11 @@ export function ListRow({
   return (
     <View
       testID={testID}
-      className={joinClasses('flex-row items-center', isSelected && 'bg-primary/5')}
+      className={joinClasses(
+        'flex-row',
+        isTopAligned ? 'items-start' : 'items-center',
+        isSelected && 'bg-primary/5',
+      )}
     >
       {onPress ? (
         <Pressable
@@ -86,7 +94,7 @@ export function ListRow({
       ) : (
         <View className={contentClassName}>{content}</View>
       )}
-      {actions && <View className="flex-row items-center gap-1 pr-3">{actions}</View>}
+      {actions && <View className="min-h-16 flex-row items-center gap-1 pr-3">{actions}</View>}
     </View>
   );
 }

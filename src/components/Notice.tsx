@@ -20,7 +20,10 @@ export function Notice({ message, title, tone = 'primary', icon, children }: Not
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
-      className={joinClasses('flex-row gap-3 rounded-2xl px-4 py-3', TINT_CLASSES[tone])}
+      className={joinClasses(
+        'flex-row gap-3 rounded-2xl px-4 py-3',
+        tone === 'warning' ? 'bg-banner' : TINT_CLASSES[tone],
+      )}
     >
       <Icon name={icon ?? defaultIcon} size={20} color={TONE_COLOR_NAMES[tone]} />
       <View className="flex-1 justify-center gap-0.5">

@@ -33,7 +33,7 @@ export function Screen({
   // Android draws edge to edge and does not resize the window, so both platforms use padding.
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background">
-      <ScreenHeader {...headerProps} />
+      <ScreenHeader {...headerProps} width={width} />
       {banner}
       {subheader}
       <View

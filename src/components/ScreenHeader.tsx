@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBreakpoint } from '../theme';
 import { IconButton } from './IconButton';
 import { joinClasses } from './joinClasses';
+import { CONTENT_WIDTH_CLASSES, type ContentWidth } from './ScreenBody';
 import { ScreenFrameContext } from './ScreenFrame';
 import { Text } from './Text';
 
@@ -16,9 +17,17 @@ export interface ScreenHeaderProps {
   hero?: ReactNode;
   /** Replaces the navigator's back action. */
   onBack?: () => void;
+  /** Aligns `hero` with the screen's content. */
+  width?: ContentWidth;
 }
 
-export function ScreenHeader({ title, actions, hero, onBack }: ScreenHeaderProps) {
+export function ScreenHeader({
+  title,
+  actions,
+  hero,
+  onBack,
+  width = 'narrow',
+}: ScreenHeaderProps) {
   const { t } = useTranslation();
   const frame = useContext(ScreenFrameContext);
   const insets = useSafeAreaInsets();
@@ -64,7 +73,13 @@ export function ScreenHeader({ title, actions, hero, onBack }: ScreenHeaderProps
         {actions}
         {frame.status}
       </View>
-      {hero && <View className={joinClasses('pb-4', isWide ? 'px-6' : 'px-4')}>{hero}</View>}
+      {hero && (
+        <View
+          className={joinClasses('pb-4', isWide ? 'px-6' : 'px-4', CONTENT_WIDTH_CLASSES[width])}
+        >
+          {hero}
+        </View>
+      )}
     </View>
   );
 }

@@ -72,7 +72,7 @@ export function StatCard({
         </Text>
       </View>
       {details.length > 0 && (
-        <View className="flex-row items-center bg-background/60 py-2">
+        <View className="flex-row items-center bg-muted/5 py-2">
           {details.map((detail, index) => (
             <View
               key={index}

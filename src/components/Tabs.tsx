@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useBreakpoint } from '../theme';
 import { joinClasses } from './joinClasses';
@@ -12,16 +13,25 @@ interface TabsProps<Value extends string> {
 
 export function Tabs<Value extends string>({ options, value, onChange }: TabsProps<Value>) {
   const { isMedium } = useBreakpoint();
+  const scrollRef = useRef<ScrollView>(null);
+  // When the tabs overflow, the half of the row that holds the selected tab is shown.
+  const revealTab = (tabValue: Value) =>
+    options.findIndex(option => option.value === tabValue) < options.length / 2
+      ? scrollRef.current?.scrollTo({ x: 0 })
+      : scrollRef.current?.scrollToEnd();
+
   return (
     <View className="border-b border-border bg-card">
       <ScrollView
+        ref={scrollRef}
+        onContentSizeChange={() => revealTab(value)}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="grow"
       >
         <View
           role="tablist"
-          className={joinClasses('grow flex-row', isMedium ? 'gap-3 px-[18px]' : 'px-2.5')}
+          className={joinClasses('grow flex-row', isMedium ? 'gap-3 px-[18px]' : 'px-[11px]')}
         >
           {options.map(option => {
             const isSelected = option.value === value;
@@ -30,9 +40,12 @@ export function Tabs<Value extends string>({ options, value, onChange }: TabsPro
                 key={option.value}
                 role="tab"
                 aria-selected={isSelected}
-                onPress={() => onChange(option.value)}
+                onPress={() => {
+                  revealTab(option.value);
+                  onChange(option.value);
+                }}
                 className={joinClasses(
-                  'items-center px-1.5 active:opacity-60',
+                  'items-center px-[5px] active:opacity-60',
                   !isMedium && 'grow',
                 )}
               >

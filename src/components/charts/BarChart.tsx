@@ -37,6 +37,7 @@ export function BarChart({
           height={height}
           theme={theme}
           barWidthRatio={0.74}
+          yDomain={{ includeZero: true, nice: hasValueAxis }}
           showYAxisLabels={hasValueAxis}
           showHorizontalGridLines={hasValueAxis}
           formatXLabel={category => bars[Number(category)].label}

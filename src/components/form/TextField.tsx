@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useLayoutEffect, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '../../theme';
@@ -16,6 +16,23 @@ interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
+/**
+ * In a sheet, a `value` from the opener's state arrives one render after the keystroke. TextInput
+ * would restore the old text for that render and move the caret, so the typed text bridges it.
+ */
+function useBridgedValue({ value, onChangeText }: TextInputProps) {
+  const [typedText, setTypedText] = useState<string | null>(null);
+  useLayoutEffect(() => setTypedText(null), [typedText]);
+  if (value === undefined) return {};
+  return {
+    value: typedText ?? value,
+    onChangeText: (text: string) => {
+      setTypedText(text);
+      onChangeText?.(text);
+    },
+  };
+}
+
 /** A text input without a visible label. */
 export function InputBox({
   icon,
@@ -28,6 +45,7 @@ export function InputBox({
 }: InputBoxProps) {
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const bridgedValue = useBridgedValue(inputProps);
   return (
     <View className={joinClasses(getInputBoxClasses(isFocused, hasError), className)}>
       {icon && (
@@ -40,6 +58,7 @@ export function InputBox({
         keyboardAppearance={scheme}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         {...inputProps}
+        {...bridgedValue}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);

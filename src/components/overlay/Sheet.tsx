@@ -54,7 +54,7 @@ function SheetPanel({
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
-          className="flex-1 cursor-default bg-scrim/60"
+          className="flex-1 web:cursor-default bg-scrim/60"
         />
       </SlideIn>
       <View

@@ -2,13 +2,10 @@ import type { Coordinates, MapRegion } from '../../platform';
 
 /** About 2 km, the span that shows a single account in its neighborhood. */
 const MIN_SPAN_DEGREES = 0.02;
-const MARKET_SPAN_DEGREES = 0.3;
+
 const PADDING_FACTOR = 1.3;
 
-export function createRegionAround(
-  { lat, lng }: Coordinates,
-  spanDegrees = MARKET_SPAN_DEGREES,
-): MapRegion {
+export function createRegionAround({ lat, lng }: Coordinates, spanDegrees: number): MapRegion {
   return { lat, lng, latDelta: spanDegrees, lngDelta: spanDegrees };
 }
 

@@ -15,8 +15,9 @@ export const accounts = {
     overdue: 'Overdue',
     never: 'Never visited',
   },
-  statusWithDate: '{{status}} · {{date}}',
-  visitedOn: 'Visited {{date}}',
+  statusWithDays_one: '{{status}} · {{count}} day',
+  statusWithDays_other: '{{status}} · {{count}} days',
+
   lastVisit: 'Last visit {{date}}',
   sort: {
     title: 'Sort by',
@@ -26,7 +27,6 @@ export const accounts = {
     oldestVisit: 'Longest since visit',
     latestVisit: 'Recently visited',
     needsLocation: 'Allow location access to sort by distance.',
-    noFix: 'Your position is not available right now.',
   },
   filters: {
     title: 'Filters',
@@ -34,7 +34,7 @@ export const accounts = {
     remove: 'Remove filter {{label}}',
     mine: 'My accounts',
     any: 'Any',
-    anyTime: 'Any time',
+
     supplier: 'Supplier',
     distributor: 'Distributor',
     status: 'Visit status',
@@ -50,9 +50,9 @@ export const accounts = {
   },
   empty: {
     noMarketsTitle: 'Add a market first',
-    noMarketsAdmin: 'Every account belongs to a market. Add one in Admin, then add your accounts.',
+    noMarketsAdmin: 'Every account belongs to a market. Add one, then add your accounts.',
     noMarketsRep: 'You have no market yet. Ask your admin to assign one.',
-    openAdmin: 'Open Admin',
+    addMarket: 'Add a market',
     noAccountsTitle: 'No accounts yet',
     noAccountsMessage: 'Add the bars, restaurants and shops that you sell to.',
     addAccount: 'Add an account',
@@ -86,14 +86,14 @@ export const accounts = {
     latitude: 'Latitude',
     longitude: 'Longitude',
     lastVisit: 'Last visit',
-    visitInterval: 'Visit interval',
   },
   overview: {
     details: 'Details',
     servedBy: 'Served by {{names}}',
     noDistributor: 'No distributor yet',
-    openInMaps: 'Open {{address}} in maps',
+
     approximatePin: 'Approximate pin',
+    openInMaps: 'Open {{address}} in maps',
     unassigned: 'Unassigned',
     everyDays_one: 'Every day',
     everyDays_other: 'Every {{count}} days',

@@ -43,7 +43,7 @@ export const visits = {
     noteCount_one: '{{count}} note',
     noteCount_other: '{{count}} notes',
     nothingRecorded: 'Nothing was recorded in this visit. You can still complete it.',
-    uploads: 'Photos finish uploading in the background.',
+
     complete: 'Complete visit',
     completed: 'Visit completed.',
     completedOffline: 'Visit saved. It syncs when you are online.',

@@ -17,8 +17,9 @@ export const accounts: typeof english = {
     overdue: 'Atrasada',
     never: 'Sin visitar',
   },
-  statusWithDate: '{{status}} · {{date}}',
-  visitedOn: 'Visitada {{date}}',
+  statusWithDays_one: '{{status}} · {{count}} día',
+  statusWithDays_other: '{{status}} · {{count}} días',
+
   lastVisit: 'Última visita {{date}}',
   sort: {
     title: 'Ordenar por',
@@ -28,7 +29,6 @@ export const accounts: typeof english = {
     oldestVisit: 'Más tiempo sin visita',
     latestVisit: 'Visitadas hace poco',
     needsLocation: 'Permite el acceso a la ubicación para ordenar por distancia.',
-    noFix: 'Tu posición no está disponible ahora.',
   },
   filters: {
     title: 'Filtros',
@@ -36,7 +36,7 @@ export const accounts: typeof english = {
     remove: 'Quitar el filtro {{label}}',
     mine: 'Mis cuentas',
     any: 'Cualquiera',
-    anyTime: 'Cualquier fecha',
+
     supplier: 'Proveedor',
     distributor: 'Distribuidor',
     status: 'Estado de visita',
@@ -52,10 +52,9 @@ export const accounts: typeof english = {
   },
   empty: {
     noMarketsTitle: 'Añade primero un mercado',
-    noMarketsAdmin:
-      'Cada cuenta pertenece a un mercado. Añade uno en Administración y luego tus cuentas.',
+    noMarketsAdmin: 'Cada cuenta pertenece a un mercado. Añade uno y luego tus cuentas.',
     noMarketsRep: 'Aún no tienes mercado. Pide a tu administrador que te asigne uno.',
-    openAdmin: 'Abrir Administración',
+    addMarket: 'Añadir un mercado',
     noAccountsTitle: 'Aún no hay cuentas',
     noAccountsMessage: 'Añade los bares, restaurantes y tiendas a los que vendes.',
     addAccount: 'Añadir una cuenta',
@@ -89,14 +88,14 @@ export const accounts: typeof english = {
     latitude: 'Latitud',
     longitude: 'Longitud',
     lastVisit: 'Última visita',
-    visitInterval: 'Frecuencia de visita',
   },
   overview: {
     details: 'Datos',
     servedBy: 'Atendida por {{names}}',
     noDistributor: 'Aún sin distribuidor',
-    openInMaps: 'Abrir {{address}} en mapas',
+
     approximatePin: 'Ubicación aproximada',
+    openInMaps: 'Abrir {{address}} en mapas',
     unassigned: 'Sin asignar',
     everyDays_one: 'Cada día',
     everyDays_other: 'Cada {{count}} días',

@@ -47,7 +47,7 @@ export const visits: typeof english = {
     noteCount_one: '{{count}} nota',
     noteCount_other: '{{count}} notas',
     nothingRecorded: 'No se registró nada en esta visita. Aun así puedes completarla.',
-    uploads: 'Las fotos terminan de subirse en segundo plano.',
+
     complete: 'Completar visita',
     completed: 'Visita completada.',
     completedOffline: 'Visita guardada. Se sincronizará cuando tengas conexión.',

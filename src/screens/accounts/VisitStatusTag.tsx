@@ -2,7 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Tag } from '../../components';
 import type { Account } from '../../features/accounts/types';
-import { getVisitStatus, type VisitStatusContext } from '../../features/accounts/visitStatus';
+import {
+  countDaysSince,
+  getLastVisitMs,
+  getVisitStatus,
+  type VisitStatusContext,
+} from '../../features/accounts/visitStatus';
 import { capitalizeFirst, useFormatters } from '../../i18n';
 import { VISIT_STATUS_TONES } from './accountAppearance';
 
@@ -19,10 +24,9 @@ export function VisitStatusTag({ account, statusContext }: VisitStatusTagProps) 
   function getLabel(): string {
     const statusName = t(`accounts.status.${status}`);
     if (status === 'planned' || !account.lastVisitAt) return statusName;
-    const date = formatRelativeDay(account.lastVisitAt);
-    return status === 'recent'
-      ? capitalizeFirst(date)
-      : t('accounts.statusWithDate', { status: statusName, date });
+    if (status === 'recent') return capitalizeFirst(formatRelativeDay(account.lastVisitAt));
+    const count = countDaysSince(getLastVisitMs(account), statusContext.startOfTodayMs);
+    return t('accounts.statusWithDays', { status: statusName, count });
   }
 
   return <Tag label={getLabel()} tone={VISIT_STATUS_TONES[status]} />;

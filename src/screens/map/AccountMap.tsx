@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { IconButton, Sheet, Text, useToast } from '../../components';
 import { hasApproximateLocation, type Account } from '../../features/accounts/types';
-import { getVisitStatus, type VisitStatusContext } from '../../features/accounts/visitStatus';
+import { VISIT_STATUSES, type VisitStatusContext } from '../../features/accounts/visitStatus';
 import { AccountClusters, type MapItem } from '../../features/map/AccountClusters';
 import { containsPoint, createRegionAround, fitRegion } from '../../features/map/regions';
 import { useDebouncedValue, type PositionState } from '../../hooks';
@@ -24,7 +24,7 @@ import { useInitialRegion } from './useInitialRegion';
 
 /** Clustering is rebuilt once typing pauses, not on every key. */
 const RECLUSTER_DELAY_MS = 250;
-const NEIGHBORHOOD_SPAN_DEGREES = 0.04;
+const NEIGHBORHOOD_SPAN_DEGREES = 0.02;
 
 interface AccountMapProps {
   MapView: MapViewType;
@@ -52,7 +52,10 @@ export function AccountMap(props: AccountMapProps) {
   const [region, setRegion] = useState(initialRegion);
   const [widthDp, setWidthDp] = useState(useWindowDimensions().width);
   const [colocatedAccounts, setColocatedAccounts] = useState<Account[]>([]);
-  const clusters = useMemo(() => new AccountClusters(accounts), [accounts]);
+  const clusters = useMemo(
+    () => new AccountClusters(accounts, statusContext),
+    [accounts, statusContext],
+  );
 
   function fitAccounts() {
     const fittedRegion = fitRegion(accounts);
@@ -79,14 +82,14 @@ export function AccountMap(props: AccountMapProps) {
 
   function createMarker(item: MapItem): MapMarker {
     if (item.kind === 'cluster') {
-      const { clusterId, accountCount, lat, lng } = item;
+      const { clusterId, accountCount, statusCounts, lat, lng } = item;
       return {
-        id: `cluster/${clusterId}/${accountCount}/${scheme}`,
+        id: `cluster/${clusterId}/${VISIT_STATUSES.map(status => statusCounts[status])}/${scheme}`,
         lat,
         lng,
         anchor: 'center',
         accessibilityLabel: t('map.cluster', { count: accountCount }),
-        content: <ClusterMarker label={formatCompact(accountCount)} />,
+        content: <ClusterMarker label={formatCompact(accountCount)} statusCounts={statusCounts} />,
         onPress: () => {
           const spanDegrees = clusters.getExpansionSpan(clusterId, widthDp);
           if (spanDegrees === null) setColocatedAccounts(clusters.getAccounts(clusterId));
@@ -101,7 +104,7 @@ export function AccountMap(props: AccountMapProps) {
       };
     }
     const { id, name, lat, lng } = item.account;
-    const status = getVisitStatus(item.account, statusContext);
+    const { status } = item;
     const isApproximate = hasApproximateLocation(item.account);
     return {
       id: `account/${id}/${status}/${isApproximate}`,
@@ -125,7 +128,7 @@ export function AccountMap(props: AccountMapProps) {
   return (
     <>
       <View
-        className="mt-3 flex-1 overflow-hidden border-t border-border"
+        className="flex-1 overflow-hidden"
         onLayout={event => setWidthDp(event.nativeEvent.layout.width || widthDp)}
       >
         <MapView
@@ -154,7 +157,7 @@ export function AccountMap(props: AccountMapProps) {
         </View>
         <View
           pointerEvents="none"
-          className="absolute left-3 top-3 rounded-full border border-border bg-card px-3 py-1.5"
+          className="absolute top-3 self-center rounded-full border border-border bg-card px-3 py-1.5"
         >
           <Text variant="captionStrong" aria-live="polite">
             {t('accounts.count', { count: accounts.length })}

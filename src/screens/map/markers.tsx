@@ -2,7 +2,8 @@ import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { Icon, Text } from '../../components';
-import type { VisitStatus } from '../../features/accounts/visitStatus';
+import { VISIT_STATUSES, type VisitStatus } from '../../features/accounts/visitStatus';
+import type { StatusCounts } from '../../features/map/AccountClusters';
 import { COLORS, type ColorName } from '../../theme';
 import { VISIT_STATUS_ICONS } from '../accounts/accountAppearance';
 
@@ -60,11 +61,46 @@ export function AccountPin({ status, isApproximate }: AccountPinProps) {
   );
 }
 
-export function ClusterMarker({ label }: { label: string }) {
+const RING_RADIUS = 18;
+const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
+
+interface ClusterMarkerProps {
+  label: string;
+  statusCounts: StatusCounts;
+}
+
+/** The ring is divided among the visit statuses of the cluster's accounts. */
+export function ClusterMarker({ label, statusCounts }: ClusterMarkerProps) {
+  const sumCounts = (statuses: readonly VisitStatus[]) =>
+    statuses.reduce((sum, status) => sum + statusCounts[status], 0);
+  const lengthPerAccount = RING_LENGTH / sumCounts(VISIT_STATUSES);
   return (
-    <View className="rounded-full bg-brand/20 p-[5px]">
-      <View className="h-9 min-w-9 items-center justify-center rounded-full border-2 border-primary bg-card px-1.5">
-        <Text variant="secondaryStrong" color="primary" allowFontScaling={false}>
+    <View className="h-11 w-11">
+      <Svg width={44} height={44} viewBox="0 0 44 44">
+        <Circle cx={22} cy={22} r={22} fill={COLORS.light.card} />
+        {VISIT_STATUSES.map(
+          (status, index) =>
+            statusCounts[status] > 0 && (
+              <Circle
+                key={status}
+                cx={22}
+                cy={22}
+                r={RING_RADIUS}
+                fill="none"
+                stroke={getStatusColor(status)}
+                strokeWidth={4.5}
+                strokeDasharray={[statusCounts[status] * lengthPerAccount, RING_LENGTH]}
+                strokeDashoffset={-sumCounts(VISIT_STATUSES.slice(0, index)) * lengthPerAccount}
+              />
+            ),
+        )}
+      </Svg>
+      <View className="absolute inset-0 items-center justify-center">
+        <Text
+          variant={label.length > 3 ? 'tab' : 'secondaryStrong'}
+          allowFontScaling={false}
+          style={{ color: COLORS.light.foreground }}
+        >
           {label}
         </Text>
       </View>

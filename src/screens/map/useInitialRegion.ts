@@ -5,6 +5,8 @@ import { containsPoint, createRegionAround, fitRegion } from '../../features/map
 import { useCurrentUser, useRecords } from '../../hooks';
 import type { Coordinates, MapRegion } from '../../platform';
 
+/** A district, then a metropolitan area. */
+const SPANS_DEGREES = [0.06, 0.3];
 const WORLD_REGION: MapRegion = { lat: 20, lng: 0, latDelta: 140, lngDelta: 360 };
 
 interface InitialRegionOptions {
@@ -20,8 +22,8 @@ export function useInitialRegion({ accounts, position }: InitialRegionOptions): 
     const marketCenters = marketIds
       .flatMap(id => markets.filter(market => market.id === id))
       .map(market => ({ lat: market.centerLat, lng: market.centerLng }));
-    const candidates = [...(position ? [position] : []), ...marketCenters].map(center =>
-      createRegionAround(center),
+    const candidates = [...(position ? [position] : []), ...marketCenters].flatMap(center =>
+      SPANS_DEGREES.map(span => createRegionAround(center, span)),
     );
     return (
       candidates.find(candidate => accounts.some(account => containsPoint(candidate, account))) ??

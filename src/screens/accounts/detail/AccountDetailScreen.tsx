@@ -17,6 +17,7 @@ function AccountDetail({ account, tab, onTabChange }: ComponentProps<typeof Acco
       hero={<Hero title={account.name} subtitle={summary} />}
       actions={<AccountHeaderActions account={account} variant="header" />}
       footer={<AccountFooterActions account={account} />}
+      width="wide"
       isScrollable={false}
     >
       <AccountTabs account={account} tab={tab} onTabChange={onTabChange} />

@@ -22,7 +22,7 @@ export function AccountPane({ account }: AccountProps) {
         <AccountHeaderActions account={account} variant="plain" />
       </View>
       <AccountTabs account={account} tab={tab} onTabChange={setTab} />
-      <ActionBar>
+      <ActionBar width="wide">
         <AccountFooterActions account={account} />
       </ActionBar>
     </View>

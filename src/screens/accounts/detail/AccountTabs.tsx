@@ -51,7 +51,7 @@ export function AccountTabs({ account, tab, onTabChange }: AccountTabsProps) {
         value={currentTab}
         onChange={onTabChange}
       />
-      <ScreenBody key={currentTab} onRefresh={refreshRecords}>
+      <ScreenBody key={currentTab} width="wide" onRefresh={refreshRecords}>
         {account.archived && (
           <Notice
             tone="warning"

@@ -9,6 +9,7 @@ export function ActivityRow({ item }: { item: ActivityItem }) {
   return (
     <ListRow
       {...item.row}
+      isTopAligned={!!item.text}
       subtitle={[formatDateTime(item.occurredAt), user?.name].filter(Boolean).join(' · ')}
     >
       {!!item.text && (

@@ -31,7 +31,7 @@ export function ContactsSection({ account }: AccountProps) {
         key={id}
         leading={<Avatar name={name} />}
         title={name}
-        subtitle={[title, phone].filter(Boolean).join(' · ')}
+        subtitle={[title, phone].filter(Boolean).join('\n')}
         onPress={() => setEditing({ contact })}
         actions={
           <>

@@ -12,6 +12,9 @@ import { VisitStatusTag } from '../VisitStatusTag';
 import type { AccountProps } from './AccountProps';
 import { ContactsSection } from './ContactsSection';
 
+// Two columns share a row where both fit, and stack otherwise.
+const COLUMN_CLASSES = 'shrink grow basis-[400px] gap-3';
+
 function AddressCard({ account }: AccountProps) {
   const { t } = useTranslation();
   const { openAddress } = useExternalApps();
@@ -47,34 +50,41 @@ export function OverviewTab({ account }: AccountProps) {
   const owner = useRecord('users', account.ownerUserId);
   const intervalDays = statusContext.intervalDaysByTier[account.tier];
   return (
-    <>
-      <AccountSalesOverview account={account} shelfStat={<AccountShelfStat account={account} />} />
-      <AddressCard account={account} />
-      <ContactsSection account={account} />
-      <SectionTitle title={t('accounts.overview.details')} />
-      <DetailList
-        items={[
-          {
-            label: t('accounts.filters.status'),
-            value: <VisitStatusTag account={account} statusContext={statusContext} />,
-          },
-          {
-            label: t('accounts.fields.lastVisit'),
-            value: account.lastVisitAt && formatDate(account.lastVisitAt, 'medium'),
-          },
-          {
-            label: t('accounts.fields.tier'),
-            value: `${account.tier} · ${t('accounts.overview.everyDays', { count: intervalDays })}`,
-          },
-          { label: t('accounts.fields.market'), value: market?.name },
-          {
-            label: t('accounts.fields.owner'),
-            value: account.ownerUserId ? owner?.name : t('accounts.overview.unassigned'),
-          },
-          { label: t('accounts.fields.licenseNumber'), value: account.licenseNumber },
-          { label: t('accounts.fields.externalId'), value: account.externalId },
-        ]}
-      />
-    </>
+    <View className="flex-row flex-wrap gap-x-6 gap-y-3">
+      <View className={COLUMN_CLASSES}>
+        <AccountSalesOverview
+          account={account}
+          shelfStat={<AccountShelfStat account={account} />}
+        />
+        <AddressCard account={account} />
+      </View>
+      <View className={COLUMN_CLASSES}>
+        <ContactsSection account={account} />
+        <SectionTitle title={t('accounts.overview.details')} />
+        <DetailList
+          items={[
+            {
+              label: t('accounts.filters.status'),
+              value: <VisitStatusTag account={account} statusContext={statusContext} />,
+            },
+            {
+              label: t('accounts.fields.lastVisit'),
+              value: account.lastVisitAt && formatDate(account.lastVisitAt, 'medium'),
+            },
+            {
+              label: t('accounts.fields.tier'),
+              value: `${account.tier} · ${t('accounts.overview.everyDays', { count: intervalDays })}`,
+            },
+            { label: t('accounts.fields.market'), value: market?.name },
+            {
+              label: t('accounts.fields.owner'),
+              value: account.ownerUserId ? owner?.name : t('accounts.overview.unassigned'),
+            },
+            { label: t('accounts.fields.licenseNumber'), value: account.licenseNumber },
+            { label: t('accounts.fields.externalId'), value: account.externalId },
+          ]}
+        />
+      </View>
+    </View>
   );
 }

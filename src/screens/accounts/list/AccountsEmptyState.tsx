@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState } from '../../../components';
 import { useCurrentUser, useRecords } from '../../../hooks';
-import { useAppNavigation, useOpenSection } from '../../../navigation';
+import { useAppNavigation } from '../../../navigation';
 
 interface AccountsEmptyStateProps {
   hasAnyAccount: boolean;
@@ -12,7 +12,7 @@ interface AccountsEmptyStateProps {
 export function AccountsEmptyState({ hasAnyAccount, onReset }: AccountsEmptyStateProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const openSection = useOpenSection();
+
   const { isAdmin } = useCurrentUser();
   const hasMarket = useRecords('markets').some(market => market.active);
 
@@ -34,7 +34,10 @@ export function AccountsEmptyState({ hasAnyAccount, onReset }: AccountsEmptyStat
         message={t(isAdmin ? 'accounts.empty.noMarketsAdmin' : 'accounts.empty.noMarketsRep')}
         action={
           isAdmin
-            ? { label: t('accounts.empty.openAdmin'), onPress: () => openSection('Admin') }
+            ? {
+                label: t('accounts.empty.addMarket'),
+                onPress: () => navigation.navigate('AdminMarkets'),
+              }
             : undefined
         }
       />

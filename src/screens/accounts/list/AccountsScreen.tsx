@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import {
   Fab,
+  joinClasses,
   Notice,
   Screen,
   ScreenBody,
@@ -111,28 +112,36 @@ export function AccountsScreen({ navigation, route }: ScreenProps<'Accounts'>) {
 
   return (
     <Screen title={t('accounts.title')} isScrollable={false}>
+      <View
+        className={joinClasses(
+          'gap-2.5 px-4 pt-4',
+          canSplit && 'flex-row items-center gap-x-8',
+          (canSplit || isMapShown) && 'border-b border-border pb-3',
+        )}
+      >
+        <View className={joinClasses('flex-row items-center gap-2', canSplit && 'w-[358px]')}>
+          <SearchField
+            value={query}
+            onChangeText={setQuery}
+            placeholder={t('accounts.search')}
+            className="flex-1"
+          />
+          <SegmentedControl
+            accessibilityLabel={t('accounts.view.label')}
+            options={[
+              { value: 'list', label: t('accounts.view.list') },
+              { value: 'map', label: t('accounts.view.map') },
+            ]}
+            value={view}
+            onChange={changeView}
+          />
+        </View>
+        <View className={canSplit ? 'flex-1' : undefined}>
+          <FilterChips filters={filters} accounts={accounts} />
+        </View>
+      </View>
       <View className="flex-1 flex-row">
         <View className={hasPane && !isMapShown ? 'w-[390px]' : 'flex-1'}>
-          <View className="gap-2.5 px-4 pt-4">
-            <View className="flex-row items-center gap-2">
-              <SearchField
-                value={query}
-                onChangeText={setQuery}
-                placeholder={t('accounts.search')}
-                className="flex-1"
-              />
-              <SegmentedControl
-                accessibilityLabel={t('accounts.view.label')}
-                options={[
-                  { value: 'list', label: t('accounts.view.list') },
-                  { value: 'map', label: t('accounts.view.map') },
-                ]}
-                value={view}
-                onChange={changeView}
-              />
-            </View>
-            <FilterChips filters={filters} accounts={accounts} />
-          </View>
           {isMapShown ? (
             <AccountMap
               MapView={MapView}
