@@ -1,4 +1,4 @@
-import { AppRegistry, Platform as System } from 'react-native';
+import { AppRegistry, Image, Platform as System } from 'react-native';
 import { isEmulatorSync } from 'react-native-device-info';
 
 import appJson from '../../app.json';
@@ -7,6 +7,7 @@ import type { AppConfig, Platform } from '../../src/platform';
 import { createNativePlatform } from '../../src/platform/native';
 import { createChosenLocation, DEMO_POSITION } from '../standIns/chosenLocation';
 import { SchematicMapView } from '../standIns/map/SchematicMapView';
+import { createSampleCamera } from '../standIns/sampleCamera';
 import { TestLogins } from '../standIns/TestLogins';
 
 // The ports of `npm run dev`. Android reaches them through `adb reverse`.
@@ -18,7 +19,17 @@ const config: AppConfig = {
 const googleMapsKey = appJson.googleMapsKeys[System.OS === 'ios' ? 'ios' : 'android'];
 const nativePlatform = createNativePlatform({ hasGoogleMapsKey: googleMapsKey !== '' });
 
+// Metro serves these, and a capture downloads one.
+const samplePhotoUris = [
+  require('../standIns/photos/shelf-1.jpg'),
+  require('../standIns/photos/shelf-2.jpg'),
+  require('../standIns/photos/shelf-3.jpg'),
+].map(asset => Image.resolveAssetSource(asset).uri);
+
 const emulatorStandIns: Partial<Platform> = {
+  camera: createSampleCamera(samplePhotoUris, url =>
+    nativePlatform.files.downloadFile({ url, headers: {}, key: 'dev/sample.jpg' }),
+  ),
   location: createChosenLocation(nativePlatform.location, DEMO_POSITION),
 };
 

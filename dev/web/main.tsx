@@ -2,9 +2,11 @@ import { version } from '../../package.json';
 import { App } from '../../src/App';
 import type { Platform } from '../../src/platform';
 import { createWebConfig, createWebPlatform } from '../../src/platform/web';
+import { createLocalFile } from '../../src/platform/web/blobs';
 import { mountApp } from '../../web/mountApp';
 import { createChosenLocation, DEMO_POSITION } from '../standIns/chosenLocation';
 import { SchematicMapView } from '../standIns/map/SchematicMapView';
+import { createSampleCamera } from '../standIns/sampleCamera';
 import { TestLogins } from '../standIns/TestLogins';
 
 const webPlatform = createWebPlatform({
@@ -13,8 +15,19 @@ const webPlatform = createWebPlatform({
   googleMapId: import.meta.env.VITE_GOOGLE_MAP_ID,
 });
 
+// Inlined as data URLs, so that the camera also works offline.
+const samplePhotos = import.meta.glob<string>('../standIns/photos/*.jpg', {
+  eager: true,
+  import: 'default',
+  query: '?inline',
+});
+const sampleCamera = createSampleCamera(Object.values(samplePhotos), async uri =>
+  createLocalFile(await (await fetch(uri)).blob(), 'sample.jpg'),
+);
+
 const platform: Platform = {
   ...webPlatform,
+  camera: localStorage.getItem('dev.camera') === 'device' ? webPlatform.camera : sampleCamera,
   location: createChosenLocation(webPlatform.location, DEMO_POSITION),
   MapView: webPlatform.MapView ?? SchematicMapView,
 };

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { connectApi, expect, getButton, signIn, test } from '../support';
+import { connectApi, expect, getButton, signIn, test, waitForServiceWorker } from '../support';
 import { createPitchbook, drawPitchbook } from '../support/documents';
 
 async function chooseFile(page: Page, name: string, buffer: Buffer) {
@@ -48,13 +48,7 @@ test('a rep presents offline and the time reaches the visit', async ({ page, con
   await getButton(page, 'Start visit').click();
   await getButton(page, /^Pitchbook/).click();
   await expect(page.getByRole('img', { name: /is saved for offline use/ })).toBeVisible();
-  await expect
-    .poll(() =>
-      page.evaluate(
-        'performance.getEntriesByType("resource").some(entry => entry.name.includes("pdf.worker"))',
-      ),
-    )
-    .toBe(true);
+  await waitForServiceWorker(page);
 
   await context.setOffline(true);
   await getButton(page, /^Solano spring range/).click();
