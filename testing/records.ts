@@ -155,3 +155,15 @@ export const buildFollowUp = defineBuilder('followUps', {
   text: 'Send the price list',
   completedAt: null,
 });
+
+export const buildDocument = defineBuilder('documents', {
+  title: 'Solano spring range',
+  kind: 'pitchbook',
+  contentType: 'application/pdf',
+  sizeBytes: 1_200_000,
+  pageCount: 3,
+  supplierId: null,
+  marketIds: [],
+  archived: false,
+  createdAt: new Date().toISOString(),
+});
