@@ -66,7 +66,7 @@ BRAND_BY_SUPPLIER = {
         story="Vodka turns faster than any other spirit on your shelf. Norrland gives you a "
         "premium bottle at a price that shoppers buy every week.",
         facts=(
-            ("5×", "distilled in copper"),
+            ("5 times", "distilled in copper"),
             ("2.1", "cases a month in the average store"),
             ("+11%", "points of distribution"),
         ),

@@ -31,7 +31,7 @@ interface Props {
   colorScheme: 'light' | 'dark';
 }
 
-export const TerrainLayer = memo(function TerrainLayer({ viewport, colorScheme }: Props) {
+function Terrain({ viewport, colorScheme }: Props) {
   const palette = PALETTES[colorScheme];
   const terrain = createTerrain(viewport);
 
@@ -51,4 +51,6 @@ export const TerrainLayer = memo(function TerrainLayer({ viewport, colorScheme }
       </G>
     </Svg>
   );
-});
+}
+
+export const TerrainLayer = memo(Terrain);

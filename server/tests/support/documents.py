@@ -2,8 +2,8 @@ from io import BytesIO
 
 from reportlab.pdfgen.canvas import Canvas
 
-from caskline.documents.models import Document
 from caskline.documents.files import store_document
+from caskline.documents.models import Document
 from tests.support.factory import Factory
 
 

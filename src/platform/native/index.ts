@@ -17,7 +17,7 @@ import { PdfView } from './PdfView';
 import { createPermission } from './permissions';
 import { createRecorder } from './recorder';
 import { createSecureStorage } from './secureStorage';
-import { connectivity, createDisplay, createTabs, device } from './system';
+import { createConnectivity, createDisplay, createTabs, device } from './system';
 import { WebView } from './WebView';
 
 /** Installed by react-native-get-random-values. */
@@ -38,7 +38,7 @@ export function createNativePlatform({ hasGoogleMapsKey }: NativePlatformOptions
     secureStorage: createSecureStorage(installationStorage),
     passwordHasher: createPasswordHasher(random),
     tabs: createTabs(),
-    connectivity,
+    connectivity: createConnectivity(),
     random,
     crashReporter: createCrashReporter(),
     device,

@@ -3,7 +3,7 @@ import { orientationModule } from '../../../testing/native/fakeNativeModules';
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { isTablet } from 'react-native-device-info';
 
-import { connectivity, createDisplay, createTabs } from './system';
+import { createConnectivity, createDisplay, createTabs } from './system';
 
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('react-native-device-info', () => require('react-native-device-info/jest/react-native-device-info-mock'));
@@ -35,7 +35,7 @@ it.each([
   [null, true],
 ])('reports the network state %p as connected: %p', (isConnected, expected) => {
   const listener = jest.fn();
-  connectivity.subscribe(listener);
+  createConnectivity().subscribe(listener);
 
   jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0]({ isConnected } as NetInfoState);
 

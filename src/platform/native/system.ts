@@ -10,14 +10,15 @@ export function createTabs(): Tabs {
   return { runExclusive: createInProcessLocks(), broadcast() {}, subscribe: () => () => {} };
 }
 
-export const connectivity: Connectivity = {
-  subscribe(listener) {
-    // The default reachability probe calls a Google host; the API's own responses decide instead.
-    NetInfo.configure({ reachabilityShouldRun: () => false });
+export function createConnectivity(): Connectivity {
+  // The default reachability probe calls a Google host; the API's own responses decide instead.
+  // `configure` removes existing listeners, so it runs once.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return {
     // `isConnected` is null while the state is unknown.
-    return NetInfo.addEventListener(state => listener(state.isConnected !== false));
-  },
-};
+    subscribe: listener => NetInfo.addEventListener(state => listener(state.isConnected !== false)),
+  };
+}
 
 export const device: Device = {
   getAppVersion: getVersion,

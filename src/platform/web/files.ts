@@ -92,7 +92,6 @@ export function createFileStore(): FileStore {
       return keys.filter(key => key === `${directory}/${getFileName(key)}`);
     },
     async appendToForm(form, fieldName, file) {
-      // React Native declares a global FormData without the file name parameter.
       form.append(fieldName, new File([await readBlob(file)], file.name, { type: file.mimeType }));
     },
     discardTemporaryFile: async file => URL.revokeObjectURL(file.uri),
