@@ -15,12 +15,15 @@ async function postPhoto(transmit: (reportBytes: (loaded: number) => void) => Pr
   const send = ({ signal, onUploadProgress }: ApiRequest) =>
     new Promise((resolve, reject) => {
       signal?.addEventListener?.('abort', () => reject(new CanceledError()));
-      const reportBytes = (loaded: number) => onUploadProgress?.({ loaded, bytes: 0, lengthComputable: true });
+      const reportBytes = (loaded: number) =>
+        onUploadProgress?.({ loaded, bytes: 0, lengthComputable: true });
       transmit(reportBytes).then(() => resolve('stored'));
     });
   const files = createFakeFileStore();
   const request = { url: '/photos', fields: {}, file: files.createTemporaryFile('shelf.jpg') };
-  const outcome = postMultipart(request, { send } as ApiClient, files).catch(error => error.apiError.code);
+  const outcome = postMultipart(request, { send } as ApiClient, files).catch(
+    error => error.apiError.code,
+  );
   await jest.advanceTimersByTimeAsync(600_000);
   return outcome;
 }

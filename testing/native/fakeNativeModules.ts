@@ -15,7 +15,12 @@ export const voiceModule = {
   isSpeechAvailable: jest.fn(),
 };
 
-export const permissionsModule = { checkMultiple: jest.fn(), requestMultiple: jest.fn(), check: jest.fn(), request: jest.fn() };
+export const permissionsModule = {
+  checkMultiple: jest.fn(),
+  requestMultiple: jest.fn(),
+  check: jest.fn(),
+  request: jest.fn(),
+};
 
 export const geolocationModule = {
   ...eventEmitterMethods,
@@ -44,13 +49,18 @@ export const documentPickerModule = {
 export const keychainEntries = new Map<string, string>();
 
 const keychainModule = {
-  async setGenericPasswordForOptions({ service }: { service: string }, _user: string, password: string) {
+  async setGenericPasswordForOptions(
+    { service }: { service: string },
+    _user: string,
+    password: string,
+  ) {
     keychainEntries.set(service, password);
     return { service };
   },
   getGenericPasswordForOptions: async ({ service }: { service: string }) =>
     keychainEntries.has(service) && { password: keychainEntries.get(service) },
-  resetGenericPasswordForOptions: async ({ service }: { service: string }) => keychainEntries.delete(service),
+  resetGenericPasswordForOptions: async ({ service }: { service: string }) =>
+    keychainEntries.delete(service),
   getAllGenericPasswordServices: async () => [...keychainEntries.keys()],
 };
 
@@ -66,7 +76,8 @@ async function copyFile(sourcePath: string, destinationPath: string) {
   diskFiles.set(destinationPath, content);
 }
 
-const listPaths = (directory: string) => [...diskFiles.keys()].filter(path => path.startsWith(`${directory}/`));
+const listPaths = (directory: string) =>
+  [...diskFiles.keys()].filter(path => path.startsWith(`${directory}/`));
 
 export const fileSystemModule = {
   getConstants: () => ({
@@ -85,7 +96,11 @@ export const fileSystemModule = {
   unlink: async (path: string) => diskFiles.delete(path),
   stat: async (path: string) => ({ size: diskFiles.get(path)?.length, type: 'file' }),
   readDir: async (directory: string) =>
-    listPaths(directory).map(path => ({ path, name: path.slice(directory.length + 1), type: 'file' })),
+    listPaths(directory).map(path => ({
+      path,
+      name: path.slice(directory.length + 1),
+      type: 'file',
+    })),
   downloadFile: jest.fn(),
   onDownloadProgress: jest.fn((_listener: (progress: object) => void) => ({ remove() {} })),
 };

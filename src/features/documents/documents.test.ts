@@ -14,5 +14,7 @@ it.each([
   [{ marketId: 'omaha' }, ['Omaha prices', 'Solano Añejo']],
   [{ searchText: 'anejo' }, ['Solano Añejo']],
 ])('applies the filter %j', (filter, expectedTitles) => {
-  expect(filterDocuments(documents, filter).map(document => document.title)).toEqual(expectedTitles);
+  expect(filterDocuments(documents, filter).map(document => document.title)).toEqual(
+    expectedTitles,
+  );
 });

@@ -1,5 +1,10 @@
 import { buildAccount } from '../../../testing/records';
-import { getStore, launchController, startTestSession, type TestSession } from '../../../testing/testSession';
+import {
+  getStore,
+  launchController,
+  startTestSession,
+  type TestSession,
+} from '../../../testing/testSession';
 import { drainQueue } from '../../sync/drainQueue';
 import { selectFileKey } from '../downloads/downloads';
 import { getPhotoPath, MAX_CACHED_PHOTO_COUNT, prunePhotoCache } from './photoFiles';
@@ -59,7 +64,10 @@ it('keeps only unsent photos when the cache is full', async () => {
   const getKey = (path: string) => selectFileKey(session.store.getState(), path);
   const unsentId = await addPhoto();
   for (let index = 0; index < MAX_CACHED_PHOTO_COUNT; index++) {
-    await files.storeFile(getKey(getPhotoPath(`old-${index}`, 'full')), files.createTemporaryFile('old.jpg'));
+    await files.storeFile(
+      getKey(getPhotoPath(`old-${index}`, 'full')),
+      files.createTemporaryFile('old.jpg'),
+    );
   }
 
   await session.store.dispatch(prunePhotoCache());

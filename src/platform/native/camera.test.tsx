@@ -54,7 +54,9 @@ describe('Viewfinder', () => {
 
 describe('photoLibrary', () => {
   function setResponse(response: object) {
-    imagePickerModule.launchImageLibrary.mockImplementation((_options, callback) => callback(response));
+    imagePickerModule.launchImageLibrary.mockImplementation((_options, callback) =>
+      callback(response),
+    );
   }
 
   it('returns the photo that the picker downscaled', async () => {
@@ -62,7 +64,10 @@ describe('photoLibrary', () => {
     setResponse({ assets: [{ uri: 'file:///caches/shelf.jpg' }] });
 
     expect(await photoLibrary.pickPhoto(2560)).toMatchObject({ name: 'shelf.jpg', sizeBytes: 6 });
-    expect(imagePickerModule.launchImageLibrary.mock.lastCall[0]).toMatchObject({ maxWidth: 2560, maxHeight: 2560 });
+    expect(imagePickerModule.launchImageLibrary.mock.lastCall[0]).toMatchObject({
+      maxWidth: 2560,
+      maxHeight: 2560,
+    });
   });
 
   it('resolves with null on cancellation', async () => {

@@ -2,7 +2,11 @@ import { NativeModules } from 'react-native';
 
 import { createCrashReporter } from './crashReporter';
 
-const mockFirebase = { getCrashlytics: jest.fn(() => 'instance'), setUserId: jest.fn(async () => null), recordError: jest.fn() };
+const mockFirebase = {
+  getCrashlytics: jest.fn(() => 'instance'),
+  setUserId: jest.fn(async () => null),
+  recordError: jest.fn(),
+};
 jest.mock('@react-native-firebase/crashlytics', () => mockFirebase);
 
 describe('without the Firebase native module', () => {

@@ -39,7 +39,10 @@ it('reports two sentences with a pause between them as two utterances', async ()
   await emitUtterance('She wants five cases.');
   await emitUtterance('Deliver on Friday.');
 
-  expect(listener.onUtterance.mock.calls).toEqual([['She wants five cases.'], ['Deliver on Friday.']]);
+  expect(listener.onUtterance.mock.calls).toEqual([
+    ['She wants five cases.'],
+    ['Deliver on Friday.'],
+  ]);
 });
 
 it('keeps the unfinished utterance when it is stopped', async () => {

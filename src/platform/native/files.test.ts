@@ -1,4 +1,8 @@
-import { diskFiles, documentPickerModule, fileSystemModule } from '../../../testing/native/fakeNativeModules';
+import {
+  diskFiles,
+  documentPickerModule,
+  fileSystemModule,
+} from '../../../testing/native/fakeNativeModules';
 
 import { documentPicker } from './documentPicker';
 import { fileStore } from './files';
@@ -15,7 +19,11 @@ function createCacheFile(name: string, content: string) {
 function setDownloadResponse(statusCode: number | null) {
   fileSystemModule.downloadFile.mockImplementation(async ({ jobId, toFile }) => {
     diskFiles.set(toFile, 'downloaded');
-    fileSystemModule.onDownloadProgress.mock.lastCall?.[0]({ jobId, bytesWritten: 1, contentLength: 4 });
+    fileSystemModule.onDownloadProgress.mock.lastCall?.[0]({
+      jobId,
+      bytesWritten: 1,
+      contentLength: 4,
+    });
     if (statusCode === null) {
       throw new Error('Connection reset');
     }
@@ -81,8 +89,12 @@ describe('fileStore', () => {
 describe('documentPicker', () => {
   it('returns a local copy of the picked document', async () => {
     const copy = await createCacheFile('Spring range.pdf', 'content');
-    documentPickerModule.pick.mockResolvedValue([{ uri: 'content://docs/1', name: copy.name, type: 'application/pdf' }]);
-    documentPickerModule.keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: copy.uri }]);
+    documentPickerModule.pick.mockResolvedValue([
+      { uri: 'content://docs/1', name: copy.name, type: 'application/pdf' },
+    ]);
+    documentPickerModule.keepLocalCopy.mockResolvedValue([
+      { status: 'success', localUri: copy.uri },
+    ]);
 
     expect(await documentPicker.pickDocument(['pdf'])).toEqual(copy);
   });

@@ -17,5 +17,8 @@ it('returns the recording as a temporary audio file', async () => {
   const file = await recording.stop();
 
   expect(mockSound.stopRecorder).toHaveBeenCalled();
-  expect(file).toMatchObject({ uri: expect.stringMatching(/^file:\/\/\/caches\//), mimeType: 'audio/mp4' });
+  expect(file).toMatchObject({
+    uri: expect.stringMatching(/^file:\/\/\/caches\//),
+    mimeType: 'audio/mp4',
+  });
 });

@@ -5,8 +5,12 @@ import { isTablet } from 'react-native-device-info';
 
 import { createConnectivity, createDisplay, createTabs } from './system';
 
-jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
-jest.mock('react-native-device-info', () => require('react-native-device-info/jest/react-native-device-info-mock'));
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-device-info', () =>
+  require('react-native-device-info/jest/react-native-device-info-mock'),
+);
 
 describe('display', () => {
   it('starts locked to portrait on a phone', () => {

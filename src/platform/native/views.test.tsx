@@ -23,7 +23,11 @@ function mockCreateView(testID: string) {
 
 jest.mock('react-native-webview', () => ({ WebView: mockCreateView('web-view') }));
 jest.mock('react-native-pdf', () => mockCreateView('pdf'));
-jest.mock('react-native-maps', () => ({ __esModule: true, default: mockCreateView('map'), Marker: mockCreateView('marker') }));
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: mockCreateView('map'),
+  Marker: mockCreateView('marker'),
+}));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: mockCreateView('calendar'),
@@ -35,7 +39,12 @@ beforeEach(() => {
 });
 
 describe('WebView', () => {
-  const props = { url: 'https://api.example.com/embed#code', title: 'Sales', onMessage: jest.fn(), onError: jest.fn() };
+  const props = {
+    url: 'https://api.example.com/embed#code',
+    title: 'Sales',
+    onMessage: jest.fn(),
+    onError: jest.fn(),
+  };
 
   it('accepts messages from its own origin only', () => {
     render(<WebView {...props} />);
@@ -60,7 +69,12 @@ describe('WebView', () => {
 });
 
 describe('PdfView', () => {
-  const props = { uri: 'file:///deck.pdf', onLoad: jest.fn(), onPageChange: jest.fn(), onError: jest.fn() };
+  const props = {
+    uri: 'file:///deck.pdf',
+    onLoad: jest.fn(),
+    onPageChange: jest.fn(),
+    onError: jest.fn(),
+  };
 
   it('moves to a page that the caller selects', () => {
     render(<PdfView {...props} pageNumber={1} />);
@@ -95,9 +109,19 @@ describe('GoogleMapView', () => {
   it('reports the region after a movement', () => {
     render(<GoogleMapView {...props} />);
 
-    fireEvent(screen.getByTestId('map'), 'regionChangeComplete', { latitude: 42, longitude: -94, latitudeDelta: 3, longitudeDelta: 4 });
+    fireEvent(screen.getByTestId('map'), 'regionChangeComplete', {
+      latitude: 42,
+      longitude: -94,
+      latitudeDelta: 3,
+      longitudeDelta: 4,
+    });
 
-    expect(props.onRegionChange).toHaveBeenCalledWith({ lat: 42, lng: -94, latDelta: 3, lngDelta: 4 });
+    expect(props.onRegionChange).toHaveBeenCalledWith({
+      lat: 42,
+      lng: -94,
+      latDelta: 3,
+      lngDelta: 4,
+    });
   });
 
   it('reports an error if the map never becomes ready', () => {
@@ -115,7 +139,13 @@ describe('DatePicker', () => {
 
   function openPicker() {
     render(
-      <DatePicker value="2027-05-01" locale="en" colorScheme="light" accessibilityLabel="Start" onChange={onChange}>
+      <DatePicker
+        value="2027-05-01"
+        locale="en"
+        colorScheme="light"
+        accessibilityLabel="Start"
+        onChange={onChange}
+      >
         <Text>1 May</Text>
       </DatePicker>,
     );

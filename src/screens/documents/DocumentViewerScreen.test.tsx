@@ -36,7 +36,9 @@ async function setAppState(status: AppStateStatus) {
 }
 
 function describeLog(seconds: number) {
-  return { args: { presentationLogCreate: { documentId: document.id, visitId: visit.id, seconds } } };
+  return {
+    args: { presentationLogCreate: { documentId: document.id, visitId: visit.id, seconds } },
+  };
 }
 
 beforeEach(() => {

@@ -13,7 +13,14 @@ const PHOTO_BUTTON = { name: 'Photo: Floor display' };
 
 function Form({ initialId = null }: { initialId?: string | null }) {
   const [photoId, setPhotoId] = useState(initialId);
-  return <EvidencePhotoField accountId={account.id} label="Floor display" value={photoId} onChange={setPhotoId} />;
+  return (
+    <EvidencePhotoField
+      accountId={account.id}
+      label="Floor display"
+      value={photoId}
+      onChange={setPhotoId}
+    />
+  );
 }
 
 async function pressButton(name: string) {
@@ -66,7 +73,9 @@ it('keeps the camera open when the photo cannot be stored', async () => {
 });
 
 it('sends a rejected photo again on request', async () => {
-  const storePhoto = jest.fn(() => ({ status: 201 })).mockReturnValueOnce(createErrorReply(404, 'not_found'));
+  const storePhoto = jest
+    .fn(() => ({ status: 201 }))
+    .mockReturnValueOnce(createErrorReply(404, 'not_found'));
   await renderScreen(<Form />, { handlers: { 'POST /evidence-photos': storePhoto } });
   await takePhoto();
 

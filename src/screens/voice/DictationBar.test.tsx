@@ -50,7 +50,9 @@ it('appends two sentences with a pause between them to the existing text', async
   await act(async () => platform.state.dictationListener?.onUtterance('She wants five cases.'));
   await act(async () => platform.state.dictationListener?.onUtterance('Deliver on Friday.'));
 
-  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Met Marta. She wants five cases. Deliver on Friday.');
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue(
+    'Met Marta. She wants five cases. Deliver on Friday.',
+  );
 });
 
 it('stops listening when the note closes', async () => {
@@ -67,7 +69,9 @@ it('transcribes on the server when the device cannot', async () => {
 
   await recordSpeech();
 
-  await waitFor(() => expect(screen.getByLabelText('Note')).toHaveDisplayValue('Five cases of Solano.'));
+  await waitFor(() =>
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Five cases of Solano.'),
+  );
 });
 
 it("records instead when the device's recogniser fails before any speech", async () => {
