@@ -1,6 +1,22 @@
+import type { Page } from '@playwright/test';
 import { connectApi, expect, getButton, signIn, test } from '../support';
 
 const TUESDAY = '2030-04-30';
+const DRAG_HOLD_MS = 500;
+
+/** Holds the handle until the row lifts, and releases it once the row has its new position. */
+async function dragFirstStopToEnd(page: Page) {
+  const handles = page.getByTestId('drag-handle');
+  await handles.first().hover();
+  const target = (await handles.last().boundingBox())!;
+  await page.mouse.down();
+  await page.waitForTimeout(DRAG_HOLD_MS);
+  await page.mouse.move(target.x + target.width / 2, target.y + target.height, { steps: 30 });
+  await expect
+    .poll(async () => (await handles.last().boundingBox())!.y)
+    .toBeLessThan(target.y - 20);
+  await page.mouse.up();
+}
 
 test('the order of three stops and a day note persist after a restart', async ({ page, org }) => {
   const accounts = [];
@@ -18,12 +34,7 @@ test('the order of three stops and a day note persist after a restart', async ({
   }
   await getButton(page, 'Add 3 accounts').click();
 
-  const handles = page.getByTestId('drag-handle');
-  const target = (await handles.last().boundingBox())!;
-  await handles.first().hover();
-  await page.mouse.down();
-  await page.mouse.move(target.x + target.width / 2, target.y + target.height, { steps: 30 });
-  await page.mouse.up();
+  await dragFirstStopToEnd(page);
   await expect(stops).toHaveText(expectedOrder);
 
   await page.getByRole('button', { name: 'Add a note for the day' }).click();

@@ -3,6 +3,7 @@ import { computeDistanceM } from '../../utils/geo';
 
 /** Ignores gains at the level of floating-point error, which could make the search cycle. */
 const MIN_GAIN_M = 1e-6;
+const OR_OPT_LENGTHS = [1, 2, 3];
 
 type GetDistance = (fromIndex: number | undefined, toIndex: number | undefined) => number;
 
@@ -59,21 +60,26 @@ function reverseSegments(route: number[], getDistance: GetDistance): boolean {
   return hasImproved;
 }
 
-/** Moves each point to its cheapest position in `route`, in place. Returns true if one moved. */
-function relocatePoints(route: number[], getDistance: GetDistance): boolean {
+/** Moves each run of `length` points to its cheapest slot, in place. Returns true if one moved. */
+function relocateSegments(route: number[], length: number, getDistance: GetDistance): boolean {
   let hasImproved = false;
-  for (let position = 0; position < route.length; position++) {
-    const [point] = route.splice(position, 1);
-    const getDetourM = (slot: number) =>
-      getDistance(route[slot - 1], point) +
-      getDistance(point, route[slot]) -
+  for (let position = 0; position + length <= route.length; position++) {
+    const segment = route.splice(position, length);
+    const getDetourM = (slot: number, points: number[]) =>
+      getDistance(route[slot - 1], points[0]) +
+      getDistance(points[length - 1], route[slot]) -
       getDistance(route[slot - 1], route[slot]);
-    let bestSlot = position;
-    for (let slot = 0; slot <= route.length; slot++) {
-      if (getDetourM(bestSlot) - getDetourM(slot) > MIN_GAIN_M) bestSlot = slot;
+    let best = { slot: position, points: segment, detourM: getDetourM(position, segment) };
+    for (const points of [segment, [...segment].reverse()]) {
+      for (let slot = 0; slot <= route.length; slot++) {
+        const detourM = getDetourM(slot, points);
+        if (best.detourM - detourM > MIN_GAIN_M) {
+          best = { slot, points, detourM };
+          hasImproved = true;
+        }
+      }
     }
-    route.splice(bestSlot, 0, point);
-    hasImproved ||= bestSlot !== position;
+    route.splice(best.slot, 0, ...best.points);
   }
   return hasImproved;
 }
@@ -82,15 +88,17 @@ function improveRoute(initialRoute: number[], getDistance: GetDistance): number[
   const route = [...initialRoute];
   let hasImproved = true;
   while (hasImproved) {
-    hasImproved = reverseSegments(route, getDistance) || relocatePoints(route, getDistance);
+    hasImproved =
+      reverseSegments(route, getDistance) ||
+      OR_OPT_LENGTHS.some(length => relocateSegments(route, length, getDistance));
   }
   return route;
 }
 
 /**
  * Returns the indexes of `points` in the order of a short open path, which starts at `origin` if
- * there is one. It is the best local optimum reached from the given order and from each
- * nearest-neighbor route, so it is never longer than the given order.
+ * there is one. It is the best local optimum reached from each rotation of the given order and
+ * each nearest-neighbor route, so it is never longer than the given order.
  */
 export function findShortestRoute(points: Coordinates[], origin: Coordinates | null): number[] {
   const getDistance = createDistanceLookup(points, origin);
@@ -98,7 +106,14 @@ export function findShortestRoute(points: Coordinates[], origin: Coordinates | n
     route.reduce((total, index, position) => total + getDistance(route[position - 1], index), 0);
 
   const indexes = points.map((_, index) => index);
-  return [indexes, ...indexes.map(first => buildNearestNeighborRoute(indexes, first, getDistance))]
+  const startingRoutes = indexes.flatMap(first => [
+    [...indexes.slice(first), ...indexes.slice(0, first)],
+    buildNearestNeighborRoute(indexes, first, getDistance),
+  ]);
+  return startingRoutes
     .map(route => improveRoute(route, getDistance))
-    .reduce((best, route) => (getLength(best) - getLength(route) > MIN_GAIN_M ? route : best));
+    .reduce(
+      (best, route) => (getLength(best) - getLength(route) > MIN_GAIN_M ? route : best),
+      indexes,
+    );
 }

@@ -35,6 +35,8 @@ export function SortableStops({ stops, gap, renderStop }: SortableStopsProps) {
       overDrag="vertical"
       activeItemScale={1.02}
       dragActivationDelay={0}
+      // A quick drag passes the default 5 dp before its first frame, which would cancel it.
+      dragActivationFailOffset={Infinity}
       renderItem={({ item, index }) => renderStop(item, index)}
       onDragEnd={({ data, fromIndex, toIndex }) => {
         if (fromIndex !== toIndex) enqueueWrite(buildReorderWrite(data));
