@@ -1,4 +1,8 @@
+from datetime import UTC, datetime
+from enum import StrEnum
 from uuid import UUID
+
+from pydantic import AwareDatetime, Field
 
 from caskline.accounts.schemas import AccountFilter
 from caskline.core.schemas import Instant, PlainDate
@@ -7,10 +11,25 @@ from caskline.users.models import Language
 from caskline.visits.models import VisitStatus
 
 
+class AccountVisitStatus(StrEnum):
+    PLANNED = "planned"
+    RECENT = "recent"
+    DUE = "due"
+    OVERDUE = "overdue"
+    NEVER = "never"
+
+
 class AccountExportQuery(AccountFilter):
     format: ExportFormat
     language: Language = Language.ENGLISH
     account_id: UUID | None = None
+    visit_status: list[AccountVisitStatus] = Field(default_factory=list)
+    day_start: AwareDatetime | None = Field(
+        default=None,
+        ge=datetime(2000, 1, 1, tzinfo=UTC),
+        le=datetime(2200, 1, 1, tzinfo=UTC),
+        description="Today's midnight with the user's UTC offset, from which days are counted.",
+    )
 
 
 class VisitExportQuery(AccountExportQuery):

@@ -12,9 +12,9 @@ from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import Session
 
 from caskline.accounts.models import Account, Contact, LocationPrecision
-from caskline.accounts.search import build_account_conditions
 from caskline.catalog.models import Distributor, Product, Supplier
 from caskline.core.scope import Scope
+from caskline.exports.account_filters import filter_exported_accounts
 from caskline.exports.labels import translate_enum, translate_label
 from caskline.exports.schemas import AccountExportQuery, SalesExportQuery, VisitExportQuery
 from caskline.notes.models import Note
@@ -58,7 +58,7 @@ def export_accounts(session: Session, scope: Scope, query: AccountExportQuery) -
         .join(Market, Market.id == Account.market_id)
         .outerjoin(User, User.id == Account.owner_user_id)
         .outerjoin(Contact, Contact.account_id == Account.id)
-        .where(*_filter_accounts(scope, query, includes_archived=False))
+        .where(*filter_exported_accounts(scope, query, includes_archived=False))
         .order_by(Account.sort_name, Account.id, Contact.name)
     )
     distributors = select(Distributor.id, Distributor.name).where(
@@ -89,7 +89,7 @@ def export_visits(session: Session, scope: Scope, query: VisitExportQuery) -> Ex
         .join(User, User.id == Visit.user_id)
         .where(
             *build_visit_conditions(scope, visit_filter),
-            *_filter_accounts(scope, query, includes_archived=True),
+            *filter_exported_accounts(scope, query, includes_archived=True),
         )
         .order_by(Visit.check_in_at.desc(), Visit.id)
     )
@@ -135,16 +135,9 @@ def export_sales(session: Session, scope: Scope, query: SalesExportQuery) -> Exp
     return Export(_translate_headers(query.language, SALES_HEADERS), row_count, rows)
 
 
-def _filter_accounts(
-    scope: Scope, query: AccountExportQuery, *, includes_archived: bool
-) -> list[ColumnElement[bool]]:
-    conditions = build_account_conditions(scope, query, includes_archived=includes_archived)
-    return [*conditions, Account.id == query.account_id] if query.account_id else conditions
-
-
 def _filter_sales(scope: Scope, query: SalesExportQuery) -> Iterator[ColumnElement[bool]]:
     account_query = query.model_copy(update={"supplier_id": [], "distributor_id": []})
-    yield from _filter_accounts(scope, account_query, includes_archived=True)
+    yield from filter_exported_accounts(scope, account_query, includes_archived=True)
     yield Depletion.org_id == scope.org_id
     if query.supplier_id:
         yield Product.supplier_id.in_(query.supplier_id)

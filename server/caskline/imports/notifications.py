@@ -15,7 +15,7 @@ def notify_success(session: Session, job: ImportJob, summary: ImportSummary) -> 
         code="import_finished",
         params={
             "fileName": job.file_name,
-            "count": accepted_count,
+            "acceptedCount": accepted_count,
             "rejectedCount": rejected_count,
         },
         title="Import finished",

@@ -1,10 +1,20 @@
 import type { RouteTable } from '../../navigation';
-import { UnbuiltScreen } from '../../navigation/UnbuiltScreen';
+import type { ImportKind } from '../../services/generatedApi';
+import { ImportsScreen } from './history/ImportsScreen';
+import { ImportScreen } from './ImportScreen';
 
 export type ImportsParams = {
-  Imports: undefined;
+  /** With `kind`, the upload sheet is open. */
+  Imports: { kind?: ImportKind } | undefined;
+  Import: { importId: string };
 };
 
 export const importsRoutes: RouteTable<ImportsParams> = {
-  Imports: { component: UnbuiltScreen, path: 'admin/imports', section: 'Admin', access: 'admins' },
+  Imports: { component: ImportsScreen, path: 'admin/imports', section: 'Admin', access: 'admins' },
+  Import: {
+    component: ImportScreen,
+    path: 'admin/imports/:importId',
+    section: 'Admin',
+    access: 'admins',
+  },
 };

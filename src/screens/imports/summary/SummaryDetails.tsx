@@ -1,0 +1,137 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Card,
+  DetailList,
+  ListRow,
+  Notice,
+  RowGroup,
+  SectionTitle,
+  StatCard,
+  Text,
+} from '../../../components';
+import { useFormatters } from '../../../i18n';
+import type {
+  ImportJobRead,
+  ImportSummary,
+  RecordCounts,
+  SampleRow,
+} from '../../../services/generatedApi';
+import { useCountText } from '../useCountText';
+import { IssueList } from './IssueList';
+
+const RECORD_TYPES = ['accounts', 'contacts', 'products', 'suppliers'] as const;
+
+interface SummaryDetailsProps {
+  job: ImportJobRead;
+  summary: ImportSummary;
+  isPreview?: boolean;
+}
+
+/** What an import will do, or has done. */
+export function SummaryDetails({ job, summary, isPreview = false }: SummaryDetailsProps) {
+  const { t } = useTranslation();
+  const { formatNumber, formatMoney, formatDate } = useFormatters();
+  const getCountText = useCountText();
+  const { sales } = summary;
+  const hasAmounts = job.settings?.columnFields.some(
+    field => field === 'amount' || field === 'unitPrice',
+  );
+
+  function describeCounts(counts: [Parameters<typeof getCountText>[0], number][]): string {
+    return counts
+      .filter(([, count]) => count > 0)
+      .map(([key, count]) => getCountText(key, count))
+      .join(' · ');
+  }
+  const describeRecords = ({ createdCount, updatedCount, unchangedCount }: RecordCounts) =>
+    describeCounts([
+      ['created', createdCount],
+      ['updated', updatedCount],
+      ['unchanged', unchangedCount],
+    ]);
+
+  const salesItems = sales?.firstDate &&
+    sales.lastDate && [
+      {
+        label: t('imports.summary.lines'),
+        value: describeCounts([
+          ['created', sales.newLineCount],
+          ['alreadyImported', sales.existingLineCount],
+        ]),
+      },
+      {
+        label: t('imports.summary.dates'),
+        value: `${formatDate(sales.firstDate, 'medium')} – ${formatDate(sales.lastDate, 'medium')}`,
+      },
+      { label: t('imports.summary.units'), value: formatNumber(sales.unitCount) },
+      {
+        label: t('imports.summary.amount'),
+        value: hasAmounts ? formatMoney(sales.amountCents / 100, 2) : null,
+      },
+    ];
+
+  const renderSampleRow = ({ rowNumber, title, detail, saleDate, unitCount, amountCents }: SampleRow) => (
+    <ListRow
+      key={rowNumber}
+      title={title}
+      subtitle={[saleDate && formatDate(saleDate, 'medium'), detail].filter(Boolean).join(' · ')}
+      trailing={
+        unitCount !== null && (
+          <View className="items-end">
+            {amountCents !== null && (
+              <Text variant="bodyStrong">{formatMoney(amountCents / 100, 2)}</Text>
+            )}
+            <Text variant="secondary">{getCountText('units', unitCount)}</Text>
+          </View>
+        )
+      }
+    />
+  );
+
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-3">
+        <StatCard
+          icon="check"
+          tone="success"
+          label={t(isPreview ? 'imports.summary.ready' : 'imports.summary.imported')}
+          value={formatNumber(summary.acceptedRowCount)}
+          testID="accepted-rows"
+        />
+        <StatCard
+          icon="alert-outline"
+          tone={summary.rejectedRowCount > 0 ? 'danger' : 'neutral'}
+          label={t('imports.summary.rejected')}
+          value={formatNumber(summary.rejectedRowCount)}
+          testID="rejected-rows"
+        />
+      </View>
+      {sales && !hasAmounts && <Notice tone="warning" message={t('imports.summary.noAmounts')} />}
+      {summary.acceptedRowCount > 0 && (
+        <Card title={t(isPreview ? 'imports.summary.plannedChanges' : 'imports.summary.changes')}>
+          <DetailList
+            items={[
+              ...(salesItems || []),
+              ...RECORD_TYPES.map(type => ({
+                label: t(`imports.summary.${type}`),
+                value: describeRecords(summary[type]) || null,
+              })),
+            ]}
+          />
+          {summary.mergedRowCount > 0 && (
+            <Text variant="secondary">{getCountText('merged', summary.mergedRowCount)}</Text>
+          )}
+        </Card>
+      )}
+      <IssueList job={job} summary={summary} />
+      {isPreview && summary.sampleRows.length > 0 && (
+        <>
+          <SectionTitle title={t('imports.summary.firstRows')} />
+          <RowGroup>{summary.sampleRows.map(renderSampleRow)}</RowGroup>
+        </>
+      )}
+    </>
+  );
+}
