@@ -708,6 +708,8 @@ const injectedRtkApi = api
             format: queryArg.format,
             language: queryArg.language,
             accountId: queryArg.accountId,
+            visitStatus: queryArg.visitStatus,
+            dayStart: queryArg.dayStart,
           },
         }),
         providesTags: ["exports"],
@@ -728,6 +730,8 @@ const injectedRtkApi = api
             format: queryArg.format,
             language: queryArg.language,
             accountId: queryArg.accountId,
+            visitStatus: queryArg.visitStatus,
+            dayStart: queryArg.dayStart,
             userId: queryArg.userId,
             status: queryArg.status,
             flaggedOnly: queryArg.flaggedOnly,
@@ -753,6 +757,8 @@ const injectedRtkApi = api
             format: queryArg.format,
             language: queryArg.language,
             accountId: queryArg.accountId,
+            visitStatus: queryArg.visitStatus,
+            dayStart: queryArg.dayStart,
             startDate: queryArg.startDate,
             endDate: queryArg.endDate,
           },
@@ -1722,6 +1728,9 @@ export type ExportAccountsApiArg = {
   format: ExportFormat;
   language?: Language;
   accountId?: string | null;
+  visitStatus?: AccountVisitStatus[];
+  /** Today's midnight with the user's UTC offset, from which days are counted. */
+  dayStart?: string | null;
 };
 export type ExportVisitsApiResponse = unknown;
 export type ExportVisitsApiArg = {
@@ -1737,6 +1746,9 @@ export type ExportVisitsApiArg = {
   format: ExportFormat;
   language?: Language;
   accountId?: string | null;
+  visitStatus?: AccountVisitStatus[];
+  /** Today's midnight with the user's UTC offset, from which days are counted. */
+  dayStart?: string | null;
   userId?: string | null;
   status?: VisitStatus | null;
   flaggedOnly?: boolean;
@@ -1757,6 +1769,9 @@ export type ExportSalesApiArg = {
   format: ExportFormat;
   language?: Language;
   accountId?: string | null;
+  visitStatus?: AccountVisitStatus[];
+  /** Today's midnight with the user's UTC offset, from which days are counted. */
+  dayStart?: string | null;
   startDate?: string | null;
   endDate?: string | null;
 };
@@ -2797,6 +2812,8 @@ export type PresentationLogCreate = {
   /** The start time. */
   presentedAt?: string;
 };
+export type AccountVisitStatus =
+  "planned" | "recent" | "due" | "overdue" | "never";
 export type VisitStatus = "open" | "completed" | "abandoned";
 export type CityRead = {
   name: string;

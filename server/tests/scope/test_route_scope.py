@@ -42,6 +42,7 @@ PUBLIC_ROUTES = {
 CALLER_ROUTES = {
     "change_password",
     "create_distributor",
+    "create_import",
     "create_market",
     "create_saved_filter",
     "create_supplier",
@@ -49,6 +50,7 @@ CALLER_ROUTES = {
     "get_me",
     "list_time_zones",
     "save_day_note",
+    "search_cities",
     "send_heartbeat",
     "transcribe_recording",
     "update_me",

@@ -44,7 +44,10 @@ export function AccountExportChip({ search, filters, accountCount }: AccountExpo
       >
         <SegmentedControl
           accessibilityLabel={t('imports.export.content')}
-          options={EXPORT_KINDS.map(value => ({ value, label: t(`imports.export.kinds.${value}`) }))}
+          options={EXPORT_KINDS.map(value => ({
+            value,
+            label: t(`imports.export.kinds.${value}`),
+          }))}
           value={kind}
           onChange={setKind}
         />

@@ -27,7 +27,11 @@ export function ImportLayout({ job, step, footer, children }: ImportLayoutProps)
   const stepNumber = step ? STEPS.indexOf(step) + 1 : 0;
   const stepLabel =
     step &&
-    t('imports.steps.label', { stepNumber, stepCount: STEPS.length, name: t(`imports.steps.${step}`) });
+    t('imports.steps.label', {
+      stepNumber,
+      stepCount: STEPS.length,
+      name: t(`imports.steps.${step}`),
+    });
   const rowCountLabel = job.profile && getCountText('rows', job.profile.rowCount);
 
   return (
@@ -45,9 +49,16 @@ export function ImportLayout({ job, step, footer, children }: ImportLayoutProps)
         )
       }
       hero={
-        <Hero title={job.fileName} subtitle={[stepLabel, rowCountLabel].filter(Boolean).join(' · ')}>
+        <Hero
+          title={job.fileName}
+          subtitle={[stepLabel, rowCountLabel].filter(Boolean).join(' · ')}
+        >
           {stepLabel && (
-            <ProgressBar tone="header" progress={stepNumber / STEPS.length} accessibilityLabel={stepLabel} />
+            <ProgressBar
+              tone="header"
+              progress={stepNumber / STEPS.length}
+              accessibilityLabel={stepLabel}
+            />
           )}
         </Hero>
       }

@@ -30,7 +30,10 @@ export function ImportScreen({ route }: ScreenProps<'Import'>) {
           icon="file-remove-outline"
           title={t('imports.missing.title')}
           message={t('imports.missing.message')}
-          action={{ label: t('imports.missing.action'), onPress: () => navigation.popTo('Imports') }}
+          action={{
+            label: t('imports.missing.action'),
+            onPress: () => navigation.popTo('Imports'),
+          }}
         />
       </Screen>
     );

@@ -1,7 +1,6 @@
-import type { RouteTable } from '../../navigation';
+import type { RouteTable, ScreenProps } from '../../navigation';
+import { createLazyScreen } from '../../navigation/createLazyScreen';
 import type { ImportKind } from '../../services/generatedApi';
-import { ImportsScreen } from './history/ImportsScreen';
-import { ImportScreen } from './ImportScreen';
 
 export type ImportsParams = {
   /** With `kind`, the upload sheet is open. */
@@ -10,9 +9,18 @@ export type ImportsParams = {
 };
 
 export const importsRoutes: RouteTable<ImportsParams> = {
-  Imports: { component: ImportsScreen, path: 'admin/imports', section: 'Admin', access: 'admins' },
+  Imports: {
+    component: createLazyScreen<ScreenProps<'Imports'>>(
+      async () => (await import('./screens')).ImportsScreen,
+    ),
+    path: 'admin/imports',
+    section: 'Admin',
+    access: 'admins',
+  },
   Import: {
-    component: ImportScreen,
+    component: createLazyScreen<ScreenProps<'Import'>>(
+      async () => (await import('./screens')).ImportScreen,
+    ),
     path: 'admin/imports/:importId',
     section: 'Admin',
     access: 'admins',

@@ -24,7 +24,7 @@ export function useOpenSubject(): (notification: Notification) => void {
       case 'document':
         return subjectId && navigation.navigate('DocumentViewer', { documentId: subjectId });
       case 'import':
-        return navigation.navigate('Imports');
+        return subjectId && navigation.navigate('Import', { importId: subjectId });
       case 'user':
         return navigation.navigate('AdminUsers');
     }

@@ -1,6 +1,5 @@
 """Undo of an import, which spares whatever people or other imports have built on since."""
 
-from collections.abc import Collection
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -24,8 +23,11 @@ from caskline.imports.models import AccountCode, ImportChange, ImportJob, Produc
 from caskline.imports.schemas import UndoSummary
 from caskline.sales.models import Depletion
 
-# Rows that the server derives by itself are no sign that somebody has used a record.
-_DERIVED_TABLES = frozenset({"insights", "account_codes", "product_codes"})
+Removability = dict[UUID, bool]
+"""For each record that the import created, whether nothing depends on it."""
+
+# Rows that the server derives are no sign that a record is in use. Contacts are judged separately.
+_IGNORED_TABLES = frozenset({"insights", "account_codes", "product_codes", "contacts"})
 _DEPLETION_COLUMNS = {"accounts": Depletion.account_id, "products": Depletion.product_id}
 _POSITION_FIELDS = frozenset({"lat", "lng", "location_precision"})
 
@@ -33,11 +35,9 @@ _POSITION_FIELDS = frozenset({"lat", "lng", "location_precision"})
 def undo_import(session: Session, job: ImportJob) -> UndoSummary:
     undo = _Undo(session, job)
     undo.remove_lines()
-    used_account_ids = undo.list_used_ids(Account, ignored_table="contacts")
-    undo.revert_records(Contact, ContactState, spared_account_ids=used_account_ids)
-    undo.revert_records(Account, AccountState)
-    undo.revert_records(Product, ProductState)
-    undo.revert_records(Supplier, SupplierState)
+    undo.revert_accounts_and_contacts()
+    undo.remove_records(Product, undo.revert_records(Product, ProductState))
+    undo.remove_records(Supplier, undo.revert_records(Supplier, SupplierState))
     undo.restore_distributors()
     session.execute(delete(ImportChange).where(ImportChange.job_id == job.id))
     return undo.summary
@@ -69,55 +69,54 @@ class _Undo:
         if self.summary.removed_line_count:
             self._forget_unused_codes()
 
-    def list_used_ids(self, model: type[OrgRecord], ignored_table: str = "") -> set[UUID]:
-        """Return the ids of this import's records that any other row refers to."""
-        record_ids = select(ImportChange.record_id).where(ImportChange.job_id == self._job.id)
-        queries = [
-            select(key.parent).where(key.parent.in_(record_ids)).distinct()
-            for table in Base.metadata.tables.values()
-            for key in table.foreign_keys
-            if key.column.table is model.__table__
-            and table.name not in _DERIVED_TABLES | {ignored_table}
-        ]
-        if (column := _DEPLETION_COLUMNS.get(model.__tablename__)) is not None:
-            queries.append(select(column).where(Depletion.org_id == self._job.org_id).distinct())
-        return {record_id for query in queries for record_id in self._session.scalars(query)}
+    def revert_accounts_and_contacts(self) -> None:
+        """A contact that stays keeps its account, and an account in use keeps its contacts."""
+        contacts = self.revert_records(Contact, ContactState)
+        accounts = self.revert_records(Account, AccountState)
+        query = select(Contact.id, Contact.account_id).where(Contact.org_id == self._job.org_id)
+        account_ids = dict(self._session.execute(query).all())
+        for contact_id, account_id in account_ids.items():
+            if account_id in accounts and not contacts.get(contact_id):
+                accounts[account_id] = False
+        for contact_id in contacts:
+            if accounts.get(account_ids[contact_id]) is False:
+                contacts[contact_id] = False
+        self.remove_records(Contact, contacts)
+        self.remove_records(Account, accounts)
 
-    def revert_records(
-        self,
-        model: type[OrgRecord],
-        state_type: type[State],
-        spared_account_ids: Collection[UUID] = (),
-    ) -> None:
+    def revert_records(self, model: type[OrgRecord], state_type: type[State]) -> Removability:
+        """Revert the updated records, and return which of the created ones can be removed."""
         changes = self._lock_changes(model)
         if not changes:
-            return
+            return {}
         states = RecordSet(self._session, self._job.org_id, model, state_type).by_id
-        used_ids = self.list_used_ids(model)
-        heirs = self._find_later_changes()
+        used_ids = self._list_used_ids(model)
+        later_changes = self._find_later_changes()
         adapter = TypeAdapter(state_type)
-        removed_ids = []
+        removability = {}
         for change in changes:
-            current = to_jsonable_python(states[change.record_id].to_dict())
+            record_id = change.record_id
+            current = to_jsonable_python(states[record_id].to_dict())
             if change.before is not None:
                 self._revert_fields(model, adapter, change, current)
-            elif heir := heirs.get(change.record_id):
+            elif later := later_changes.get(record_id):
                 # The other import now counts as the creator, so that its undo removes the record.
-                heir.before, heir.after = None, change.after | heir.after
-                self.summary.kept_record_count += 1
-            elif (
-                change.record_id in used_ids
-                or getattr(states[change.record_id], "account_id", None) in spared_account_ids
-                or _was_edited(change, current)
-            ):
+                later.before, later.after = None, change.after | later.after
                 self.summary.kept_record_count += 1
             else:
-                removed_ids.append(change.record_id)
+                removability[record_id] = not (
+                    record_id in used_ids or _was_edited(change, current)
+                )
+        return removability
+
+    def remove_records(self, model: type[OrgRecord], removability: Removability) -> None:
+        record_ids = [record_id for record_id, is_removable in removability.items() if is_removable]
         self._session.execute(
-            delete(model).where(model.id == any_(literal(removed_ids, ARRAY(Uuid)))),
+            delete(model).where(model.id == any_(literal(record_ids, ARRAY(Uuid)))),
             execution_options={"synchronize_session": False},
         )
-        self.summary.removed_record_count += len(removed_ids)
+        self.summary.removed_record_count += len(record_ids)
+        self.summary.kept_record_count += len(removability) - len(record_ids)
 
     def restore_distributors(self) -> None:
         """Give a reverted account back each distributor that it still has sales from."""
@@ -135,6 +134,19 @@ class _Undo:
                 )
                 .values(distributor_ids=func.array_append(Account.distributor_ids, distributor_id))
             )
+
+    def _list_used_ids(self, model: type[OrgRecord]) -> set[UUID]:
+        """Return the ids of the org's records that another row refers to."""
+        org_id = self._job.org_id
+        queries = [
+            select(key.parent).where(table.c.org_id == org_id).distinct()
+            for table in Base.metadata.tables.values()
+            for key in table.foreign_keys
+            if key.column.table is model.__table__ and table.name not in _IGNORED_TABLES
+        ]
+        if (column := _DEPLETION_COLUMNS.get(model.__tablename__)) is not None:
+            queries.append(select(column).where(Depletion.org_id == org_id).distinct())
+        return {record_id for query in queries for record_id in self._session.scalars(query)}
 
     def _lock_changes(self, model: type[OrgRecord]) -> list[ImportChange]:
         """Lock the records, so that nothing starts to use one between the check and its removal."""

@@ -57,7 +57,7 @@ export function AccountsEmptyState({ hasAnyAccount, onReset }: AccountsEmptyStat
         <Button
           variant="text"
           label={t('accounts.empty.importAccounts')}
-          onPress={() => navigation.navigate('Imports')}
+          onPress={() => navigation.navigate('Imports', { kind: 'accounts' })}
         />
       )}
     </EmptyState>

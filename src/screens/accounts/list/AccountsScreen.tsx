@@ -137,7 +137,7 @@ export function AccountsScreen({ navigation, route }: ScreenProps<'Accounts'>) {
           />
         </View>
         <View className={canSplit ? 'flex-1' : undefined}>
-          <FilterChips filters={filters} accounts={accounts} />
+          <FilterChips query={query} filters={filters} accounts={accounts} />
         </View>
       </View>
       <View className="flex-1 flex-row">

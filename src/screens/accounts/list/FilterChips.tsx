@@ -18,12 +18,13 @@ import { useListFilters } from './useListFilters';
 const NOT_VISITED_PRESETS = [7, 14, 30, 60, 90];
 
 interface FilterChipsProps {
+  query: string;
   filters: AccountFilters;
   /** The accounts that match. */
   accounts: readonly Account[];
 }
 
-export function FilterChips({ filters, accounts }: FilterChipsProps) {
+export function FilterChips({ query, filters, accounts }: FilterChipsProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
@@ -97,7 +98,7 @@ export function FilterChips({ filters, accounts }: FilterChipsProps) {
           criteria={activeCount > 0 ? filters : {}}
           onApply={criteria => changeFilters(parseAccountFilters(criteria))}
         />
-        <AccountExportChip accounts={accounts} />
+        <AccountExportChip search={query} filters={filters} accountCount={accounts.length} />
       </ChipRow>
       <FilterSheet
         isOpen={isSheetOpen}

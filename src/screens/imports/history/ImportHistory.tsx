@@ -54,7 +54,10 @@ export function ImportHistory({ jobs }: { jobs: ImportJobListItem[] }) {
               </View>
             ),
           },
-          { title: t('imports.history.kind'), renderCell: job => t(`imports.kinds.${job.kind}.name`) },
+          {
+            title: t('imports.history.kind'),
+            renderCell: job => t(`imports.kinds.${job.kind}.name`),
+          },
           { title: t('imports.history.rows'), flex: 2, renderCell: describeRows },
           {
             title: t('imports.history.user'),
@@ -80,7 +83,9 @@ export function ImportHistory({ jobs }: { jobs: ImportJobListItem[] }) {
             <ListRow
               {...KIND_APPEARANCE[job.kind]}
               title={job.fileName}
-              subtitle={[formatDateTime(job.createdAt), describeRows(job)].filter(Boolean).join(' · ')}
+              subtitle={[formatDateTime(job.createdAt), describeRows(job)]
+                .filter(Boolean)
+                .join(' · ')}
               trailing={renderStatus(job)}
               onPress={() => openJob(job)}
             />

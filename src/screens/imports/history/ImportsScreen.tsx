@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,7 +13,7 @@ import {
 } from '../../../components';
 import { IMPORT_KINDS, isWorkerStatus } from '../../../features/imports/importJobs';
 import { useImportHistoryInfiniteQuery } from '../../../features/imports/importsApi';
-import { useAppNavigation, type ScreenProps } from '../../../navigation';
+import { type ScreenProps } from '../../../navigation';
 import type { ImportKind } from '../../../services/generatedApi';
 import { useBreakpoint } from '../../../theme';
 import { KIND_APPEARANCE } from '../importAppearance';
@@ -23,13 +22,11 @@ import { UploadSheet } from './UploadSheet';
 
 const POLL_INTERVAL_MS = 2000;
 
-export function ImportsScreen({ route }: ScreenProps<'Imports'>) {
+export function ImportsScreen({ route, navigation }: ScreenProps<'Imports'>) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { isWide } = useBreakpoint();
-  const [uploadKind, setUploadKind] = useState<ImportKind | null>(
-    IMPORT_KINDS.find(kind => kind === route.params?.kind) ?? null,
-  );
+  const uploadKind = IMPORT_KINDS.find(kind => kind === route.params?.kind);
+  const setUploadKind = (kind?: ImportKind) => navigation.setParams({ kind });
   const query = useImportHistoryInfiniteQuery(undefined, { refetchOnMountOrArgChange: true });
   const jobs = query.data?.pages.flatMap(page => page.items) ?? [];
   useImportHistoryInfiniteQuery(undefined, {
@@ -53,7 +50,10 @@ export function ImportsScreen({ route }: ScreenProps<'Imports'>) {
       width="wide"
       onRefresh={query.refetch}
       fab={
-        <Fab accessibilityLabel={t('imports.upload.title')} onPress={() => setUploadKind('accounts')} />
+        <Fab
+          accessibilityLabel={t('imports.upload.title')}
+          onPress={() => setUploadKind('accounts')}
+        />
       }
     >
       {isWide ? (
@@ -94,9 +94,9 @@ export function ImportsScreen({ route }: ScreenProps<'Imports'>) {
         <UploadSheet
           kind={uploadKind}
           onKindChange={setUploadKind}
-          onClose={() => setUploadKind(null)}
+          onClose={() => setUploadKind()}
           onUploaded={importId => {
-            setUploadKind(null);
+            setUploadKind();
             query.refetch();
             navigation.navigate('Import', { importId });
           }}

@@ -47,7 +47,12 @@ export function UploadSheet({ kind, onKindChange, onClose, onUploaded }: UploadS
     try {
       if (isFileTooLarge(pickedFile)) return;
       setProgress(0);
-      const request = { url: '/imports', fields: { kind }, file: pickedFile, onProgress: setProgress };
+      const request = {
+        url: '/imports',
+        fields: { kind },
+        file: pickedFile,
+        onProgress: setProgress,
+      };
       onUploaded((await postMultipart<CreateImportApiResponse>(request, apiClient, files)).id);
     } finally {
       setProgress(null);
@@ -55,7 +60,8 @@ export function UploadSheet({ kind, onKindChange, onClose, onUploaded }: UploadS
     }
   }
 
-  const problem = file && isFileTooLarge(file) ? t('imports.errors.import_file_too_large') : errorMessage;
+  const problem =
+    file && isFileTooLarge(file) ? t('imports.errors.import_file_too_large') : errorMessage;
   return (
     <Sheet
       isOpen

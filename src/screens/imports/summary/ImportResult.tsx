@@ -88,7 +88,11 @@ export function ImportResult({ job, summary }: { job: ImportJobRead; summary: Im
   return (
     <ImportLayout job={job} footer={footer}>
       {problem ? (
-        <Notice tone="danger" title={t('imports.undo.failed')} message={getProblemMessage(problem)} />
+        <Notice
+          tone="danger"
+          title={t('imports.undo.failed')}
+          message={getProblemMessage(problem)}
+        />
       ) : (
         <Notice
           tone="success"

@@ -72,7 +72,14 @@ export function SummaryDetails({ job, summary, isPreview = false }: SummaryDetai
       },
     ];
 
-  const renderSampleRow = ({ rowNumber, title, detail, saleDate, unitCount, amountCents }: SampleRow) => (
+  const renderSampleRow = ({
+    rowNumber,
+    title,
+    detail,
+    saleDate,
+    unitCount,
+    amountCents,
+  }: SampleRow) => (
     <ListRow
       key={rowNumber}
       title={title}

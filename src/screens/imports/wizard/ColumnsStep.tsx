@@ -91,7 +91,9 @@ export function ColumnsStep({ job, profile, settings, onChange }: ColumnsStepPro
         <Notice
           icon={profile.isMappingRemembered ? 'history' : 'auto-fix'}
           message={t(
-            profile.isMappingRemembered ? 'imports.columns.remembered' : 'imports.columns.suggested',
+            profile.isMappingRemembered
+              ? 'imports.columns.remembered'
+              : 'imports.columns.suggested',
           )}
         />
       )}

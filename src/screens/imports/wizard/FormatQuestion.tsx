@@ -36,7 +36,9 @@ export function FormatQuestion({ problem, onAnswer }: FormatQuestionProps) {
       <Text role="heading" variant="title">
         {t('imports.formats.question', { example: problem.example })}
       </Text>
-      <Text color="muted">{t(`imports.formats.${question}.reason`, { rowNumber: problem.rowNumber })}</Text>
+      <Text color="muted">
+        {t(`imports.formats.${question}.reason`, { rowNumber: problem.rowNumber })}
+      </Text>
       <RowGroup>
         {options[question].map(({ value, label, description }) => (
           <ListRow

@@ -49,7 +49,9 @@ export function ValuesStep({ job, settings, onChange, isValidated }: ValuesStepP
             variant="secondary"
             size="medium"
             label={t(`imports.values.missing.${field}.action`)}
-            onPress={() => navigation.navigate('Admin')}
+            onPress={() =>
+              navigation.navigate(field === 'market' ? 'AdminMarkets' : 'AdminDistributors')
+            }
           />
         </Notice>
       );

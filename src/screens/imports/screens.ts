@@ -1,0 +1,2 @@
+export { ImportsScreen } from './history/ImportsScreen';
+export { ImportScreen } from './ImportScreen';
