@@ -8,6 +8,7 @@ import type { ScreenProps } from '../../navigation';
 import { usePlatform } from '../../platform';
 import { DashboardToolbar } from './components/DashboardToolbar';
 import { EmbeddedDashboard } from './components/EmbeddedDashboard';
+import { ExportAction } from './components/ExportAction';
 
 /** Online only. The view is the route's params, so a reload or a link restores it. */
 export function DashboardsScreen({ route, navigation }: ScreenProps<'Dashboards'>) {
@@ -38,7 +39,11 @@ export function DashboardsScreen({ route, navigation }: ScreenProps<'Dashboards'
 
   const changeView = (next: DashboardView) => navigation.replaceParams(omitUnsetFields(next));
   return (
-    <Screen title={t('dashboards.title')} isScrollable={false}>
+    <Screen
+      title={t('dashboards.title')}
+      actions={<ExportAction view={view} />}
+      isScrollable={false}
+    >
       <DashboardToolbar view={view} onChange={changeView} />
       <EmbeddedDashboard
         view={view}

@@ -5,7 +5,7 @@ import { drillDown } from '../../../src/features/dashboards/drillDown';
 import { DIMENSIONS, type Dimension } from '../../../src/features/dashboards/view';
 import type { Group } from '../../../src/services/generatedApi';
 import { usePage } from '../PageContext';
-import { sortRows, type SortDirection } from '../sortRows';
+import { sortRows, type SortDirection } from '../../../src/features/dashboards/sortRows';
 import { useGroupName } from '../useGroupName';
 import { Icon } from './Icon';
 import { Message } from './Message';

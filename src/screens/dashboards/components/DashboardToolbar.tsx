@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { ChipRow, SegmentedControl, Tabs } from '../../../components';
+import { ChipRow, joinClasses, SegmentedControl, Tabs } from '../../../components';
 import {
   DEFAULT_REPORT,
   omitUnsetFields,
@@ -25,25 +25,42 @@ export function DashboardToolbar({ view, onChange }: ViewControlProps) {
     value: view.report ?? DEFAULT_REPORT,
     onChange: (report: ReportName) => onChange({ ...view, report, groupBy: undefined }),
   };
-  const isWrapping = isMedium && height >= MIN_HEIGHT_FOR_WRAPPING;
+  const reportControl = (
+    <SegmentedControl {...reportProps} accessibilityLabel={t('dashboards.report')} />
+  );
+  const chips = (
+    <>
+      <FilterChips view={view} onChange={onChange} />
+      <SavedFiltersChip
+        kind="dashboard"
+        criteria={omitUnsetFields(parseFilters(view))}
+        onApply={criteria => onChange({ ...parseFilters(criteria), report: view.report })}
+      />
+    </>
+  );
+
+  if (isMedium && height >= MIN_HEIGHT_FOR_WRAPPING) {
+    return (
+      <View
+        className={joinClasses(
+          'flex-row flex-wrap items-center justify-between gap-x-2 gap-y-3',
+          isWide ? 'px-6 pb-4 pt-5' : 'px-4 py-3',
+        )}
+      >
+        {reportControl}
+        <View className="shrink">
+          <ChipRow>{chips}</ChipRow>
+        </View>
+      </View>
+    );
+  }
   return (
     <>
       {!isMedium && <Tabs {...reportProps} />}
-      <View className={isWide && isWrapping ? 'px-6 pb-4 pt-5' : 'px-4 py-3'}>
-        <ChipRow isWrapping={isWrapping}>
-          {isMedium && (
-            <SegmentedControl
-              {...reportProps}
-              accessibilityLabel={t('dashboards.report')}
-              className="mr-auto"
-            />
-          )}
-          <FilterChips view={view} onChange={onChange} />
-          <SavedFiltersChip
-            kind="dashboard"
-            criteria={omitUnsetFields(parseFilters(view))}
-            onApply={criteria => onChange({ ...parseFilters(criteria), report: view.report })}
-          />
+      <View className="px-4 py-3">
+        <ChipRow isWrapping={false}>
+          {isMedium && reportControl}
+          {chips}
         </ChipRow>
       </View>
     </>
