@@ -1,0 +1,1 @@
+"""Training of the recognition models. The server never imports this package."""
