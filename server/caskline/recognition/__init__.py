@@ -1,0 +1,1 @@
+"""Finds and names the facings in a shelf photo. Uses no database."""
