@@ -17,6 +17,7 @@ from caskline_dev.demo.insights import seed_insights
 from caskline_dev.demo.notifications import seed_notifications
 from caskline_dev.demo.plans import seed_plans
 from caskline_dev.demo.sales import seed_sales
+from caskline_dev.demo.shelves import seed_shelves
 from caskline_dev.demo.team import seed_empty_org, seed_team
 from caskline_dev.demo.visits import seed_visits
 
@@ -26,6 +27,7 @@ STEPS: list[Callable[[Demo], None]] = [
     seed_accounts,
     seed_visits,
     seed_sales,
+    seed_shelves,
     seed_plans,
     seed_calls,
     seed_documents,
