@@ -5,7 +5,7 @@ from alembic import op
 from sqlalchemy.dialects import postgresql
 
 revision = '1d7bd0b202f7'
-down_revision = '92163cdf0f85'
+down_revision = 'd5f96cb01292'
 
 
 def upgrade() -> None:
