@@ -6,5 +6,5 @@ export const TAGS_BY_EVENT: Record<RealtimeEvent['type'], (typeof addTagTypes)[n
   'data.changed': [],
   'notification.created': [],
   'insight.updated': ['insights', 'sales'],
-  'photo.status': [],
+  'photo.status': ['shelves'],
 };

@@ -59,6 +59,12 @@ export const CHART_COLORS: Record<ColorScheme, string[]> = {
   dark: ['#818CF8', '#EABA3F', '#2DD4BF', '#FB7185', '#CBD5E1'],
 };
 
+/** Brands on a shelf, which outnumber the chart series. None is red: red marks an unknown brand. */
+export const BRAND_COLORS: Record<ColorScheme, string[]> = {
+  light: ['#4F46E5', '#D4AF37', '#0D9488', '#0EA5E9', '#C026D3', '#65A30D', '#EA580C', '#64748B'],
+  dark: ['#818CF8', '#EABA3F', '#2DD4BF', '#38BDF8', '#E879F9', '#A3E635', '#FB923C', '#CBD5E1'],
+};
+
 export const LOGO_COLORS = { ground: '#1E1B4B', cask: '#D4AF37' };
 
 export const SHADOWS = {

@@ -1,5 +1,5 @@
-import { sumFacings } from './shares';
-import type { ShelfPhoto } from './types';
+import { sumFacings, summarizeShelf } from './shares';
+import type { Catalog, ShelfPhoto, ShelfSection } from './types';
 
 export function sortNewestFirst(photos: readonly ShelfPhoto[]): ShelfPhoto[] {
   return [...photos].sort((a, b) => Date.parse(b.takenAt) - Date.parse(a.takenAt));
@@ -13,7 +13,7 @@ export function listCountedPhotos(photos: readonly ShelfPhoto[]): ShelfPhoto[] {
 }
 
 /** Returns the photo to compare with: the same account and section, at an earlier visit. */
-export function findPreviousPhoto(
+function findPreviousPhoto(
   photos: readonly ShelfPhoto[],
   photo: ShelfPhoto,
 ): ShelfPhoto | undefined {
@@ -28,7 +28,20 @@ export function findPreviousPhoto(
   )[0];
 }
 
-/** Returns the difference between the shares as they are displayed, in whole percentage points. */
-export function computePointChange(share: number, previousShare: number): number {
+/** Returns the change in our displayed share, in percentage points; null without a comparison. */
+export function computeShareChange(
+  photo: ShelfPhoto,
+  photos: readonly ShelfPhoto[],
+  catalog: Catalog,
+): number | null {
+  const previousDetections = findPreviousPhoto(photos, photo)?.detections ?? [];
+  const share = summarizeShelf(photo.detections, catalog).ourShare;
+  const previousShare = summarizeShelf(previousDetections, catalog).ourShare;
+  if (share === null || previousShare === null) return null;
   return Math.round(share * 100) - Math.round(previousShare * 100);
+}
+
+export function findLastSection(photos: readonly ShelfPhoto[], userId: string): ShelfSection {
+  const ownPhotos = photos.filter(photo => photo.userId === userId);
+  return sortNewestFirst(ownPhotos).at(0)?.section ?? 'spirits';
 }

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, RowGroup, Tag } from '../../components';
+import { needsCheck, summarizeShelf } from '../../features/shelf/shares';
+import type { ShelfPhoto } from '../../features/shelf/types';
+import { getShelfPhotoSource } from '../../features/shelf/writes';
+import { useFormatters } from '../../i18n';
+import { useAppNavigation } from '../../navigation';
+import { Photo } from '../photos';
+import { useCatalog, usePhotoStatus } from './useShelfPhotos';
+
+function PhotoRow({ photo }: { photo: ShelfPhoto }) {
+  const { t } = useTranslation();
+  const { formatDateTime, formatPercent } = useFormatters();
+  const navigation = useAppNavigation();
+  const status = usePhotoStatus(photo);
+  const { ourShare, totalFacings } = summarizeShelf(photo.detections, useCatalog());
+  const section = t(`shelf.sections.${photo.section}`);
+  const counts =
+    ourShare === null
+      ? undefined
+      : `${t('shelf.facings', { count: totalFacings })} · ${t('shelf.photos.ourShare', { share: formatPercent(ourShare) })}`;
+
+  function renderTag() {
+    if (status !== 'done') {
+      const tone = status === 'failed' ? 'danger' : 'primary';
+      return <Tag label={t(`shelf.statuses.${status}`)} tone={tone} />;
+    }
+    return photo.detections.some(needsCheck) ? (
+      <Tag label={t('shelf.result.check')} tone="warning" />
+    ) : undefined;
+  }
+
+  return (
+    <ListRow
+      title={`${section} · ${formatDateTime(photo.takenAt)}`}
+      subtitle={counts}
+      leading={
+        <Photo
+          {...getShelfPhotoSource(photo.id)}
+          variant="thumbnail"
+          hasUploadBadge={false}
+          accessibilityLabel={t('shelf.photos.label', { section })}
+          className="pointer-events-none h-12 w-16 rounded-tag"
+        />
+      }
+      trailing={renderTag()}
+      onPress={() => navigation.navigate('ShelfResult', { photoId: photo.id })}
+    />
+  );
+}
+
+export function PhotoRows({ photos }: { photos: ShelfPhoto[] }) {
+  return (
+    <RowGroup>
+      {photos.map(photo => (
+        <PhotoRow key={photo.id} photo={photo} />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card, Tag, Text } from '../../components';
+import type { BrandShare, ShelfSummary } from '../../features/shelf/shares';
+import { useFormatters } from '../../i18n';
+import type { BrandStyles } from './useBrandStyles';
+
+function ChangeTag({ change }: { change: number }) {
+  const { t } = useTranslation();
+  if (change === 0) return <Tag label={t('shelf.result.noChange')} />;
+  const points = t('shelf.result.points', { count: Math.abs(change) });
+  const label = t(change > 0 ? 'shelf.result.pointsUp' : 'shelf.result.pointsDown', { points });
+  return (
+    <View accessible role="img" aria-label={label}>
+      <Tag label={`${change > 0 ? '▲' : '▼'} ${points}`} tone={change > 0 ? 'success' : 'danger'} />
+    </View>
+  );
+}
+
+interface ShareCardProps {
+  summary: ShelfSummary;
+  /** The segments of the bar, in order. */
+  brands: BrandShare[];
+  brandStyles: BrandStyles;
+  /** Percentage points gained since the previous visit; null without one. */
+  change: number | null;
+}
+
+export function ShareCard({ summary, brands, brandStyles, change }: ShareCardProps) {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
+  const { ourShare, ourFacings, totalFacings } = summary;
+  return (
+    <Card testID="our-share">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <View className="shrink">
+          <Text variant="label">{t('shelf.result.ourShare')}</Text>
+          <View aria-live="polite" className="flex-row flex-wrap items-baseline gap-x-1.5">
+            <Text variant="figure">
+              {ourShare === null ? t('common.noData') : formatPercent(ourShare)}
+            </Text>
+            <Text variant="secondary">
+              {t('shelf.result.ourFacings', { ourFacings, count: totalFacings })}
+            </Text>
+          </View>
+        </View>
+        {change !== null && <ChangeTag change={change} />}
+      </View>
+      <View aria-hidden className="h-2.5 flex-row gap-0.5">
+        {brands
+          .filter(({ facings }) => facings > 0)
+          .map(({ brand, facings }) => (
+            <View
+              key={brand}
+              className="rounded-[3px]"
+              style={{ flex: facings, backgroundColor: brandStyles.getColor(brand) }}
+            />
+          ))}
+      </View>
+    </Card>
+  );
+}
