@@ -14,11 +14,12 @@ from caskline.core.pagination import Page, fetch_page
 from caskline.core.scope import Scope, get_scoped_record
 from caskline.core.storage import get_storage
 from caskline.media.files import ImageVariant, delete_stored_file, store_photo
-from caskline.media.images import create_thumbnail
+from caskline.media.images import encode_jpeg
 from caskline.shelves.models import Detection, ProductReference, ReferenceSource, ShelfPhoto
 from caskline.shelves.schemas import PackShotCreate, ProductReferenceQuery, ProductReferenceRead
 
 MAX_CROPS_PER_DETECTION = 4
+MAX_CROP_SIZE = (480, 480)
 
 
 def get_reference(session: Session, scope: Scope, reference_id: UUID) -> ProductReference:
@@ -93,8 +94,10 @@ def _create_crop(image: Image.Image, detection: Detection, box: list[float]) -> 
     left, top = round(x * image.width), round(y * image.height)
     right = left + max(round(width * image.width), 1)
     bottom = top + max(round(height * image.height), 1)
+    crop = image.crop((left, top, right, bottom))
+    crop.thumbnail(MAX_CROP_SIZE)
     image_path = f"{detection.org_id}/references/{uuid4()}.jpg"
-    get_storage().save(image_path, create_thumbnail(image.crop((left, top, right, bottom))))
+    get_storage().save(image_path, encode_jpeg(crop))
     return ProductReference(
         org_id=detection.org_id,
         product_id=detection.product_id,

@@ -18,15 +18,19 @@ export function useConfirmDiscard() {
 }
 
 /**
- * Asks before the user leaves a screen while `isDirty` is true.
+ * Asks before the user leaves a screen while `isDirty` is true, then calls `onDiscard`.
  * Returns a function that disables the guard; call it before navigating after a save.
  */
-export function useDiscardGuard(isDirty: boolean): () => void {
+export function useDiscardGuard(isDirty: boolean, onDiscard?: () => void): () => void {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const isDisabledRef = useRef(false);
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isDisabledRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!isDisabledRef.current) {
+      if (!(await confirmDiscard())) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
   return () => {
     isDisabledRef.current = true;

@@ -103,7 +103,7 @@ export const shelf = {
     photos: 'Photos',
   },
   references: {
-    title: 'Recognition',
+    title: 'Pack shots',
     hint: 'Shelf photos are matched against these pictures. Add the front, and any side that faces shoppers.',
     emptyTitle: 'No pack shots yet',
     emptyMessage: 'Add a picture so that this product is recognised on shelves.',

@@ -105,7 +105,7 @@ export const shelf: typeof english = {
     photos: 'Fotos',
   },
   references: {
-    title: 'Reconocimiento',
+    title: 'Fotos del producto',
     hint: 'Las fotos del anaquel se comparan con estas imágenes. Añade el frente y los lados que ve el cliente.',
     emptyTitle: 'Aún no hay fotos del producto',
     emptyMessage: 'Añade una imagen para que este producto se reconozca en los anaqueles.',

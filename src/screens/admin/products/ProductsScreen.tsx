@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
+  Chip,
   ChipRow,
   IconButton,
   IconTile,
@@ -19,6 +20,8 @@ import {
   type Category,
   type ProductRead,
 } from '../../../services/generatedApi';
+import { OtherBrandsSheet } from '../../shelf/references/OtherBrandsSheet';
+import { PackShotsSheet } from '../../shelf/references/PackShotsSheet';
 import { ActiveTag } from '../components/ActiveTag';
 import { AdminList } from '../components/AdminList';
 import { useActivation } from '../useActivation';
@@ -51,6 +54,8 @@ export function ProductsScreen() {
   /** Null outside the selection mode of the bulk brand edit. */
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   const [isBrandSheetOpen, setIsBrandSheetOpen] = useState(false);
+  const [packShotProduct, setPackShotProduct] = useState<ProductRead | null>(null);
+  const [isOtherBrandsOpen, setIsOtherBrandsOpen] = useState(false);
 
   const rows = useMemo(
     () =>
@@ -84,7 +89,7 @@ export function ProductsScreen() {
       onEdit={product =>
         selectedIds ? setSelectedIds(toggleValue(selectedIds, product.id)) : setSheet({ product })
       }
-      getActions={product => [getActivation(product)]}
+      getActions={product => [{ label: t('shelf.references.title'), icon: 'image-multiple-outline', onPress: () => setPackShotProduct(product) }, getActivation(product)]}
       renderLeading={product =>
         selectedIds ? (
           renderCheckbox(product, selectedIds)
@@ -128,6 +133,7 @@ export function ProductsScreen() {
             value={category}
             onChange={setCategory}
           />
+          <Chip icon="image-search-outline" label={t('shelf.references.otherBrands')} onPress={() => setIsOtherBrandsOpen(true)} />
         </ChipRow>
       }
       footer={
@@ -149,6 +155,8 @@ export function ProductsScreen() {
       }
     >
       {sheet && <ProductSheet {...sheet} onClose={() => setSheet(null)} />}
+      {packShotProduct && <PackShotsSheet product={packShotProduct} onClose={() => setPackShotProduct(null)} />}
+      {isOtherBrandsOpen && <OtherBrandsSheet onClose={() => setIsOtherBrandsOpen(false)} />}
       {selectedIds && isBrandSheetOpen && (
         <BrandSheet
           productIds={selectedIds}

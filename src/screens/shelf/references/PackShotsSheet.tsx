@@ -1,15 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, SectionTitle, Text, useToast } from '../../../components';
+import { Button, EmptyState, Sheet, Text, useToast } from '../../../components';
 import { MAX_PHOTO_DIMENSION } from '../../../features/photos/photoFiles';
 import { useAction, useApiClient, useAppDispatch, useIsOnline } from '../../../hooks';
 import { usePlatform } from '../../../platform';
-import { generatedApi } from '../../../services/generatedApi';
+import { generatedApi, type ProductRead } from '../../../services/generatedApi';
 import { postMultipart } from '../../../services/multipart';
 import { ReferenceGrid } from './ReferenceGrid';
 
+interface PackShotsSheetProps {
+  product: ProductRead;
+  onClose: () => void;
+}
+
 /** The pictures that a product is recognised by. Online only. */
-export function PackShotsSection({ productId }: { productId: string }) {
+export function PackShotsSheet({ product, onClose }: PackShotsSheetProps) {
+  const productId = product.id;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const apiClient = useApiClient();
@@ -28,8 +34,22 @@ export function PackShotsSection({ productId }: { productId: string }) {
   }
 
   return (
-    <>
-      <SectionTitle title={t('shelf.references.title')} />
+    <Sheet
+      isOpen
+      title={t('shelf.references.title')}
+      subtitle={product.name}
+      onClose={onClose}
+      footer={
+        <Button
+          icon="image-plus"
+          label={t('shelf.references.add')}
+          isDisabled={!isOnline}
+          isLoading={isRunning}
+          className="flex-1"
+          onPress={() => runAction(addPackShot)}
+        />
+      }
+    >
       <Text variant="secondary">{t('shelf.references.hint')}</Text>
       <ReferenceGrid
         productId={productId}
@@ -42,15 +62,6 @@ export function PackShotsSection({ productId }: { productId: string }) {
           />
         }
       />
-      <Button
-        variant="secondary"
-        size="medium"
-        icon="image-plus"
-        label={t('shelf.references.add')}
-        isDisabled={!isOnline}
-        isLoading={isRunning}
-        onPress={() => runAction(addPackShot)}
-      />
-    </>
+    </Sheet>
   );
 }
