@@ -19,6 +19,7 @@ export const addTagTypes = [
   "plans",
   "sales",
   "savedFilters",
+  "shelves",
   "sync",
   "users",
   "visits",
@@ -1212,6 +1213,127 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["savedFilters"],
       }),
+      listPhotos: build.query<ListPhotosApiResponse, ListPhotosApiArg>({
+        query: (queryArg) => ({
+          url: `/photos`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            accountId: queryArg.accountId,
+            visitId: queryArg.visitId,
+          },
+        }),
+        providesTags: ["shelves"],
+      }),
+      createPhoto: build.mutation<CreatePhotoApiResponse, CreatePhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/photos`,
+          method: "POST",
+          body: queryArg.shelfPhotoCreate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["shelves"],
+      }),
+      getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
+        query: (queryArg) => ({ url: `/photos/${queryArg.photoId}` }),
+        providesTags: ["shelves"],
+      }),
+      correctPhoto: build.mutation<CorrectPhotoApiResponse, CorrectPhotoApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/photos/${queryArg.photoId}`,
+            method: "PATCH",
+            body: queryArg.shelfPhotoCorrection,
+            headers: {
+              "Idempotency-Key": queryArg["Idempotency-Key"],
+            },
+          }),
+          invalidatesTags: ["shelves"],
+        },
+      ),
+      deletePhoto: build.mutation<DeletePhotoApiResponse, DeletePhotoApiArg>({
+        query: (queryArg) => ({
+          url: `/photos/${queryArg.photoId}`,
+          method: "DELETE",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["shelves"],
+      }),
+      getPhotoImage: build.query<GetPhotoImageApiResponse, GetPhotoImageApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/photos/${queryArg.photoId}/image`,
+            params: {
+              variant: queryArg.variant,
+            },
+          }),
+          providesTags: ["shelves"],
+        },
+      ),
+      restartPhotoAnalysis: build.mutation<
+        RestartPhotoAnalysisApiResponse,
+        RestartPhotoAnalysisApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/photos/${queryArg.photoId}/analysis`,
+          method: "POST",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["shelves"],
+      }),
+      listProductReferences: build.query<
+        ListProductReferencesApiResponse,
+        ListProductReferencesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/product-references`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            productId: queryArg.productId,
+          },
+        }),
+        providesTags: ["shelves"],
+      }),
+      createPackShot: build.mutation<
+        CreatePackShotApiResponse,
+        CreatePackShotApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/product-references`,
+          method: "POST",
+          body: queryArg.packShotCreate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["shelves"],
+      }),
+      getProductReferenceImage: build.query<
+        GetProductReferenceImageApiResponse,
+        GetProductReferenceImageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/product-references/${queryArg.referenceId}/image`,
+        }),
+        providesTags: ["shelves"],
+      }),
+      deleteProductReference: build.mutation<
+        DeleteProductReferenceApiResponse,
+        DeleteProductReferenceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/product-references/${queryArg.referenceId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["shelves"],
+      }),
       listChanges: build.query<ListChangesApiResponse, ListChangesApiArg>({
         query: (queryArg) => ({
           url: `/sync/changes`,
@@ -2021,6 +2143,72 @@ export type DeleteSavedFilterApiResponse = unknown;
 export type DeleteSavedFilterApiArg = {
   filterId: string;
   "Idempotency-Key"?: string | null;
+};
+export type ListPhotosApiResponse =
+  /** status 200 Successful Response */ PageShelfPhotoRead;
+export type ListPhotosApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  accountId?: string | null;
+  visitId?: string | null;
+};
+export type CreatePhotoApiResponse =
+  /** status 201 Successful Response */ ShelfPhotoRead;
+export type CreatePhotoApiArg = {
+  "Idempotency-Key"?: string | null;
+  shelfPhotoCreate: ShelfPhotoCreate;
+};
+export type GetPhotoApiResponse =
+  /** status 200 Successful Response */ ShelfPhotoRead;
+export type GetPhotoApiArg = {
+  photoId: string;
+};
+export type CorrectPhotoApiResponse =
+  /** status 200 Successful Response */ ShelfPhotoRead;
+export type CorrectPhotoApiArg = {
+  photoId: string;
+  "Idempotency-Key"?: string | null;
+  shelfPhotoCorrection: ShelfPhotoCorrection;
+};
+export type DeletePhotoApiResponse = unknown;
+export type DeletePhotoApiArg = {
+  photoId: string;
+  "Idempotency-Key"?: string | null;
+};
+export type GetPhotoImageApiResponse =
+  /** status 200 The file's content */ Blob;
+export type GetPhotoImageApiArg = {
+  photoId: string;
+  variant?: ImageVariant;
+};
+export type RestartPhotoAnalysisApiResponse =
+  /** status 202 Successful Response */ ShelfPhotoRead;
+export type RestartPhotoAnalysisApiArg = {
+  photoId: string;
+  "Idempotency-Key"?: string | null;
+};
+export type ListProductReferencesApiResponse =
+  /** status 200 Successful Response */ PageProductReferenceRead;
+export type ListProductReferencesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  /** Omit it to list brands outside the catalogue. */
+  productId?: string | null;
+};
+export type CreatePackShotApiResponse =
+  /** status 201 Successful Response */ ProductReferenceRead;
+export type CreatePackShotApiArg = {
+  "Idempotency-Key"?: string | null;
+  packShotCreate: PackShotCreate;
+};
+export type GetProductReferenceImageApiResponse =
+  /** status 200 The file's content */ Blob;
+export type GetProductReferenceImageApiArg = {
+  referenceId: string;
+};
+export type DeleteProductReferenceApiResponse = unknown;
+export type DeleteProductReferenceApiArg = {
+  referenceId: string;
 };
 export type ListChangesApiResponse =
   /** status 200 Successful Response */ ChangesPage;
@@ -3382,6 +3570,70 @@ export type SavedFilterCreate = {
     [key: string]: string | number | boolean | string[] | null;
   };
 };
+export type PhotoStatus = "uploading" | "analysing" | "done" | "failed";
+export type DetectionRead = {
+  id: string;
+  productId: string | null;
+  brand: string;
+  facings: number;
+  box: number[] | null;
+  facingBoxes: number[][];
+  confidence: number;
+  corrected: boolean;
+  isConfirmed: boolean;
+  lookAlikeGroup: number | null;
+};
+export type ShelfPhotoRead = {
+  id: string;
+  visitId: string;
+  accountId: string;
+  userId: string;
+  section: ShelfSection;
+  status: PhotoStatus;
+  takenAt: string;
+  width: number;
+  height: number;
+  detections: DetectionRead[];
+};
+export type PageShelfPhotoRead = {
+  items: ShelfPhotoRead[];
+  nextCursor: string | null;
+};
+export type ShelfPhotoCreate = {
+  id?: string;
+  visitId: string;
+  section: ShelfSection;
+  takenAt: string;
+  file: Blob;
+};
+export type DetectionCorrection = {
+  id: string;
+  productId: string | null;
+  brand: string;
+  facings: number;
+  facingBoxes: number[][];
+  isConfirmed: boolean;
+};
+export type ShelfPhotoCorrection = {
+  detections: DetectionCorrection[];
+};
+export type ReferenceSource = "pack_shot" | "confirmed_crop";
+export type ProductReferenceRead = {
+  id: string;
+  productId: string | null;
+  brand: string;
+  source: ReferenceSource;
+  createdAt: string;
+};
+export type PageProductReferenceRead = {
+  items: ProductReferenceRead[];
+  nextCursor: string | null;
+};
+export type PackShotCreate = {
+  id?: string;
+  productId: string;
+  file: Blob;
+};
 export type VisitRead = {
   id: string;
   accountId: string;
@@ -3412,6 +3664,7 @@ export type ChangedRecords = {
   plannedVisits: PlannedVisitRead[];
   dayNotes: DayNoteRead[];
   savedFilters: SavedFilterRead[];
+  shelfPhotos: ShelfPhotoRead[];
   users: UserRead[];
   visits: VisitRead[];
 };
@@ -3432,6 +3685,7 @@ export type CollectionName =
   | "plannedVisits"
   | "dayNotes"
   | "savedFilters"
+  | "shelfPhotos"
   | "users"
   | "visits";
 export type Deletion = {
@@ -3598,6 +3852,17 @@ export const {
   useListSavedFiltersQuery,
   useCreateSavedFilterMutation,
   useDeleteSavedFilterMutation,
+  useListPhotosQuery,
+  useCreatePhotoMutation,
+  useGetPhotoQuery,
+  useCorrectPhotoMutation,
+  useDeletePhotoMutation,
+  useGetPhotoImageQuery,
+  useRestartPhotoAnalysisMutation,
+  useListProductReferencesQuery,
+  useCreatePackShotMutation,
+  useGetProductReferenceImageQuery,
+  useDeleteProductReferenceMutation,
   useListChangesQuery,
   useGetMeQuery,
   useUpdateMeMutation,

@@ -1,6 +1,7 @@
 """What the fictional products look like, and how they are shelved.
 
-`python -m caskline_dev.demo.shelf_layouts DIRECTORY` writes the dev camera's sample photos.
+`python -m caskline_dev.demo.shelf_layouts DIRECTORY` writes the dev camera's sample photos,
+and two pack shots for the end-to-end tests.
 """
 
 import sys
@@ -16,6 +17,7 @@ from caskline_dev.demo.shelf_renders import (
     TALL,
     WINE,
     Packaging,
+    render_pack_shot,
     render_shelf,
 )
 
@@ -87,6 +89,8 @@ def render_layout(layout: Layout) -> Image.Image:
 def write_sample_photos(directory: Path) -> None:
     for number, layout in enumerate(SAMPLE_LAYOUTS, start=1):
         render_layout(layout).save(directory / f"shelf-{number}.jpg", quality=82)
+    for file_name, product_name in [("solano.jpg", SOLANO), ("blue-heron.jpg", BLUE_HERON)]:
+        render_pack_shot(PACKAGING[product_name]).save(directory / file_name, quality=82)
 
 
 if __name__ == "__main__":

@@ -20,7 +20,10 @@ export function addShelfPhoto(
   return async (dispatch, _getState, { platform }) => {
     const id = platform.random.createUuid();
     const takenAt = new Date().toISOString();
-    const fields = { id, visitId: visit.id, section, takenAt } satisfies Omit<ShelfPhotoCreate, 'file'>;
+    const fields = { id, visitId: visit.id, section, takenAt } satisfies Omit<
+      ShelfPhotoCreate,
+      'file'
+    >;
     const change = createRecord('shelfPhotos', {
       ...fields,
       accountId: visit.accountId,
@@ -31,7 +34,14 @@ export function addShelfPhoto(
       detections: [],
     });
     await dispatch(
-      enqueuePhotoUpload({ collection: 'shelfPhotos', id, file, url: '/photos', fields, changes: [change] }),
+      enqueuePhotoUpload({
+        collection: 'shelfPhotos',
+        id,
+        file,
+        url: '/photos',
+        fields,
+        changes: [change],
+      }),
     );
     return id;
   };

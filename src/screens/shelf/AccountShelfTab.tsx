@@ -1,7 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BarList, Button, Card, Chip, ChipRow, EmptyState, LineChart, QueryState, SectionTitle, Text } from '../../components';
+import {
+  BarList,
+  Button,
+  Card,
+  Chip,
+  ChipRow,
+  EmptyState,
+  LineChart,
+  QueryState,
+  SectionTitle,
+  Text,
+} from '../../components';
 import { computeShareChange, listCountedPhotos } from '../../features/shelf/history';
 import { summarizeShelf } from '../../features/shelf/shares';
 import { SHELF_SECTIONS, type ShelfPhoto, type ShelfSection } from '../../features/shelf/types';
@@ -37,7 +48,10 @@ function SectionShares({ photos }: { photos: ShelfPhoto[] }) {
       <Card title={t('shelf.account.byBrand')} caption={formatDate(latest.takenAt)}>
         <BarList
           items={brands.map(({ brand, share, ownership }) => ({
-            label: ownership === 'competitor' ? `${brand} · ${t('shelf.result.competitor')}` : brandStyles.getName(brand),
+            label:
+              ownership === 'competitor'
+                ? `${brand} · ${t('shelf.result.competitor')}`
+                : brandStyles.getName(brand),
             value: share,
             formattedValue: formatPercent(share),
             color: brandStyles.getColor(brand),
@@ -52,7 +66,9 @@ function SectionShares({ photos }: { photos: ShelfPhoto[] }) {
             series={[
               {
                 label: t('shelf.result.ourShare'),
-                values: trendPhotos.map(photo => summarizeShelf(photo.detections, catalog).ourShare),
+                values: trendPhotos.map(
+                  photo => summarizeShelf(photo.detections, catalog).ourShare,
+                ),
               },
             ]}
             formatValue={value => formatPercent(value)}

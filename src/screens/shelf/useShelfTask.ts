@@ -7,7 +7,12 @@ import { useAppNavigation } from '../../navigation';
 import type { VisitProps, VisitTask } from '../visits/VisitTask';
 import { useCatalog, useVisitPhotos } from './useShelfPhotos';
 
-const STATUS_TONES = { failed: 'danger', uploading: 'primary', analysing: 'primary', done: 'success' } as const;
+const STATUS_TONES = {
+  failed: 'danger',
+  uploading: 'primary',
+  analysing: 'primary',
+  done: 'success',
+} as const;
 const STATUSES_BY_URGENCY = ['failed', 'uploading', 'analysing', 'done'] as const;
 
 export function useShelfTask({ visit }: VisitProps): VisitTask {
@@ -23,7 +28,8 @@ export function useShelfTask({ visit }: VisitProps): VisitTask {
     tone: STATUS_TONES[status],
   };
   const details = [t('shelf.photos.count', { count: photos.length })];
-  if (ourShare !== null) details.push(t('shelf.photos.ourShare', { share: formatPercent(ourShare) }));
+  if (ourShare !== null)
+    details.push(t('shelf.photos.ourShare', { share: formatPercent(ourShare) }));
 
   return {
     title: t('shelf.photos.title'),

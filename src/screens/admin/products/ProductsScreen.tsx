@@ -89,7 +89,14 @@ export function ProductsScreen() {
       onEdit={product =>
         selectedIds ? setSelectedIds(toggleValue(selectedIds, product.id)) : setSheet({ product })
       }
-      getActions={product => [{ label: t('shelf.references.title'), icon: 'image-multiple-outline', onPress: () => setPackShotProduct(product) }, getActivation(product)]}
+      getActions={product => [
+        {
+          label: t('shelf.references.title'),
+          icon: 'image-multiple-outline',
+          onPress: () => setPackShotProduct(product),
+        },
+        getActivation(product),
+      ]}
       renderLeading={product =>
         selectedIds ? (
           renderCheckbox(product, selectedIds)
@@ -133,7 +140,11 @@ export function ProductsScreen() {
             value={category}
             onChange={setCategory}
           />
-          <Chip icon="image-search-outline" label={t('shelf.references.otherBrands')} onPress={() => setIsOtherBrandsOpen(true)} />
+          <Chip
+            icon="image-search-outline"
+            label={t('shelf.references.otherBrands')}
+            onPress={() => setIsOtherBrandsOpen(true)}
+          />
         </ChipRow>
       }
       footer={
@@ -155,7 +166,9 @@ export function ProductsScreen() {
       }
     >
       {sheet && <ProductSheet {...sheet} onClose={() => setSheet(null)} />}
-      {packShotProduct && <PackShotsSheet product={packShotProduct} onClose={() => setPackShotProduct(null)} />}
+      {packShotProduct && (
+        <PackShotsSheet product={packShotProduct} onClose={() => setPackShotProduct(null)} />
+      )}
       {isOtherBrandsOpen && <OtherBrandsSheet onClose={() => setIsOtherBrandsOpen(false)} />}
       {selectedIds && isBrandSheetOpen && (
         <BrandSheet

@@ -27,7 +27,11 @@ export function PackShotsSheet({ product, onClose }: PackShotsSheetProps) {
   async function addPackShot() {
     const file = await photoLibrary.pickPhoto(MAX_PHOTO_DIMENSION);
     if (!file) return;
-    await postMultipart({ url: '/product-references', fields: { productId }, file }, apiClient, files);
+    await postMultipart(
+      { url: '/product-references', fields: { productId }, file },
+      apiClient,
+      files,
+    );
     dispatch(generatedApi.util.invalidateTags(['shelves']));
     showToast({ message: t('shelf.references.added') });
     await files.discardTemporaryFile(file);

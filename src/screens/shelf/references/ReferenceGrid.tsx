@@ -5,7 +5,10 @@ import { View } from 'react-native';
 import { Button, IconButton, QueryState, Text, useConfirm } from '../../../components';
 import { useReferencePagesInfiniteQuery } from '../../../features/shelf/referencesApi';
 import { useAction } from '../../../hooks';
-import { useDeleteProductReferenceMutation, type ProductReferenceRead } from '../../../services/generatedApi';
+import {
+  useDeleteProductReferenceMutation,
+  type ProductReferenceRead,
+} from '../../../services/generatedApi';
 import { Photo } from '../../photos';
 
 function ReferenceTile({ reference, number }: { reference: ProductReferenceRead; number: number }) {
@@ -14,7 +17,9 @@ function ReferenceTile({ reference, number }: { reference: ProductReferenceRead;
   const confirm = useConfirm();
   const { runAction, isRunning } = useAction();
   const [deleteReference] = useDeleteProductReferenceMutation();
-  const caption = productId ? t(`shelf.references.sources.${source}`) : brand || t('shelf.unknownBrand');
+  const caption = productId
+    ? t(`shelf.references.sources.${source}`)
+    : brand || t('shelf.unknownBrand');
 
   async function confirmRemoval() {
     const isConfirmed = await confirm({

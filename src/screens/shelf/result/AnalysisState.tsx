@@ -45,7 +45,9 @@ export function AnalysisState({ photoId, status, onRetry }: AnalysisStateProps) 
         tone="danger"
         title={t('shelf.progress.failedTitle')}
         message={onRetry && t('shelf.progress.failedMessage')}
-        action={onRetry && { label: t('common.actions.retry'), variant: 'secondary', onPress: onRetry }}
+        action={
+          onRetry && { label: t('common.actions.retry'), variant: 'secondary', onPress: onRetry }
+        }
       />
     );
   }

@@ -34,13 +34,21 @@ function FacingBox({ facing, size, color }: { facing: Facing; size: Size; color:
       fill="none"
       stroke={color}
       strokeWidth={strokeWidth}
-      strokeDasharray={needsCheck(facing.detection) ? [strokeWidth * 2.5, strokeWidth * 2] : undefined}
+      strokeDasharray={
+        needsCheck(facing.detection) ? [strokeWidth * 2.5, strokeWidth * 2] : undefined
+      }
     />
   );
 }
 
 /** Fills its parent with the zoomable photo and a box per facing; dashed boxes need a check. */
-export function AnnotatedPhoto({ photo, uri, facings, getColor, onPressFacing }: AnnotatedPhotoProps) {
+export function AnnotatedPhoto({
+  photo,
+  uri,
+  facings,
+  getColor,
+  onPressFacing,
+}: AnnotatedPhotoProps) {
   const { t } = useTranslation();
   const [frame, setFrame] = useState<Size>();
   const label = t('shelf.photos.label', { section: t(`shelf.sections.${photo.section}`) });
@@ -74,7 +82,12 @@ export function AnnotatedPhoto({ photo, uri, facings, getColor, onPressFacing }:
         <Image accessible source={{ uri }} aria-label={label} style={StyleSheet.absoluteFill} />
         <Svg {...size} aria-hidden testID="facing-boxes" style={StyleSheet.absoluteFill}>
           {facings.map(facing => (
-            <FacingBox key={facing.key} facing={facing} size={size} color={getColor(facing.detection)} />
+            <FacingBox
+              key={facing.key}
+              facing={facing}
+              size={size}
+              color={getColor(facing.detection)}
+            />
           ))}
         </Svg>
       </ZoomableView>

@@ -35,16 +35,24 @@ export function BrandRow({ brandShare, brandStyles, onChangeFacings, onPress }: 
   const name = brandStyles.getName(brand);
   const details = [formatPercent(share)];
   if (ownership === 'competitor') details.push(t('shelf.result.competitor'));
-  if (ownership === 'unmatched' && brand !== UNKNOWN_BRAND) details.push(t('shelf.result.notInCatalog'));
+  if (ownership === 'unmatched' && brand !== UNKNOWN_BRAND)
+    details.push(t('shelf.result.notInCatalog'));
 
   return (
     <ListRow
       testID={`brand-${name}`}
       title={name}
       leading={
-        <View className="h-8 w-2.5 rounded" style={{ backgroundColor: brandStyles.getColor(brand) }} />
+        <View
+          className="h-8 w-2.5 rounded"
+          style={{ backgroundColor: brandStyles.getColor(brand) }}
+        />
       }
-      trailing={onChangeFacings ? null : <Text variant="bodyStrong">{t('shelf.facings', { count: facings })}</Text>}
+      trailing={
+        onChangeFacings ? null : (
+          <Text variant="bodyStrong">{t('shelf.facings', { count: facings })}</Text>
+        )
+      }
       actions={
         onChangeFacings && (
           <Stepper
@@ -58,7 +66,9 @@ export function BrandRow({ brandShare, brandStyles, onChangeFacings, onPress }: 
       onPress={onPress}
     >
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <Text variant="secondary" className="shrink">{details.join(' · ')}</Text>
+        <Text variant="secondary" className="shrink">
+          {details.join(' · ')}
+        </Text>
         <ReviewTags brandShare={brandShare} />
       </View>
     </ListRow>

@@ -19,7 +19,10 @@ function FacingCrop({ box, source }: { box: number[]; source: CropSource }) {
   const photoWidth = photoHeight * source.aspectRatio;
   if (!source.uri) return <Icon name="image-outline" />;
   return (
-    <View className="overflow-hidden" style={{ width: width * photoWidth, height: height * photoHeight }}>
+    <View
+      className="overflow-hidden"
+      style={{ width: width * photoWidth, height: height * photoHeight }}
+    >
       <Image
         source={{ uri: source.uri }}
         style={[

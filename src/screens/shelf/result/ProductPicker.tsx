@@ -23,7 +23,10 @@ export function ProductPicker({ onSelect, onClose }: ProductPickerProps) {
   const typedBrand = query.trim().slice(0, MAX_BRAND_LENGTH);
   const searchText = normalizeSearchText(typedBrand);
   const matches = useRecords('products')
-    .filter(({ active, brand, name }) => active && normalizeSearchText(`${brand} ${name}`).includes(searchText))
+    .filter(
+      ({ active, brand, name }) =>
+        active && normalizeSearchText(`${brand} ${name}`).includes(searchText),
+    )
     .sort((a, b) => (a.name < b.name ? -1 : 1));
   const isCatalogBrand = matches.some(({ brand }) => normalizeSearchText(brand) === searchText);
 
@@ -33,7 +36,9 @@ export function ProductPicker({ onSelect, onClose }: ProductPickerProps) {
       isScrollable={false}
       title={t('shelf.picker.title')}
       onClose={onClose}
-      subheader={<SearchField value={query} onChangeText={setQuery} placeholder={t('shelf.picker.search')} />}
+      subheader={
+        <SearchField value={query} onChangeText={setQuery} placeholder={t('shelf.picker.search')} />
+      }
     >
       <ScrollView contentContainerClassName="px-1 pb-3" keyboardShouldPersistTaps="handled">
         {typedBrand === '' && (
@@ -60,7 +65,9 @@ export function ProductPicker({ onSelect, onClose }: ProductPickerProps) {
           );
         })}
         {matches.length > MAX_VISIBLE_PRODUCTS && (
-          <Text color="muted" className="px-4 py-2">{t('common.form.moreMatches')}</Text>
+          <Text color="muted" className="px-4 py-2">
+            {t('common.form.moreMatches')}
+          </Text>
         )}
         {typedBrand !== '' && !isCatalogBrand && (
           <ListRow

@@ -18,7 +18,10 @@ export function ResultLayout({ photo, aspectRatio, children }: ResultLayoutProps
   const photoHeight = Math.min(width / aspectRatio, height * MAX_PHOTO_HEIGHT_FRACTION);
   return (
     <View className={isLandscape ? 'flex-1 flex-row' : 'flex-1'}>
-      <View className={isLandscape ? 'flex-1' : ''} style={isLandscape ? undefined : { height: photoHeight }}>
+      <View
+        className={isLandscape ? 'flex-1' : ''}
+        style={isLandscape ? undefined : { height: photoHeight }}
+      >
         {photo}
       </View>
       <View className={isLandscape ? 'w-1/2 max-w-[460px]' : 'flex-1'}>

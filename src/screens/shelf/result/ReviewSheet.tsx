@@ -87,12 +87,16 @@ export function ReviewSheet({ review, ...props }: SheetProps & { review: Review 
   }
 
   if (lookAlikes) return <LookAlikeSheet {...props} {...lookAlikes} />;
-  if (isPicking) return <ProductPicker onSelect={nameSelection} onClose={() => setIsPicking(false)} />;
+  if (isPicking)
+    return <ProductPicker onSelect={nameSelection} onClose={() => setIsPicking(false)} />;
   return (
     <Sheet
       isOpen
       title={review.brand || t('shelf.unknownBrand')}
-      subtitle={t('shelf.review.selected', { selectedCount: selected.length, count: review.facings.length })}
+      subtitle={t('shelf.review.selected', {
+        selectedCount: selected.length,
+        count: review.facings.length,
+      })}
       onClose={onClose}
       footer={
         <>

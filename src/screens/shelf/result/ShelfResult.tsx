@@ -31,7 +31,11 @@ function PhotoCaption({ photo }: { photo: ShelfPhoto }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const account = useRecord('accounts', photo.accountId);
-  const parts = [account?.name, t(`shelf.sections.${photo.section}`), formatDateTime(photo.takenAt)];
+  const parts = [
+    account?.name,
+    t(`shelf.sections.${photo.section}`),
+    formatDateTime(photo.takenAt),
+  ];
   return (
     <Text variant="caption" className="text-center">
       {parts.filter(Boolean).join(' · ')}
@@ -91,7 +95,8 @@ export function ShelfResult({ photo }: { photo: ShelfPhoto }) {
     const brand = getBrand(runs[0], catalog);
     const facings = listFacings(runs);
     // Unknown runs can be different products, so only the first starts selected.
-    const initialSelection = brand === UNKNOWN_BRAND ? listFacings([facings[0].detection]) : facings;
+    const initialSelection =
+      brand === UNKNOWN_BRAND ? listFacings([facings[0].detection]) : facings;
     setReview({ brand, facings, initialSelection });
   }
 
@@ -102,7 +107,9 @@ export function ShelfResult({ photo }: { photo: ShelfPhoto }) {
         key={brandShare.brand}
         brandShare={brandShare}
         brandStyles={brandStyles}
-        onChangeFacings={canEdit ? total => editor.addEdits(setBrandFacings(runs, total)) : undefined}
+        onChangeFacings={
+          canEdit ? total => editor.addEdits(setBrandFacings(runs, total)) : undefined
+        }
         onPress={canEdit && listFacings(runs).length > 0 ? () => reviewRuns(runs) : undefined}
       />
     );

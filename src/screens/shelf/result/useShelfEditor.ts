@@ -22,7 +22,9 @@ export function useShelfEditor(photo: ShelfPhoto) {
   const brandOrder = [...new Set([...savedBrands, ...summary.brands].map(({ brand }) => brand))];
   const editedIds = new Set(edits.map(edit => edit.id));
   const brands = summary.brands
-    .filter(({ facings, detections: runs }) => facings > 0 || runs.some(run => editedIds.has(run.id)))
+    .filter(
+      ({ facings, detections: runs }) => facings > 0 || runs.some(run => editedIds.has(run.id)),
+    )
     .sort((a, b) => brandOrder.indexOf(a.brand) - brandOrder.indexOf(b.brand));
 
   async function saveEdits(): Promise<boolean> {
