@@ -1,12 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Pdf, { type PdfRef } from 'react-native-pdf';
 
 import type { PdfViewProps } from '../interfaces/views';
 
 const FIT_BOTH_DIMENSIONS = 2;
 
-export function PdfView({ uri, pageNumber, onLoad, onPageChange, onPress, onError }: PdfViewProps) {
+function PagedPdf({ uri, pageNumber, onLoad, onPageChange, onPress, onError }: PdfViewProps) {
   const pdfRef = useRef<PdfRef>(null);
   // A change of the `page` prop redraws the document, which would interrupt a swipe.
   const [initialPageNumber] = useState(pageNumber);
@@ -37,6 +37,12 @@ export function PdfView({ uri, pageNumber, onLoad, onPageChange, onPress, onErro
       onError={onError}
     />
   );
+}
+
+export function PdfView(props: PdfViewProps) {
+  const { width, height } = useWindowDimensions();
+  // The native view fits its pages when it loads, so a rotation mounts it again.
+  return <PagedPdf key={width > height ? 'landscape' : 'portrait'} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -78,7 +78,8 @@ export function PdfView({ uri, pageNumber, onLoad, onPageChange, onPress, onErro
   }
 
   const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
-    if (event.key in PAGE_OFFSET_BY_KEY && pageRef.current?.checkVisibility()) {
+    // A screen below the current one stays mounted, without layout.
+    if (event.key in PAGE_OFFSET_BY_KEY && pageRef.current?.offsetParent) {
       turnPage(PAGE_OFFSET_BY_KEY[event.key]);
     }
   });

@@ -24,6 +24,7 @@ import {
   type DocumentFormValues,
 } from '../../features/documents/documentForm';
 import { DOCUMENT_KINDS } from '../../features/documents/documents';
+import { pickChangedFields } from '../../features/admin/listRows';
 import { useAppDispatch, useIsOnline, useRecord, useSubmission, useSyncRefresh } from '../../hooks';
 import type { ScreenProps } from '../../navigation';
 import { usePlatform, type LocalFile } from '../../platform';
@@ -78,7 +79,8 @@ export function DocumentFormScreen({ navigation, route }: ScreenProps<'DocumentF
 
   async function saveDocument(values: DocumentFormValues) {
     if (document) {
-      await updateDocument({ documentId: document.id, documentUpdate: values }).unwrap();
+      const documentUpdate = pickChangedFields(values, document);
+      await updateDocument({ documentId: document.id, documentUpdate }).unwrap();
     } else if (upload) {
       setProgress(0);
       await dispatch(uploadDocument({ ...upload, values, onProgress: setProgress }));
