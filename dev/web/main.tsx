@@ -16,7 +16,7 @@ const webPlatform = createWebPlatform({
 });
 
 // Inlined as data URLs, so that the camera also works offline.
-const samplePhotos = import.meta.glob<string>('../standIns/photos/*.jpg', {
+const samplePhotos = import.meta.glob<string>('../standIns/photos/shelf-*.jpg', {
   eager: true,
   import: 'default',
   query: '?inline',
