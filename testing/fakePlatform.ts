@@ -149,6 +149,7 @@ export function createFakePlatform(clientKind: Platform['clientKind'] = 'phone')
       getLocale: () => state.locale,
       openSettings: isPhone ? async () => {} : null,
       reloadApp: isPhone ? null : () => {},
+      clearLocation() {},
       subscribeToInput: () => () => {},
     },
     display: {

@@ -11,6 +11,7 @@ test('suspending a user locks their open app at once', async ({ page, browser, o
   await getButton(page, 'Suspend').click();
 
   await expect(repPage.getByText('Session locked')).toBeVisible();
+  await repPage.close();
 });
 
 test('choosing a city fills in the time zone and center of a market', async ({ page, org }) => {

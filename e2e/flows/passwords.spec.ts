@@ -33,6 +33,7 @@ test('an admin invites a rep, who accepts by e-mail and sees their market', asyn
   expect(repPage.url()).not.toContain('token');
   await repPage.goto('/accounts');
   await expect(repPage.getByText(account.name)).toBeVisible();
+  await repPage.close();
 });
 
 test('a forgotten password is reset through a single-use link', async ({ page, browser, org }) => {
@@ -51,6 +52,7 @@ test('a forgotten password is reset through a single-use link', async ({ page, b
   await otherPage.goto(link);
   await choosePassword(otherPage, 'Save password');
   await expect(otherPage.getByText('This link has expired or was already used.')).toBeVisible();
+  await otherPage.close();
 });
 
 test('a user changes their password', async ({ page, org }) => {

@@ -138,6 +138,7 @@ export class SessionController {
     this.authClient.signOut(session.runtime.accessTokens.peekToken()).catch(this.reportError);
     await this.sessionStorage.update(() => null);
     this.closeSession('signedOut');
+    this.environment.platform.device.clearLocation();
     await removeVerifier(this.environment.platform);
   }
 

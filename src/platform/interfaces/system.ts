@@ -43,6 +43,8 @@ export interface Device {
   openSettings: (() => Promise<void>) | null;
   /** Loads the deployed version of the web client. Null on the phone, which updates in a store. */
   reloadApp: (() => void) | null;
+  /** Sets the browser's address to the root, without navigating. It does nothing on the phone. */
+  clearLocation(): void;
   /** Reports keyboard, pointer and wheel input in the browser. It never fires on the phone. */
   subscribeToInput(listener: () => void): Unsubscribe;
 }

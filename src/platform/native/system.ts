@@ -25,6 +25,7 @@ export const device: Device = {
   getLocale: () => Intl.DateTimeFormat().resolvedOptions().locale,
   openSettings: () => Linking.openSettings(),
   reloadApp: null,
+  clearLocation() {},
   subscribeToInput: () => () => {},
 };
 

@@ -65,6 +65,7 @@ export function createDevice(appVersion: string): Device {
     getLocale: () => navigator.language,
     openSettings: null,
     reloadApp,
+    clearLocation: () => window.history.replaceState(null, '', '/'),
     subscribeToInput: listener => listenOnWindow(INPUT_EVENT_TYPES, listener),
   };
 }

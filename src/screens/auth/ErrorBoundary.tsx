@@ -2,7 +2,7 @@ import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components';
-import type { CrashReporter } from '../../platform';
+import { usePlatform, type CrashReporter } from '../../platform';
 import { CenteredPage } from './components/CenteredPage';
 
 interface ErrorBoundaryProps {
@@ -12,6 +12,11 @@ interface ErrorBoundaryProps {
 
 function CrashScreen({ onRestart }: { onRestart: () => void }) {
   const { t } = useTranslation();
+  const { device } = usePlatform();
+  const restartAtHome = () => {
+    device.clearLocation();
+    onRestart();
+  };
   return (
     <CenteredPage>
       <EmptyState
@@ -19,7 +24,7 @@ function CrashScreen({ onRestart }: { onRestart: () => void }) {
         tone="danger"
         title={t('auth.crash.title')}
         message={t('auth.crash.message')}
-        action={{ label: t('auth.crash.restart'), onPress: onRestart }}
+        action={{ label: t('auth.crash.restart'), onPress: restartAtHome }}
       />
     </CenteredPage>
   );

@@ -2,9 +2,11 @@ import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 
 import { parsePasswordLink, type PasswordLink } from '../../features/auth/passwordLinks';
+import { usePlatform } from '../../platform';
 
 /** Returns the invitation or reset link that opened the app. It is undefined until that is known. */
 export function usePasswordLink() {
+  const { device } = usePlatform();
   const [link, setLink] = useState<PasswordLink | null>();
 
   useEffect(() => {
@@ -16,5 +18,9 @@ export function usePasswordLink() {
     return () => subscription.remove();
   }, []);
 
-  return { link, closeLink: () => setLink(null) };
+  const closeLink = () => {
+    device.clearLocation();
+    setLink(null);
+  };
+  return { link, closeLink };
 }
