@@ -46,6 +46,7 @@ test('pending changes', async ({ page, context, capture }) => {
   await context.setOffline(true);
   await addNote(page, 'New buyer starts next week. Bring samples of the rye.');
   await getButton(page, /^(Start|Resume) visit/).click();
+  await expect(getButton(page, 'Check out')).toBeVisible();
   await page.getByTestId('pending-bar').filter({ visible: true }).click();
   await capture('pending-changes');
 });

@@ -16,6 +16,8 @@ const axiosBaseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (reques
 export const baseApi = createApi({
   baseQuery: axiosBaseQuery,
   endpoints: () => ({}),
+  // In seconds. A screen that was open earlier still has its data when the signal is gone.
+  keepUnusedDataFor: 30 * 60,
   refetchOnReconnect: true,
   refetchOnMountOrArgChange: 30,
 });

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 from caskline.accounts.suppliers import refresh_supplier_ids
 from caskline.orgs.service import create_org
 from caskline_dev.demo.accounts import seed_accounts
+from caskline_dev.demo.admin import seed_admin
 from caskline_dev.demo.calls import seed_calls
 from caskline_dev.demo.catalog import seed_catalog
 from caskline_dev.demo.context import Demo
@@ -32,6 +33,7 @@ STEPS: list[Callable[[Demo], None]] = [
     seed_calls,
     seed_documents,
     seed_notifications,
+    seed_admin,
     # Last, because it reads sales, visits, shelf photos and objectives.
     seed_insights,
 ]

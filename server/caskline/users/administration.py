@@ -10,6 +10,8 @@ from caskline.auth.suspension import reactivate_user, suspend_user
 from caskline.core.errors import ConflictError
 from caskline.core.events import EventType, publish_event
 from caskline.core.scope import Scope
+from caskline.notifications.models import NotificationType, SubjectType
+from caskline.notifications.service import NotificationContent, notify_users
 from caskline.orgs.service import require_markets
 from caskline.users.models import User, UserStatus
 from caskline.users.schemas import UserInvitation, UserUpdate
@@ -59,7 +61,7 @@ def update_user(session: Session, scope: Scope, user_id: UUID, body: UserUpdate)
 
 def transfer_accounts(session: Session, scope: Scope, from_user_id: UUID, to_user_id: UUID) -> None:
     """Move every account of one user to another. A rep also gets the markets of those accounts."""
-    get_user(session, scope, from_user_id)
+    previous_owner = get_user(session, scope, from_user_id)
     new_owner = get_user(session, scope, to_user_id, for_update=True)
     if new_owner.status is UserStatus.SUSPENDED:
         raise ConflictError(
@@ -75,3 +77,16 @@ def transfer_accounts(session: Session, scope: Scope, from_user_id: UUID, to_use
     if hidden_ids:
         new_owner.market_ids = [*new_owner.market_ids, *sorted(hidden_ids)]
         publish_event(session, EventType.ACCESS_CHANGED, scope.org_id, user_id=to_user_id)
+    if market_ids:
+        notify_users(session, scope.org_id, [to_user_id], describe_transfer(previous_owner))
+
+
+def describe_transfer(previous_owner: User) -> NotificationContent:
+    return NotificationContent(
+        type=NotificationType.SYSTEM,
+        code="accounts_reassigned",
+        params={"userName": previous_owner.name},
+        title="You have new accounts",
+        body=f"The accounts of {previous_owner.name} are now yours.",
+        subject_type=SubjectType.ACCOUNT,
+    )

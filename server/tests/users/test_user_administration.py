@@ -158,3 +158,13 @@ def test_transfer_refuses_a_suspended_owner(
     response = admin_client.post(f"/users/{rep.id}/account-transfers", json=body)
 
     assert response.json()["code"] == "owner_suspended"
+
+
+def test_transfer_notifies_the_new_owner(factory: Factory, admin_client: TestClient, rep: User) -> None:
+    new_owner = factory.create_user()
+    factory.create_account(owner_user_id=rep.id)
+
+    admin_client.post(f"/users/{rep.id}/account-transfers", json={"toUserId": str(new_owner.id)})
+
+    [notification] = create_client(new_owner).get("/notifications").json()["items"]
+    assert notification["params"] == {"userName": rep.name}

@@ -1,20 +1,23 @@
 import type { Notification } from '../../features/notifications/notificationFilter';
 import { useAppNavigation } from '../../navigation';
+import type { AccountTab } from '../accounts/routes';
 
 /** Returns a function that opens the record that a notification is about, if it has one. */
 export function useOpenSubject(): (notification: Notification) => void {
   const navigation = useAppNavigation();
+  const openAccount = (accountId: unknown, tab?: AccountTab) =>
+    typeof accountId === 'string'
+      ? navigation.navigate('AccountDetail', { accountId, tab })
+      : navigation.navigate('Accounts');
+
   return ({ type, subjectType, subjectId, params }) => {
-    const accountId = subjectType === 'account' ? subjectId : params.accountId;
     switch (subjectType) {
       case 'account':
+        return openAccount(subjectId, type === 'insight' ? 'insights' : undefined);
       case 'insight':
-      case 'photo': {
-        const tab = subjectType === 'photo' ? 'shelf' : type === 'insight' ? 'insights' : undefined;
-        return typeof accountId === 'string'
-          ? navigation.navigate('AccountDetail', { accountId, tab })
-          : navigation.navigate('Insights');
-      }
+        return openAccount(params.accountId, 'insights');
+      case 'photo':
+        return openAccount(params.accountId, 'shelf');
       case 'visit':
         return subjectId && navigation.navigate('Visit', { visitId: subjectId });
       case 'objective':
