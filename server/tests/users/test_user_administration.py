@@ -160,7 +160,9 @@ def test_transfer_refuses_a_suspended_owner(
     assert response.json()["code"] == "owner_suspended"
 
 
-def test_transfer_notifies_the_new_owner(factory: Factory, admin_client: TestClient, rep: User) -> None:
+def test_transfer_notifies_the_new_owner(
+    factory: Factory, admin_client: TestClient, rep: User
+) -> None:
     new_owner = factory.create_user()
     factory.create_account(owner_user_id=rep.id)
 

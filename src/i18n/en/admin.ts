@@ -189,7 +189,10 @@ export const admin = {
     version_order: 'The latest version cannot be below the minimum.',
   },
   notifications: {
-    accounts_reassigned: { title: 'You have new accounts', body: 'The accounts of {{userName}} are now yours.' },
+    accounts_reassigned: {
+      title: 'You have new accounts',
+      body: 'The accounts of {{userName}} are now yours.',
+    },
     user_suspended: {
       title: 'User suspended',
       body: '{{userName}} was suspended for inactivity.',

@@ -194,7 +194,10 @@ export const admin: typeof english = {
     version_order: 'La última versión no puede ser menor que la mínima.',
   },
   notifications: {
-    accounts_reassigned: { title: 'Tienes cuentas nuevas', body: 'Las cuentas de {{userName}} ahora son tuyas.' },
+    accounts_reassigned: {
+      title: 'Tienes cuentas nuevas',
+      body: 'Las cuentas de {{userName}} ahora son tuyas.',
+    },
     user_suspended: {
       title: 'Usuario suspendido',
       body: 'Se suspendió a {{userName}} por inactividad.',

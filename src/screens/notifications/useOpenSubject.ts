@@ -1,6 +1,6 @@
 import type { Notification } from '../../features/notifications/notificationFilter';
 import { useAppNavigation } from '../../navigation';
-import type { AccountTab } from '../accounts/routes';
+import type { AccountTab } from '../accounts/detail/AccountTabs';
 
 /** Returns a function that opens the record that a notification is about, if it has one. */
 export function useOpenSubject(): (notification: Notification) => void {
