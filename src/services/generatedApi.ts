@@ -14,12 +14,14 @@ export const addTagTypes = [
   "media",
   "notes",
   "notifications",
+  "objectives",
   "operations",
   "orgs",
   "plans",
   "sales",
   "savedFilters",
   "shelves",
+  "surveys",
   "sync",
   "users",
   "visits",
@@ -1024,6 +1026,127 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["notifications"],
       }),
+      listObjectives: build.query<
+        ListObjectivesApiResponse,
+        ListObjectivesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/objectives`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["objectives"],
+      }),
+      createObjective: build.mutation<
+        CreateObjectiveApiResponse,
+        CreateObjectiveApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/objectives`,
+          method: "POST",
+          body: queryArg.objectiveCreate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["objectives"],
+      }),
+      updateObjective: build.mutation<
+        UpdateObjectiveApiResponse,
+        UpdateObjectiveApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/objectives/${queryArg.objectiveId}`,
+          method: "PATCH",
+          body: queryArg.objectiveUpdate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["objectives"],
+      }),
+      deleteObjective: build.mutation<
+        DeleteObjectiveApiResponse,
+        DeleteObjectiveApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/objectives/${queryArg.objectiveId}`,
+          method: "DELETE",
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["objectives"],
+      }),
+      listObjectiveProgress: build.query<
+        ListObjectiveProgressApiResponse,
+        ListObjectiveProgressApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/objective-progress`,
+          params: {
+            minEndDate: queryArg.minEndDate,
+          },
+        }),
+        providesTags: ["objectives"],
+      }),
+      listOwnerProgress: build.query<
+        ListOwnerProgressApiResponse,
+        ListOwnerProgressApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/objectives/${queryArg.objectiveId}/owners`,
+        }),
+        providesTags: ["objectives"],
+      }),
+      listAccountProgress: build.query<
+        ListAccountProgressApiResponse,
+        ListAccountProgressApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/objectives/${queryArg.objectiveId}/accounts`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            ownerUserId: queryArg.ownerUserId,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ["objectives"],
+      }),
+      listObjectiveExecutions: build.query<
+        ListObjectiveExecutionsApiResponse,
+        ListObjectiveExecutionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/objective-executions`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            accountId: queryArg.accountId,
+            visitId: queryArg.visitId,
+            callId: queryArg.callId,
+            objectiveId: queryArg.objectiveId,
+          },
+        }),
+        providesTags: ["objectives"],
+      }),
+      createObjectiveExecution: build.mutation<
+        CreateObjectiveExecutionApiResponse,
+        CreateObjectiveExecutionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/objective-executions`,
+          method: "POST",
+          body: queryArg.objectiveExecutionCreate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["objectives"],
+      }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ["operations"],
@@ -1333,6 +1456,115 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["shelves"],
+      }),
+      listSurveys: build.query<ListSurveysApiResponse, ListSurveysApiArg>({
+        query: (queryArg) => ({
+          url: `/surveys`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["surveys"],
+      }),
+      createSurvey: build.mutation<CreateSurveyApiResponse, CreateSurveyApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/surveys`,
+            method: "POST",
+            body: queryArg.surveyCreate,
+            headers: {
+              "Idempotency-Key": queryArg["Idempotency-Key"],
+            },
+          }),
+          invalidatesTags: ["surveys"],
+        },
+      ),
+      updateSurvey: build.mutation<UpdateSurveyApiResponse, UpdateSurveyApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/surveys/${queryArg.surveyId}`,
+            method: "PATCH",
+            body: queryArg.surveyUpdate,
+            headers: {
+              "Idempotency-Key": queryArg["Idempotency-Key"],
+            },
+          }),
+          invalidatesTags: ["surveys"],
+        },
+      ),
+      deleteSurvey: build.mutation<DeleteSurveyApiResponse, DeleteSurveyApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/surveys/${queryArg.surveyId}`,
+            method: "DELETE",
+            headers: {
+              "Idempotency-Key": queryArg["Idempotency-Key"],
+            },
+          }),
+          invalidatesTags: ["surveys"],
+        },
+      ),
+      getSurveyReport: build.query<
+        GetSurveyReportApiResponse,
+        GetSurveyReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/surveys/${queryArg.surveyId}/report`,
+          params: {
+            marketId: queryArg.marketId,
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+          },
+        }),
+        providesTags: ["surveys"],
+      }),
+      exportSurveyResponses: build.query<
+        ExportSurveyResponsesApiResponse,
+        ExportSurveyResponsesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/surveys/${queryArg.surveyId}/export`,
+          params: {
+            marketId: queryArg.marketId,
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+            format: queryArg.format,
+            language: queryArg.language,
+          },
+        }),
+        providesTags: ["surveys"],
+      }),
+      listSurveyResponses: build.query<
+        ListSurveyResponsesApiResponse,
+        ListSurveyResponsesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/survey-responses`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            accountId: queryArg.accountId,
+            visitId: queryArg.visitId,
+            callId: queryArg.callId,
+            surveyId: queryArg.surveyId,
+          },
+        }),
+        providesTags: ["surveys"],
+      }),
+      createSurveyResponse: build.mutation<
+        CreateSurveyResponseApiResponse,
+        CreateSurveyResponseApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/survey-responses`,
+          method: "POST",
+          body: queryArg.surveyResponseCreate,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["surveys"],
       }),
       listChanges: build.query<ListChangesApiResponse, ListChangesApiArg>({
         query: (queryArg) => ({
@@ -2039,6 +2271,65 @@ export type MarkNotificationsReadApiArg = {
   "Idempotency-Key"?: string | null;
   notificationSelection: NotificationSelection;
 };
+export type ListObjectivesApiResponse =
+  /** status 200 Successful Response */ PageObjectiveRead;
+export type ListObjectivesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateObjectiveApiResponse =
+  /** status 201 Successful Response */ ObjectiveRead;
+export type CreateObjectiveApiArg = {
+  "Idempotency-Key"?: string | null;
+  objectiveCreate: ObjectiveCreate;
+};
+export type UpdateObjectiveApiResponse =
+  /** status 200 Successful Response */ ObjectiveRead;
+export type UpdateObjectiveApiArg = {
+  objectiveId: string;
+  "Idempotency-Key"?: string | null;
+  objectiveUpdate: ObjectiveUpdate;
+};
+export type DeleteObjectiveApiResponse = unknown;
+export type DeleteObjectiveApiArg = {
+  objectiveId: string;
+  "Idempotency-Key"?: string | null;
+};
+export type ListObjectiveProgressApiResponse =
+  /** status 200 Successful Response */ ObjectiveProgressList;
+export type ListObjectiveProgressApiArg = {
+  minEndDate?: string | null;
+};
+export type ListOwnerProgressApiResponse =
+  /** status 200 Successful Response */ OwnerProgressList;
+export type ListOwnerProgressApiArg = {
+  objectiveId: string;
+};
+export type ListAccountProgressApiResponse =
+  /** status 200 Successful Response */ PageAccountProgress;
+export type ListAccountProgressApiArg = {
+  objectiveId: string;
+  cursor?: string | null;
+  limit?: number;
+  ownerUserId?: string | null;
+  status?: ("open" | "done" | "failed") | null;
+};
+export type ListObjectiveExecutionsApiResponse =
+  /** status 200 Successful Response */ PageObjectiveExecutionRead;
+export type ListObjectiveExecutionsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  accountId?: string | null;
+  visitId?: string | null;
+  callId?: string | null;
+  objectiveId?: string | null;
+};
+export type CreateObjectiveExecutionApiResponse =
+  /** status 201 Successful Response */ ObjectiveExecutionRead;
+export type CreateObjectiveExecutionApiArg = {
+  "Idempotency-Key"?: string | null;
+  objectiveExecutionCreate: ObjectiveExecutionCreate;
+};
 export type GetHealthApiResponse =
   /** status 200 Successful Response */ HealthRead;
 export type GetHealthApiArg = void;
@@ -2209,6 +2500,63 @@ export type GetProductReferenceImageApiArg = {
 export type DeleteProductReferenceApiResponse = unknown;
 export type DeleteProductReferenceApiArg = {
   referenceId: string;
+};
+export type ListSurveysApiResponse =
+  /** status 200 Successful Response */ PageSurveyRead;
+export type ListSurveysApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateSurveyApiResponse =
+  /** status 201 Successful Response */ SurveyRead;
+export type CreateSurveyApiArg = {
+  "Idempotency-Key"?: string | null;
+  surveyCreate: SurveyCreate;
+};
+export type UpdateSurveyApiResponse =
+  /** status 200 Successful Response */ SurveyRead;
+export type UpdateSurveyApiArg = {
+  surveyId: string;
+  "Idempotency-Key"?: string | null;
+  surveyUpdate: SurveyUpdate;
+};
+export type DeleteSurveyApiResponse = unknown;
+export type DeleteSurveyApiArg = {
+  surveyId: string;
+  "Idempotency-Key"?: string | null;
+};
+export type GetSurveyReportApiResponse =
+  /** status 200 Successful Response */ SurveyReport;
+export type GetSurveyReportApiArg = {
+  surveyId: string;
+  marketId?: string | null;
+  startDate?: string | null;
+  endDate?: string | null;
+};
+export type ExportSurveyResponsesApiResponse = unknown;
+export type ExportSurveyResponsesApiArg = {
+  surveyId: string;
+  marketId?: string | null;
+  startDate?: string | null;
+  endDate?: string | null;
+  format: ExportFormat;
+  language?: Language;
+};
+export type ListSurveyResponsesApiResponse =
+  /** status 200 Successful Response */ PageSurveyResponseRead;
+export type ListSurveyResponsesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  accountId?: string | null;
+  visitId?: string | null;
+  callId?: string | null;
+  surveyId?: string | null;
+};
+export type CreateSurveyResponseApiResponse =
+  /** status 201 Successful Response */ SurveyResponseRead;
+export type CreateSurveyResponseApiArg = {
+  "Idempotency-Key"?: string | null;
+  surveyResponseCreate: SurveyResponseCreate;
 };
 export type ListChangesApiResponse =
   /** status 200 Successful Response */ ChangesPage;
@@ -3425,6 +3773,106 @@ export type PageNotificationRead = {
 export type NotificationSelection = {
   ids: string[];
 };
+export type EvidenceType = "photo" | "yes_no" | "number";
+export type ObjectiveRead = {
+  id: string;
+  title: string;
+  description: string;
+  supplierId: string | null;
+  marketIds: string[];
+  evidence: EvidenceType;
+  target: number | null;
+  startDate: string;
+  endDate: string;
+};
+export type PageObjectiveRead = {
+  items: ObjectiveRead[];
+  nextCursor: string | null;
+};
+export type ObjectiveCreate = {
+  id?: string;
+  title: string;
+  description?: string;
+  supplierId?: string | null;
+  /** Empty means every market. */
+  marketIds?: string[];
+  evidence: EvidenceType;
+  /** The number to reach at one account; for number evidence only. */
+  target?: number | null;
+  startDate: string;
+  /** Inclusive, in each market's time zone. */
+  endDate: string;
+};
+export type ObjectiveUpdate = {
+  title?: string | null;
+  description?: string | null;
+  supplierId?: string | null;
+  marketIds?: string[] | null;
+  target?: number | null;
+  startDate?: string | null;
+  endDate?: string | null;
+};
+export type ObjectiveProgress = {
+  accountCount: number;
+  doneCount: number;
+  failedCount: number;
+  objectiveId: string;
+};
+export type ObjectiveProgressList = {
+  items: ObjectiveProgress[];
+};
+export type OwnerProgress = {
+  accountCount: number;
+  doneCount: number;
+  failedCount: number;
+  ownerUserId: string | null;
+};
+export type OwnerProgressList = {
+  items: OwnerProgress[];
+};
+export type ExecutionStatus = "done" | "failed";
+export type ObjectiveExecutionRead = {
+  id: string;
+  accountId: string;
+  userId: string;
+  visitId: string | null;
+  callId: string | null;
+  objectiveId: string;
+  status: ExecutionStatus;
+  value: string | null;
+  photoId: string | null;
+  reason: string | null;
+  executedAt: string;
+};
+export type AccountProgress = {
+  id: string;
+  name: string;
+  ownerUserId: string | null;
+  execution: ObjectiveExecutionRead | null;
+};
+export type PageAccountProgress = {
+  items: AccountProgress[];
+  nextCursor: string | null;
+};
+export type PageObjectiveExecutionRead = {
+  items: ObjectiveExecutionRead[];
+  nextCursor: string | null;
+};
+export type ObjectiveExecutionCreate = {
+  id?: string;
+  accountId: string;
+  visitId?: string | null;
+  callId?: string | null;
+  objectiveId: string;
+  status: ExecutionStatus;
+  /** `yes` or `no`, or a decimal number. */
+  value?: string | null;
+  photoId?: string | null;
+  /** Required when failed. */
+  reason?: string | null;
+  /** The capture time. */
+  executedAt?: string;
+};
 export type HealthRead = {
   status: "ok";
 };
@@ -3634,6 +4082,129 @@ export type PackShotCreate = {
   productId: string;
   file: Blob;
 };
+export type QuestionType =
+  "single_choice" | "multi_choice" | "number" | "text" | "photo";
+export type Question = {
+  id: string;
+  type: QuestionType;
+  text: string;
+  options: string[];
+  required: boolean;
+};
+export type SurveyVersionRead = {
+  version: number;
+  questions: Question[];
+};
+export type SurveyRead = {
+  id: string;
+  title: string;
+  marketIds: string[];
+  questions: Question[];
+  version: number;
+  active: boolean;
+  repeatIntervalDays: number | null;
+  /** Every version, oldest first. */
+  versions: SurveyVersionRead[];
+};
+export type PageSurveyRead = {
+  items: SurveyRead[];
+  nextCursor: string | null;
+};
+export type QuestionInput = {
+  /** Keep it across edits, so that the report merges them. */
+  id?: string;
+  type: QuestionType;
+  text: string;
+  options?: string[];
+  required?: boolean;
+};
+export type SurveyCreate = {
+  id?: string;
+  title: string;
+  /** Empty means every market. */
+  marketIds?: string[];
+  questions: QuestionInput[];
+  active?: boolean;
+  repeatIntervalDays?: number | null;
+};
+export type SurveyUpdate = {
+  title?: string | null;
+  marketIds?: string[] | null;
+  questions?: QuestionInput[] | null;
+  active?: boolean | null;
+  repeatIntervalDays?: number | null;
+};
+export type OptionCount = {
+  option: string;
+  count: number;
+};
+export type NumberSummary = {
+  minimum: number;
+  median: number;
+  mean: number;
+  maximum: number;
+};
+export type RecentAnswer = {
+  responseId: string;
+  accountId: string;
+  accountName: string;
+  submittedAt: string;
+  /** The text, or the photo's id. */
+  value: string;
+};
+export type QuestionBreakdown = {
+  question: Question;
+  /** The question is not in the current version. */
+  isRemoved: boolean;
+  answerCount: number;
+  optionCounts: OptionCount[];
+  numberSummary: NumberSummary | null;
+  recentAnswers: RecentAnswer[];
+};
+export type SurveyReport = {
+  responseCount: number;
+  repCount: number;
+  /** Accounts with a matching response. */
+  accountCount: number;
+  /** Active accounts in the survey's markets. */
+  eligibleAccountCount: number;
+  lastSubmittedAt: string | null;
+  questions: QuestionBreakdown[];
+};
+export type ResponseStatus = "draft" | "submitted";
+export type SurveyResponseRead = {
+  id: string;
+  accountId: string;
+  userId: string;
+  visitId: string | null;
+  callId: string | null;
+  surveyId: string;
+  surveyVersion: number;
+  status: ResponseStatus;
+  answers: {
+    [key: string]: string | number | string[];
+  };
+  submittedAt: string;
+};
+export type PageSurveyResponseRead = {
+  items: SurveyResponseRead[];
+  nextCursor: string | null;
+};
+export type SurveyResponseCreate = {
+  id?: string;
+  accountId: string;
+  visitId?: string | null;
+  callId?: string | null;
+  surveyId: string;
+  /** The version that was answered. */
+  surveyVersion: number;
+  /** By question id. A blank answer is dropped. */
+  answers: {
+    [key: string]: string | number | string[];
+  };
+  /** The capture time. */
+  submittedAt?: string;
+};
 export type VisitRead = {
   id: string;
   accountId: string;
@@ -3659,12 +4230,16 @@ export type ChangedRecords = {
   presentationLogs: PresentationLogRead[];
   notes: NoteRead[];
   notifications: NotificationRead[];
+  objectives: ObjectiveRead[];
+  objectiveExecutions: ObjectiveExecutionRead[];
   orgs: OrgRead[];
   markets: MarketRead[];
   plannedVisits: PlannedVisitRead[];
   dayNotes: DayNoteRead[];
   savedFilters: SavedFilterRead[];
   shelfPhotos: ShelfPhotoRead[];
+  surveys: SurveyRead[];
+  surveyResponses: SurveyResponseRead[];
   users: UserRead[];
   visits: VisitRead[];
 };
@@ -3680,12 +4255,16 @@ export type CollectionName =
   | "presentationLogs"
   | "notes"
   | "notifications"
+  | "objectives"
+  | "objectiveExecutions"
   | "orgs"
   | "markets"
   | "plannedVisits"
   | "dayNotes"
   | "savedFilters"
   | "shelfPhotos"
+  | "surveys"
+  | "surveyResponses"
   | "users"
   | "visits";
 export type Deletion = {
@@ -3834,6 +4413,15 @@ export const {
   useDeleteNoteMutation,
   useListNotificationsQuery,
   useMarkNotificationsReadMutation,
+  useListObjectivesQuery,
+  useCreateObjectiveMutation,
+  useUpdateObjectiveMutation,
+  useDeleteObjectiveMutation,
+  useListObjectiveProgressQuery,
+  useListOwnerProgressQuery,
+  useListAccountProgressQuery,
+  useListObjectiveExecutionsQuery,
+  useCreateObjectiveExecutionMutation,
   useGetHealthQuery,
   useGetConfigQuery,
   useListMarketsQuery,
@@ -3863,6 +4451,14 @@ export const {
   useCreatePackShotMutation,
   useGetProductReferenceImageQuery,
   useDeleteProductReferenceMutation,
+  useListSurveysQuery,
+  useCreateSurveyMutation,
+  useUpdateSurveyMutation,
+  useDeleteSurveyMutation,
+  useGetSurveyReportQuery,
+  useExportSurveyResponsesQuery,
+  useListSurveyResponsesQuery,
+  useCreateSurveyResponseMutation,
   useListChangesQuery,
   useGetMeQuery,
   useUpdateMeMutation,

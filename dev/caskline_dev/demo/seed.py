@@ -16,9 +16,11 @@ from caskline_dev.demo.context import Demo
 from caskline_dev.demo.documents import seed_documents
 from caskline_dev.demo.insights import seed_insights
 from caskline_dev.demo.notifications import seed_notifications
+from caskline_dev.demo.objectives import seed_objectives
 from caskline_dev.demo.plans import seed_plans
 from caskline_dev.demo.sales import seed_sales
 from caskline_dev.demo.shelves import seed_shelves
+from caskline_dev.demo.surveys import seed_surveys
 from caskline_dev.demo.team import seed_empty_org, seed_team
 from caskline_dev.demo.visits import seed_visits
 
@@ -32,6 +34,8 @@ STEPS: list[Callable[[Demo], None]] = [
     seed_plans,
     seed_calls,
     seed_documents,
+    seed_objectives,
+    seed_surveys,
     seed_notifications,
     seed_admin,
     # Last, because it reads sales, visits, shelf photos and objectives.

@@ -34,6 +34,11 @@ class Objective(ChangeTracked, Timestamped, OrgRecord):
     start_date: Mapped[date]
     # Inclusive, in the market's time zone.
     end_date: Mapped[date]
+    # An execution captured before this instant is exempt from the edited dates, markets and target.
+    edited_at: Mapped[datetime | None]
+
+    def applies_to_market(self, market_id: UUID) -> bool:
+        return not self.market_ids or market_id in self.market_ids
 
 
 class ObjectiveExecution(ChangeTracked, AccountRecord):
@@ -50,8 +55,9 @@ class ObjectiveExecution(ChangeTracked, AccountRecord):
     visit_id: Mapped[UUID | None] = mapped_column(ForeignKey("visits.id"), index=True)
     call_id: Mapped[UUID | None] = mapped_column(ForeignKey("phone_calls.id"), index=True)
     status: Mapped[ExecutionStatus]
+    # "yes" or "no", or a decimal number, by the objective's evidence type.
     value: Mapped[str | None]
-    # An EvidencePhoto id. Not a foreign key, because the upload can arrive after this row.
+    # An EvidencePhoto id.
     photo_id: Mapped[UUID | None]
     reason: Mapped[str | None]
     executed_at: Mapped[datetime]

@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from caskline.accounts.models import AccountRecord
 from caskline.core.models import (
@@ -14,6 +14,18 @@ from caskline.core.models import (
     Timestamped,
     build_change_index,
 )
+
+
+class QuestionType(StrEnum):
+    SINGLE_CHOICE = "single_choice"
+    MULTI_CHOICE = "multi_choice"
+    NUMBER = "number"
+    TEXT = "text"
+    PHOTO = "photo"
+
+    @property
+    def has_options(self) -> bool:
+        return self in (QuestionType.SINGLE_CHOICE, QuestionType.MULTI_CHOICE)
 
 
 class ResponseStatus(StrEnum):
@@ -33,6 +45,10 @@ class Survey(ChangeTracked, Timestamped, OrgRecord):
     version: Mapped[int] = mapped_column(default=1)
     active: Mapped[bool] = mapped_column(default=True)
     repeat_interval_days: Mapped[int | None]
+
+    versions: Mapped[list["SurveyVersion"]] = relationship(
+        order_by="SurveyVersion.version", passive_deletes="all"
+    )
 
 
 class SurveyVersion(Base):

@@ -1,0 +1,4 @@
+from caskline.core.nightly import register_nightly_job
+from caskline.objectives.notifications import notify_objective_dates
+
+register_nightly_job(notify_objective_dates)
