@@ -50,3 +50,4 @@ export * from './Table';
 export * from './Tabs';
 export * from './Tag';
 export * from './Text';
+export * from './VirtualList';

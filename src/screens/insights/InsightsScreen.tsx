@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import {
   Screen,
   SkeletonList,
   useRefreshControl,
+  VirtualList,
 } from '../../components';
 import {
   useListInsightPagesInfiniteQuery,
@@ -83,7 +83,7 @@ export function InsightsScreen() {
           }
         >
           {({ pages }) => (
-            <FlashList
+            <VirtualList
               data={pages.flatMap(page => page.items)}
               keyExtractor={insight => insight.id}
               numColumns={isMedium ? 2 : 1}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import moment from 'moment';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import {
   Screen,
   Text,
   useRefreshControl,
+  VirtualList,
 } from '../../components';
 import {
   filterNotifications,
@@ -76,7 +76,7 @@ export function NotificationsScreen() {
         </View>
       )}
       {rows.length > 0 ? (
-        <FlashList
+        <VirtualList
           data={rows}
           keyExtractor={notification => notification.id}
           refreshControl={refreshControl}

@@ -1,9 +1,15 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FAB_CLEARANCE, SwipeRow, useRefreshControl, type SwipeAction } from '../../../components';
+import {
+  FAB_CLEARANCE,
+  SwipeRow,
+  useRefreshControl,
+  type SwipeAction,
+  VirtualList,
+  type VirtualListRef,
+} from '../../../components';
 import type { Account } from '../../../features/accounts/types';
 import type { VisitStatusContext } from '../../../features/accounts/visitStatus';
 import { useSyncRefresh } from '../../../hooks';
@@ -33,7 +39,7 @@ export function AccountList({ accounts, searchKey, selectedId, ...rowProps }: Ac
   const navigation = useAppNavigation();
   const toggleArchived = useToggleArchived();
   const refreshControl = useRefreshControl(useSyncRefresh());
-  const listRef = useRef<FlashListRef<Account>>(null);
+  const listRef = useRef<VirtualListRef<Account>>(null);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
 
   const getSwipeActions = (account: Account): SwipeAction[] => [
@@ -53,7 +59,7 @@ export function AccountList({ accounts, searchKey, selectedId, ...rowProps }: Ac
   ];
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={accounts}
       keyExtractor={account => account.id}

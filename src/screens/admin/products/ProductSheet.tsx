@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { FormSelectField, FormTextField } from '../../../components';
 import { CATEGORIES, productSchema } from '../../../features/admin/adminSchemas';
 import { pickChangedFields } from '../../../features/admin/listRows';
+import { useRecordOptions } from '../../../hooks';
 import {
   useCreateProductMutation,
   useUpdateProductMutation,
@@ -11,15 +12,12 @@ import {
 } from '../../../services/generatedApi';
 import { FormSheet } from '../components/FormSheet';
 import { useAdminForm } from '../useAdminForm';
-import { useSortedRecords } from '../useSortedRecords';
 
 export function ProductSheet({ product, onClose }: { product?: ProductRead; onClose(): void }) {
   const { t } = useTranslation();
   const [createProduct] = useCreateProductMutation();
   const [updateProduct] = useUpdateProductMutation();
-  const supplierOptions = useSortedRecords('suppliers')
-    .filter(({ id, active }) => active || id === product?.supplierId)
-    .map(({ id, name }) => ({ value: id, label: name }));
+  const supplierOptions = useRecordOptions('suppliers', [product?.supplierId ?? null]);
   const { control, status } = useAdminForm({
     schema: productSchema,
     defaultValues: {

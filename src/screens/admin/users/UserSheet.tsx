@@ -8,7 +8,7 @@ import {
 } from '../../../components';
 import { ROLES, userSchema } from '../../../features/admin/adminSchemas';
 import { pickChangedFields } from '../../../features/admin/listRows';
-import { useCurrentUser } from '../../../hooks';
+import { useCurrentUser, useRecordOptions } from '../../../hooks';
 import { hasAccess } from '../../../navigation';
 import {
   useInviteUserMutation,
@@ -17,16 +17,13 @@ import {
 } from '../../../services/generatedApi';
 import { FormSheet } from '../components/FormSheet';
 import { useAdminForm } from '../useAdminForm';
-import { useSortedRecords } from '../useSortedRecords';
 
 export function UserSheet({ user, onClose }: { user?: UserRead; onClose(): void }) {
   const { t } = useTranslation();
   const { language } = useCurrentUser();
   const [inviteUser] = useInviteUserMutation();
   const [updateUser] = useUpdateUserMutation();
-  const marketOptions = useSortedRecords('markets')
-    .filter(({ id, active }) => active || user?.marketIds.includes(id))
-    .map(({ id, name }) => ({ value: id, label: name }));
+  const marketOptions = useRecordOptions('markets', user?.marketIds);
   const { control, status, watch } = useAdminForm({
     schema: userSchema,
     defaultValues: {
