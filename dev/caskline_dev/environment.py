@@ -15,6 +15,7 @@ DEFAULTS = {
     "MEDIA_DIRECTORY": str(REPOSITORY_DIRECTORY / ".data" / "media"),
     "MAIL_DIRECTORY": str(REPOSITORY_DIRECTORY / ".data" / "mail"),
     "DASHBOARD_DIRECTORY": str(REPOSITORY_DIRECTORY / "out" / "dashboard"),
+    "LOG_FORMAT": "text",
     "SMTP_HOST": "127.0.0.1",
     "SMTP_PORT": "8002",
     "SMTP_SECURITY": "none",

@@ -9,7 +9,10 @@ from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from caskline.auth.uploads import UploadAuthenticationMiddleware
 from caskline.core.error_handlers import ErrorResponse, install_error_handlers
+from caskline.core.logs import configure_logging
+from caskline.core.middleware import RequestContextMiddleware, install_cors
 from caskline.core.settings import get_settings
 from caskline.domains import import_domain_modules, import_models
 
@@ -22,8 +25,9 @@ def build_operation_id(route: APIRoute) -> str:
 
 
 @asynccontextmanager
-async def require_settings(_app: FastAPI) -> AsyncIterator[None]:
-    get_settings()
+async def apply_settings(_app: FastAPI) -> AsyncIterator[None]:
+    if get_settings().log_format == "json":
+        configure_logging()
     yield
 
 
@@ -32,14 +36,17 @@ def create_app() -> FastAPI:
     api = FastAPI(
         title="Caskline API",
         version=version("caskline"),
-        lifespan=require_settings,
+        lifespan=apply_settings,
         generate_unique_id_function=build_operation_id,
         responses={"4XX": {"model": ErrorResponse, "description": "The request was rejected"}},
         docs=None,
     )
     # FastAPI's own max_body_size would wrap the error middleware and answer in plain text.
     api.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)
+    api.add_middleware(UploadAuthenticationMiddleware)
     install_error_handlers(api)
+    install_cors(api)
+    api.add_middleware(RequestContextMiddleware)
     for module in import_domain_modules("router"):
         api.include_router(module.router)
     return api

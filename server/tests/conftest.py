@@ -37,6 +37,7 @@ def pytest_configure(config: pytest.Config) -> None:
         DATABASE_URL=database_url.render_as_string(hide_password=False),
         MEDIA_DIRECTORY=media_directory.name,
         REDIS_URL="memory://",
+        S3_BUCKET="",
     )
     password_context.update(bcrypt_sha256__rounds=4)
 

@@ -19,11 +19,15 @@ from caskline.orgs.service import get_market
 from caskline.users.service import get_user
 
 MAX_ACCOUNTS_PER_ORG = 100_000
+CAPACITY_LOCK_TIMEOUT = "3s"
 DUPLICATE_CONSTRAINT_NAME = "uq_accounts_org_id_duplicate_key"
 
 
 def create_account(session: Session, scope: Scope, body: AccountCreate) -> Account:
     require_references(session, scope, body)
+    # An import holds the capacity lock until it commits. The timeout answers 503, which the app
+    # retries, instead of occupying a pool connection for that long.
+    session.execute(select(func.set_config("lock_timeout", CAPACITY_LOCK_TIMEOUT, True)))
     require_account_capacity(session, scope.org_id, additional_count=1)
     account = Account(org_id=scope.org_id, **body.model_dump())
     if "owner_user_id" not in body.model_fields_set and not scope.is_manager:
@@ -74,6 +78,11 @@ def transfer_ownership(session: Session, from_user_id: UUID, to_user_id: UUID) -
 
 
 def require_account_capacity(session: Session, org_id: UUID, additional_count: int) -> None:
+    """Holds a lock until the transaction ends, so that concurrent writers cannot both pass."""
+    if additional_count == 0:
+        return
+    lock_key = func.hashtextextended(f"account-capacity:{org_id}", 0)
+    session.execute(select(func.pg_advisory_xact_lock(lock_key)))
     account_count = session.execute(
         select(func.count()).where(Account.org_id == org_id)
     ).scalar_one()

@@ -1,6 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
@@ -50,6 +50,16 @@ class LinkToken(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     purpose: Mapped[LinkPurpose]
     expires_at: Mapped[datetime]
+
+
+class LinkRequest(Timestamped, Base):
+    """A link that has yet to be e-mailed. The address need not belong to a user."""
+
+    __tablename__ = "link_requests"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    email: Mapped[str] = mapped_column(index=True)
+    retry_at: Mapped[datetime]
 
 
 class RateLimitWindow(Base):

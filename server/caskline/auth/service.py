@@ -5,6 +5,7 @@ from sqlalchemy.orm import Session
 from caskline.auth import rate_limits
 from caskline.auth.links import redeem_link, revoke_links
 from caskline.auth.models import AuthSession, LinkPurpose
+from caskline.auth.outbox import request_link
 from caskline.auth.passwords import hash_password, verify_password
 from caskline.auth.schemas import (
     InvitationAcceptance,
@@ -15,11 +16,8 @@ from caskline.auth.schemas import (
 from caskline.auth.sessions import revoke_sessions
 from caskline.auth.tokens import TokenClaims
 from caskline.core.errors import ForbiddenError, InvalidInputError, UnauthorizedError
-from caskline.core.jobs import enqueue_job
 from caskline.users.models import User, UserStatus
 from caskline.users.service import find_user_by_email
-
-SEND_LINK_TASK = "auth.send_link"
 
 
 def reject_suspended_user(user: User) -> None:
@@ -63,7 +61,7 @@ def set_password(session: Session, user: User, password: str) -> None:
 def send_invitation(session: Session, user: User) -> None:
     """E-mail an invited user a new link after the transaction commits."""
     revoke_links(session, user.id)
-    enqueue_job(session, SEND_LINK_TASK, user.email)
+    request_link(session, user.email)
 
 
 def accept_invitation(session: Session, acceptance: InvitationAcceptance) -> User:
@@ -79,7 +77,7 @@ def request_password_reset(session: Session, email: str, ip_address: str) -> Non
     """The worker looks the user up, so the response is the same for every address."""
     rate_limits.RESET_REQUESTS_PER_IP.consume(session, ip_address)
     rate_limits.RESET_REQUESTS_PER_EMAIL.consume(session, email)
-    enqueue_job(session, SEND_LINK_TASK, email)
+    request_link(session, email)
 
 
 def reset_password(session: Session, confirmation: PasswordResetConfirmation) -> User:

@@ -1,12 +1,10 @@
 from datetime import timedelta
 
-from fastapi_mail.errors import ConnectionErrors
-
+from caskline.auth import outbox
 from caskline.auth.emails import EMAIL_TEMPLATES
 from caskline.auth.links import create_link, delete_expired_links
 from caskline.auth.models import LinkPurpose
 from caskline.auth.rate_limits import delete_expired_windows
-from caskline.auth.service import SEND_LINK_TASK
 from caskline.auth.sessions import delete_expired_sessions
 from caskline.auth.suspension import suspend_inactive_users
 from caskline.core.database import begin_transaction
@@ -23,9 +21,20 @@ PURPOSE_BY_STATUS = {
 }
 
 
-@celery_app.task(
-    name=SEND_LINK_TASK, autoretry_for=(ConnectionErrors,), retry_backoff=10, max_retries=8
-)
+@celery_app.task(name=outbox.SEND_LINK_TASK)
+def send_requested_link(email: str) -> None:
+    """A failure rolls back the removal of the request, which `retry_link_requests` then finds."""
+    with begin_transaction() as session:
+        if outbox.take_requests(session, email):
+            send_link(email)
+
+
+@celery_app.task(name="auth.retry_link_requests")
+def retry_link_requests() -> None:
+    with begin_transaction() as session:
+        outbox.retry_due_requests(session)
+
+
 def send_link(email: str) -> None:
     """Send an invited user an invitation, and an active user a password reset.
 
@@ -49,6 +58,7 @@ def delete_expired_rate_limits() -> None:
         delete_expired_windows(session)
 
 
+schedule_task("auth.retry_link_requests", timedelta(seconds=30))
 schedule_task("auth.delete_expired_rate_limits", timedelta(hours=1))
 register_nightly_job(suspend_inactive_users)
 register_nightly_job(delete_expired_sessions)

@@ -20,7 +20,9 @@ from caskline.core.errors import (
     InvalidInputError,
     PayloadTooLargeError,
     ServiceUnavailableError,
+    StorageUnavailableError,
 )
+from caskline.core.middleware import build_default_headers
 from caskline.core.schemas import ResponseSchema
 
 logger = logging.getLogger(__name__)
@@ -45,6 +47,8 @@ def build_error_response(error: ApiError, status_code: int | None = None) -> JSO
 
 
 async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+    if isinstance(error, StorageUnavailableError):
+        logger.error("Storage operation failed", exc_info=error)
     return build_error_response(error)
 
 
@@ -60,6 +64,10 @@ async def handle_validation_error(_request: Request, error: RequestValidationErr
 
 
 async def handle_http_exception(_request: Request, error: HTTPException) -> JSONResponse:
+    # FastAPI reports a failure to buffer an upload as 400, after which the app would not retry.
+    if isinstance(error.__cause__, OSError):
+        logger.error("Could not buffer an upload", exc_info=error.__cause__)
+        return build_error_response(StorageUnavailableError("The upload could not be buffered"))
     if error.status_code == PayloadTooLargeError.status_code:
         return build_error_response(PayloadTooLargeError(str(error.detail)))
     api_error = ApiError(str(error.detail), code=HTTPStatus(error.status_code).name.lower())
@@ -86,7 +94,10 @@ async def handle_database_outage(_request: Request, error: Exception) -> JSONRes
 
 
 async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
-    return build_error_response(ApiError("Internal server error", code="internal_error"), 500)
+    error = ApiError("Internal server error", code="internal_error")
+    # Starlette sends this response from outside every middleware.
+    error.headers = build_default_headers()
+    return build_error_response(error, 500)
 
 
 class BodyLimitErrorMiddleware:

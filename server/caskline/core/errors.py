@@ -74,3 +74,9 @@ class RateLimitedError(ApiError):
 class ServiceUnavailableError(ApiError):
     status_code = 503
     default_code = "unavailable"
+
+
+class StorageUnavailableError(ServiceUnavailableError):
+    """The disk is full or the object store is unreachable, so the request can be retried."""
+
+    default_code = "storage_unavailable"

@@ -2,35 +2,48 @@
 
 import logging
 from datetime import timedelta
+from typing import Any
 from uuid import UUID
 
-from celery import Celery
+from celery import Celery, Task, signals
 from celery.schedules import crontab
 from kombu.exceptions import OperationalError as BrokerError
 from sqlalchemy import event
 from sqlalchemy.orm import Session, SessionTransaction
 
+from caskline.core.logs import JsonFormatter, current_request_id
 from caskline.core.settings import get_settings
 
 logger = logging.getLogger(__name__)
 
 PENDING_JOBS_KEY = "pending_jobs"
+REQUEST_ID_HEADER = "request_id"
+# Without timeouts, a Redis that has stopped answering would block each request that enqueues.
+REDIS_TRANSPORT_OPTIONS = {"socket_connect_timeout": 2, "socket_timeout": 2}
 
 beat_schedule: dict[str, dict[str, object]] = {}
 
-celery_app = Celery("caskline")
-celery_app.add_defaults(
-    lambda: {
+
+def build_celery_config() -> dict[str, object]:
+    broker_url = get_settings().broker_url
+    return {
         "beat_schedule": beat_schedule,
-        "broker_url": get_settings().broker_url,
+        "broker_url": broker_url,
+        "broker_transport_options": REDIS_TRANSPORT_OPTIONS
+        if broker_url.startswith("redis")
+        else {},
         "broker_connection_retry_on_startup": True,
         "broker_connection_max_retries": None,
         "task_acks_late": True,
         "task_ignore_result": True,
+        "task_publish_retry_policy": {"max_retries": 1, "interval_start": 0},
         "worker_prefetch_multiplier": 1,
         "timezone": "UTC",
     }
-)
+
+
+celery_app = Celery("caskline")
+celery_app.add_defaults(build_celery_config)
 
 
 def schedule_task(task_name: str, schedule: timedelta | crontab) -> None:
@@ -64,3 +77,22 @@ def send_pending_jobs(session: Session) -> None:
 def discard_pending_jobs(session: Session, transaction: SessionTransaction) -> None:
     if transaction.parent is None:
         session.info.pop(PENDING_JOBS_KEY, None)
+
+
+@signals.before_task_publish.connect
+def attach_request_id(headers: dict[str, object], **_details: object) -> None:
+    headers[REQUEST_ID_HEADER] = current_request_id.get()
+
+
+@signals.task_prerun.connect
+def restore_request_id(task: "Task[Any, Any]", **_details: object) -> None:
+    """Give a task's log lines the id of the request that enqueued it."""
+    current_request_id.set(task.request.get(REQUEST_ID_HEADER))
+
+
+@signals.after_setup_logger.connect
+@signals.after_setup_task_logger.connect
+def apply_log_format(logger: logging.Logger, **_details: object) -> None:
+    if get_settings().log_format == "json":
+        for handler in logger.handlers:
+            handler.setFormatter(JsonFormatter())

@@ -3,6 +3,7 @@
 import asyncio
 
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
+from fastapi_mail.connection import Connection
 from pydantic import NameEmail
 
 from caskline.core.settings import get_settings
@@ -10,9 +11,9 @@ from caskline.core.settings import get_settings
 SMTP_TIMEOUT_SECONDS = 20
 
 
-def send_mail(recipient: str, subject: str, text: str) -> None:
+def build_connection_config() -> ConnectionConfig:
     settings = get_settings()
-    connection = ConnectionConfig(
+    return ConnectionConfig(
         MAIL_SERVER=settings.smtp_host,
         MAIL_PORT=settings.smtp_port,
         MAIL_STARTTLS=settings.smtp_security == "starttls",
@@ -24,7 +25,16 @@ def send_mail(recipient: str, subject: str, text: str) -> None:
         MAIL_FROM_NAME="Caskline",
         TIMEOUT=SMTP_TIMEOUT_SECONDS,
     )
+
+
+async def check_mail_server() -> None:
+    """Connect and log in without sending a message."""
+    async with Connection(build_connection_config()):
+        pass
+
+
+def send_mail(recipient: str, subject: str, text: str) -> None:
     message = MessageSchema(
         recipients=[NameEmail("", recipient)], subject=subject, body=text, subtype=MessageType.plain
     )
-    asyncio.run(FastMail(connection).send_message(message))
+    asyncio.run(FastMail(build_connection_config()).send_message(message))

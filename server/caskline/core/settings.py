@@ -2,12 +2,14 @@
 
 from functools import cache
 from pathlib import Path
-from typing import Literal, TypeVar
+from typing import Annotated, Literal, Self, TypeVar
 
-from pydantic import Field, SecretStr, ValidationError
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import Field, SecretStr, ValidationError, field_validator, model_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 from caskline.core.schemas import VERSION_PATTERN
+
+Origin = Annotated[str, Field(pattern=r"^https?://[^/*\s]+$")]
 
 
 class ConfigurationError(Exception):
@@ -22,13 +24,33 @@ class DatabaseSettings(BaseSettings):
     database_url: str
 
 
+class CorsSettings(BaseSettings):
+    """Has no required variable, because it is read when the application is imported."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
+    cors_origins: Annotated[list[Origin], NoDecode] = Field(default_factory=list)
+
+    @field_validator("cors_origins", mode="before")
+    @classmethod
+    def split_origins(cls, value: str | list[str]) -> list[str]:
+        return value.replace(",", " ").split() if isinstance(value, str) else value
+
+
 class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     broker_url: str = Field(validation_alias="REDIS_URL")
-    media_directory: Path
     dashboard_directory: Path
     web_url: str
     api_url: str
+    log_format: Literal["json", "text"] = "json"
+
+    media_directory: Path | None = None
+    s3_bucket: str | None = None
+    s3_endpoint_url: str | None = None
+    s3_region: str = "us-east-1"
+    s3_access_key_id: str | None = None
+    s3_secret_access_key: SecretStr | None = None
 
     smtp_host: str
     smtp_port: int = 587
@@ -41,6 +63,14 @@ class Settings(DatabaseSettings):
     latest_version: str = Field(default="1.0.0", pattern=VERSION_PATTERN)
     ios_store_url: str | None = None
     android_store_url: str | None = None
+
+    @model_validator(mode="after")
+    def require_media_storage(self) -> Self:
+        if self.media_directory is None and self.s3_bucket is None:
+            raise ConfigurationError("Set the environment variable MEDIA_DIRECTORY or S3_BUCKET")
+        if (self.s3_access_key_id is None) != (self.s3_secret_access_key is None):
+            raise ConfigurationError("Set S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY together")
+        return self
 
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)

@@ -1,22 +1,26 @@
 """Media storage, addressed by keys such as `<org id>/photos/<id>.jpg`."""
 
+import errno
 import os
 import shutil
 from collections.abc import AsyncIterator, Iterator
 from contextlib import AbstractContextManager, contextmanager
+from functools import cache
 from pathlib import Path
 from typing import BinaryIO, Protocol
 from uuid import uuid4
 
 import aiofiles
 
+from caskline.core.errors import StorageUnavailableError
 from caskline.core.settings import get_settings
 
 CHUNK_SIZE_BYTES = 256 * 1024
+DISK_FULL_ERROR_NUMBERS = (errno.ENOSPC, errno.EDQUOT)
 
 
 class MediaStorage(Protocol):
-    """Reading a missing key raises FileNotFoundError."""
+    """A missing key raises FileNotFoundError, and an outage StorageUnavailableError."""
 
     def save(self, key: str, content: bytes | BinaryIO) -> None:
         """Store `content` atomically and durably, replacing any previous value."""
@@ -35,15 +39,24 @@ class MediaStorage(Protocol):
         """Remove `key` if it exists."""
 
 
+def sync_directory(directory: Path) -> None:
+    """Make a rename in `directory` survive a power failure."""
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
+
+
 class DirectoryStorage:
     def __init__(self, root_directory: Path) -> None:
         self.root_directory = root_directory.resolve()
 
     def save(self, key: str, content: bytes | BinaryIO) -> None:
         path = self._resolve_path(key)
-        path.parent.mkdir(parents=True, exist_ok=True)
         temporary_path = path.with_name(f".{uuid4()}.partial")
         try:
+            path.parent.mkdir(parents=True, exist_ok=True)
             with temporary_path.open("wb") as file:
                 if isinstance(content, bytes):
                     file.write(content)
@@ -52,6 +65,11 @@ class DirectoryStorage:
                 file.flush()
                 os.fsync(file.fileno())
             temporary_path.replace(path)
+            sync_directory(path.parent)
+        except OSError as error:
+            if error.errno in DISK_FULL_ERROR_NUMBERS:
+                raise StorageUnavailableError("The media disk is full") from error
+            raise
         finally:
             temporary_path.unlink(missing_ok=True)
 
@@ -80,5 +98,14 @@ class DirectoryStorage:
         return path
 
 
+@cache
 def get_storage() -> MediaStorage:
-    return DirectoryStorage(get_settings().media_directory)
+    """Return the bucket if S3_BUCKET is set, and otherwise MEDIA_DIRECTORY."""
+    settings = get_settings()
+    if settings.s3_bucket is not None:
+        # Imported here so that a deployment without a bucket does not load boto3.
+        from caskline.core.s3_storage import S3Storage, create_s3_client
+
+        return S3Storage(create_s3_client(settings), settings.s3_bucket)
+    assert settings.media_directory is not None, "Settings requires a directory or a bucket"
+    return DirectoryStorage(settings.media_directory)

@@ -10,8 +10,7 @@ from uuid import UUID, uuid4
 import pypdfium2
 
 from caskline.core.errors import InvalidInputError
-from caskline.core.storage import get_storage
-from caskline.media.files import get_thumbnail_path
+from caskline.media.files import save_with_thumbnail
 from caskline.media.images import encode_jpeg, process_image
 
 MAX_DOCUMENT_BYTES = 100 * 1024 * 1024
@@ -46,8 +45,7 @@ def store_document(org_id: UUID, file: BinaryIO) -> StoredDocument:
         image = process_image(file, IMAGE_FORMATS)
         content, thumbnail = image.content, image.thumbnail
         document = StoredDocument(f"{path_stem}.jpg", "image/jpeg", len(content), 1)
-    get_storage().save(document.file_path, content)
-    get_storage().save(get_thumbnail_path(document.file_path), thumbnail)
+    save_with_thumbnail(document.file_path, content, thumbnail)
     return document
 
 

@@ -2,13 +2,13 @@
 
 from dataclasses import dataclass
 from enum import StrEnum
-from typing import Any
+from typing import Any, BinaryIO
 from uuid import UUID, uuid4
 
 from fastapi import UploadFile
 from fastapi.responses import StreamingResponse
 
-from caskline.core.errors import NotFoundError, PayloadTooLargeError
+from caskline.core.errors import NotFoundError, PayloadTooLargeError, StorageUnavailableError
 from caskline.core.storage import get_storage
 from caskline.media.images import process_image
 
@@ -46,14 +46,23 @@ def get_thumbnail_path(file_path: str) -> str:
     return f"{file_path.rpartition('.')[0]}.thumbnail.jpg"
 
 
+def save_with_thumbnail(file_path: str, content: bytes | BinaryIO, thumbnail: bytes) -> None:
+    """Store both files or neither, so that retries on a full disk leave no files behind."""
+    storage = get_storage()
+    storage.save(file_path, content)
+    try:
+        storage.save(get_thumbnail_path(file_path), thumbnail)
+    except StorageUnavailableError:
+        storage.delete(file_path)
+        raise
+
+
 def store_photo(org_id: UUID, upload: UploadFile) -> StoredPhoto:
     require_size_limit(upload, MAX_PHOTO_BYTES)
     image = process_image(upload.file)
     # The name is not the record's id, so that an upload with a used id overwrites nothing.
     image_path = f"{org_id}/photos/{uuid4()}.jpg"
-    storage = get_storage()
-    storage.save(image_path, image.content)
-    storage.save(get_thumbnail_path(image_path), image.thumbnail)
+    save_with_thumbnail(image_path, image.content, image.thumbnail)
     return StoredPhoto(image_path, image.width, image.height)
 
 

@@ -1,1 +1,1 @@
-"""The health check and the nightly run."""
+"""Health checks and the nightly run."""

@@ -4,8 +4,11 @@ from uuid import UUID
 import typer
 
 from caskline.core.database import begin_transaction
+from caskline.core.logs import redact_secrets
 from caskline.core.nightly import nightly_jobs, run_nightly_jobs_for_org
+from caskline.core.settings import get_settings
 from caskline.domains import import_domain_modules
+from caskline.operations.checks import SERVICE_CHECKS
 from caskline.orgs.service import list_org_ids
 
 commands = typer.Typer()
@@ -27,3 +30,19 @@ def run_nightly_jobs(
         typer.echo(f"Failed jobs: {', '.join(failed_job_names)}", err=True)
         raise typer.Exit(1)
     typer.echo(f"Ran {len(nightly_jobs)} jobs for {len(selected_ids)} org(s).")
+
+
+@commands.command()
+def check_services() -> None:
+    """Check that the database, the broker, a worker, media storage and SMTP are usable."""
+    get_settings()
+    failure_count = 0
+    for name, check in SERVICE_CHECKS.items():
+        try:
+            check()
+            typer.echo(f"{name}: ok")
+        except Exception as error:
+            failure_count += 1
+            typer.echo(f"{name}: failed: {redact_secrets(str(error))}")
+    if failure_count:
+        raise typer.Exit(1)

@@ -1,4 +1,5 @@
 from typing import Any
+from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
@@ -120,6 +121,27 @@ def test_account_limit_is_enforced(
     factory.create_account()
 
     assert rep_client.post("/accounts", json=body).json()["code"] == "account_limit_reached"
+
+
+def test_concurrent_creates_stop_at_the_account_limit(
+    rep_client: TestClient, body: dict[str, Any], monkeypatch: pytest.MonkeyPatch
+) -> None:
+    monkeypatch.setattr(service, "MAX_ACCOUNTS_PER_ORG", 1)
+
+    status_codes = run_concurrently(
+        8, lambda: rep_client.post("/accounts", json=body | {"name": str(uuid4())}).status_code
+    )
+
+    assert sorted(status_codes) == [201] + [409] * 7
+
+
+def test_create_is_retryable_while_an_import_holds_the_capacity_lock(
+    factory: Factory, rep_client: TestClient, body: dict[str, Any], monkeypatch: pytest.MonkeyPatch
+) -> None:
+    monkeypatch.setattr(service, "CAPACITY_LOCK_TIMEOUT", "1ms")
+    service.require_account_capacity(factory.session, factory.org.id, additional_count=1)
+
+    assert rep_client.post("/accounts", json=body).status_code == 503
 
 
 def test_edits_to_different_fields_merge(factory: Factory, rep_client: TestClient) -> None:

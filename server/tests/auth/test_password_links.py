@@ -13,11 +13,11 @@ from fastapi_mail.errors import ConnectionErrors
 from httpx2 import Response
 from sqlalchemy import update
 
-from caskline.auth.models import LinkToken
+from caskline.auth.models import LinkRequest, LinkToken
+from caskline.auth.outbox import REQUEST_LIFETIME
 from caskline.auth.service import send_invitation
 from caskline.auth.suspension import suspend_user
 from caskline.core.clock import get_current_time
-from caskline.core.mail import send_mail
 from caskline.core.settings import get_settings
 from caskline.users.models import Language, User, UserStatus
 from caskline_dev.mail_server import MailRecorder
@@ -160,13 +160,55 @@ def test_reset_requests_are_rate_limited(rep: User) -> None:
     assert [request_reset(rep.email).status_code for _ in range(6)] == [204] * 5 + [429]
 
 
-def test_unreachable_smtp_server_raises_the_error_that_the_task_retries(
-    monkeypatch: pytest.MonkeyPatch,
-) -> None:
-    monkeypatch.setattr(get_settings(), "smtp_port", find_free_port())
+def run_retry_sweep(factory: Factory, jobs: JobQueue) -> None:
+    factory.session.execute(update(LinkRequest).values(retry_at=get_current_time()))
+    factory.session.commit()
+    jobs.add("auth.retry_link_requests", [])
 
-    with pytest.raises(ConnectionErrors):
-        send_mail("dana@example.com", "Subject", "Text")
+
+def test_link_is_sent_after_the_broker_lost_its_job(
+    factory: Factory, inbox: Inbox, jobs: JobQueue
+) -> None:
+    request_reset(factory.rep.email)
+    jobs.pending.clear()
+
+    run_retry_sweep(factory, jobs)
+
+    assert len(inbox.receive_messages()) == 1
+
+
+def test_link_is_sent_after_an_smtp_outage(
+    factory: Factory, inbox: Inbox, jobs: JobQueue, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    request_reset(factory.rep.email)
+    with monkeypatch.context() as outage:
+        outage.setattr(get_settings(), "smtp_port", find_free_port())
+        with pytest.raises(ConnectionErrors):
+            jobs.run_all()
+
+    run_retry_sweep(factory, jobs)
+
+    assert len(inbox.receive_messages()) == 1
+
+
+def test_redelivered_job_sends_no_second_link(rep: User, inbox: Inbox, jobs: JobQueue) -> None:
+    request_reset(rep.email)
+    jobs.pending *= 2
+
+    assert len(inbox.receive_messages()) == 1
+
+
+def test_link_request_is_dropped_after_a_day(
+    factory: Factory, inbox: Inbox, jobs: JobQueue
+) -> None:
+    request_reset(factory.rep.email)
+    jobs.pending.clear()
+    created_at = get_current_time() - REQUEST_LIFETIME
+    factory.session.execute(update(LinkRequest).values(created_at=created_at))
+
+    run_retry_sweep(factory, jobs)
+
+    assert len(inbox.receive_messages()) == 0
 
 
 def test_password_change_ends_other_sessions(rep: User, rep_client: TestClient) -> None:

@@ -1,6 +1,7 @@
 import pytest
 
-from caskline.core.settings import ConfigurationError, Settings, load_settings
+from caskline.core.settings import ConfigurationError, CorsSettings, Settings, load_settings
+from caskline_dev.environment import REPOSITORY_DIRECTORY
 
 
 def test_missing_variable_is_named(monkeypatch: pytest.MonkeyPatch) -> None:
@@ -17,3 +18,25 @@ def test_invalid_secret_is_not_printed(monkeypatch: pytest.MonkeyPatch) -> None:
         load_settings(Settings)
 
     assert "hunter2" not in str(error.value)
+
+
+def test_media_needs_a_directory_or_a_bucket(monkeypatch: pytest.MonkeyPatch) -> None:
+    monkeypatch.delenv("MEDIA_DIRECTORY")
+
+    with pytest.raises(ConfigurationError, match="MEDIA_DIRECTORY or S3_BUCKET"):
+        load_settings(Settings)
+
+
+def test_wildcard_cors_origin_is_refused(monkeypatch: pytest.MonkeyPatch) -> None:
+    monkeypatch.setenv("CORS_ORIGINS", "*")
+
+    with pytest.raises(ConfigurationError, match="CORS_ORIGINS"):
+        load_settings(CorsSettings)
+
+
+def test_every_setting_is_documented() -> None:
+    page = (REPOSITORY_DIRECTORY / "docs" / "deployment.md").read_text()
+    fields = Settings.model_fields | CorsSettings.model_fields
+    names = [str(field.validation_alias or name).upper() for name, field in fields.items()]
+
+    assert [name for name in names if f"`{name}`" not in page] == []

@@ -1,13 +1,11 @@
 """Sockets connect to a separate uvicorn process, while writes go through this process's API."""
 
 import json
-import socket
-import subprocess
-import sys
 from collections.abc import Callable, Iterator
 from contextlib import ExitStack, contextmanager
 from typing import Any
 
+import httpx2
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import text
@@ -22,6 +20,7 @@ from caskline.notifications.service import NotificationContent, notify_users
 from caskline.users.models import User
 from tests.support.clients import build_bearer_header, sign_in
 from tests.support.factory import Factory
+from tests.support.network import run_api_process
 
 TIMEOUT_SECONDS = 30
 LISTENER_FILTER = "datname = current_database() AND application_name = 'caskline-events'"
@@ -31,12 +30,8 @@ OpenSocket = Callable[[User], ClientConnection]
 
 @pytest.fixture(scope="module")
 def events_url(database: None) -> Iterator[str]:
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        descriptor = listener.fileno()
-        command = [sys.executable, "-m", "uvicorn", "caskline.main:app", "--fd", str(descriptor)]
-        with subprocess.Popen(command, pass_fds=[descriptor]) as process:
-            yield f"ws://127.0.0.1:{listener.getsockname()[1]}/events"
-            process.terminate()
+    with run_api_process() as address:
+        yield f"ws://{address}/events"
 
 
 @contextmanager
@@ -80,13 +75,18 @@ def open_socket(events_url: str, factory: Factory) -> Iterator[OpenSocket]:
         yield open_ready_socket
 
 
-def test_write_in_another_process_reaches_the_socket(
-    factory: Factory, executive_client: TestClient, open_socket: OpenSocket
+def test_write_to_one_api_process_reaches_a_socket_on_another(
+    factory: Factory, executive: User, open_socket: OpenSocket
 ) -> None:
     account = factory.create_account()
+    headers = build_bearer_header(sign_in(executive).access_token)
     connection = open_socket(factory.rep)
 
-    executive_client.patch(f"/accounts/{account.id}", json={"tier": "A"})
+    with run_api_process() as address:
+        url = f"http://{address}/accounts/{account.id}"
+        httpx2.patch(
+            url, json={"tier": "A"}, headers=headers, timeout=TIMEOUT_SECONDS, trust_env=False
+        )
 
     assert receive_event(connection) == {"type": "data.changed"}
 

@@ -5,7 +5,7 @@ import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy.orm import Session
 
-from caskline.auth.service import SEND_LINK_TASK
+from caskline.auth.outbox import SEND_LINK_TASK
 from caskline.core.clock import get_current_time
 from caskline.users.models import User, UserStatus
 from tests.support.clients import create_client
