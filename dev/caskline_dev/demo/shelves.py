@@ -43,7 +43,7 @@ def seed_shelves(demo: Demo) -> None:
         is_recent = demo.now - visit.check_in_at < HISTORY_PERIOD
         if is_recent and visit.status is VisitStatus.COMPLETED and visit.account_id in store_ids:
             # Layouts are in order of our share, so that each store's share drifts.
-            drifted = layout_indices[visit.account_id] + demo.random.choice([-1, 0, 0, 1])
+            drifted = layout_indices[visit.account_id] + demo.random.choice([-1, -1, 0, 1, 1])
             index = layout_indices[visit.account_id] = min(max(drifted, 0), len(results) - 1)
             demo.session.add(_create_photo(visit, image_paths[index], results[index]))
 

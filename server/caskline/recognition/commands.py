@@ -20,11 +20,12 @@ def recognize_photos(
     ],
 ) -> None:
     """Print the facings in each photo as JSON. Needs no database."""
-    from caskline.recognition.labelled_photos import load_reference_directory
+    from caskline.recognition.labelled_photos import embed_references
+    from caskline.recognition.matcher import ReferenceIndex
     from caskline.recognition.pipeline import open_photo, recognize_facings
 
     try:
-        references = load_reference_directory(reference_directory)
+        references = ReferenceIndex(*embed_references(reference_directory))
     except (OSError, ValueError) as error:
         raise typer.BadParameter(str(error), param_hint="--references") from error
     images = []

@@ -6,7 +6,7 @@ import numpy as np
 from pydantic import BaseModel
 
 from caskline.recognition.embedder import EMBEDDING_SIZE, embed_boxes
-from caskline.recognition.matcher import ReferenceIndex
+from caskline.recognition.runtime import FloatArray
 from caskline.recognition.pipeline import open_photo
 
 
@@ -33,8 +33,8 @@ def read_labels(directory: Path) -> list[LabelledPhoto]:
     return Labels.model_validate_json((directory / "labels.json").read_bytes()).images
 
 
-def load_reference_directory(directory: Path) -> ReferenceIndex:
-    """Index each facing by its brand, or by its product where it has no brand."""
+def embed_references(directory: Path) -> tuple[FloatArray, list[str]]:
+    """Return each facing's embedding and its brand, or its product where it has no brand."""
     embeddings = [np.empty((0, EMBEDDING_SIZE), np.float32)]
     brands: list[str] = []
     for photo in read_labels(directory):
@@ -42,4 +42,4 @@ def load_reference_directory(directory: Path) -> ReferenceIndex:
             boxes = np.array([facing.box for facing in facings], np.float32)
             embeddings.append(embed_boxes(open_photo(directory / photo.file), boxes))
             brands += [facing.name for facing in facings]
-    return ReferenceIndex(np.vstack(embeddings), brands)
+    return np.vstack(embeddings), brands

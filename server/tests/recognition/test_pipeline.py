@@ -87,3 +87,16 @@ def test_unmatched_facings_form_a_run_only_with_look_alikes() -> None:
     facings = [build_facing(index / 10, 0, None, group) for index, group in enumerate([0, 0, 1])]
 
     assert [len(run) for run in group_runs(facings)] == [2, 1]
+
+
+@pytest.mark.parametrize(("known_count", "is_named"), [(9, True), (0, False)])
+def test_weak_match_is_named_only_among_recognised_products(
+    known_count: int, is_named: bool
+) -> None:
+    weak = 0.5 * AXES[:1] + np.float32(np.sqrt(0.75)) * AXES[2:3]
+    embeddings = np.vstack([weak, *[AXES[1:2]] * known_count])
+    boxes = ONE_BOX.repeat(len(embeddings), axis=0)
+
+    matches = ReferenceIndex(AXES[:2], ["A", "B"]).match_facings(embeddings, boxes)
+
+    assert (matches[0].reference_index is not None) == is_named

@@ -15,14 +15,14 @@ export function applyEdits(
 }
 
 /**
- * Changes the total of a brand's `runs`. An increase goes to the run with the most boxes; a
- * decrease comes from the least certain runs first.
+ * Changes the total of a brand's `runs`. An increase goes to a run that was reduced, else to the
+ * longest; a decrease comes from facings without a box, then from the least certain runs.
  */
 export function setBrandFacings(runs: readonly Detection[], total: number): Detection[] {
   let difference = total - sumFacings(runs);
   if (difference > 0) {
     const target =
-      runs.find(run => run.facings > 0 && run.facings < run.facingBoxes.length) ??
+      runs.find(run => run.facings < run.facingBoxes.length) ??
       [...runs].sort((a, b) => b.facings - a.facings)[0];
     return [{ ...target, facings: target.facings + difference, corrected: true }];
   }

@@ -41,6 +41,7 @@ export const shelf = {
     corrected: 'Corrected',
     confirmed: 'Confirmed',
     check: 'Check',
+    toCheck: '{{count}} to check',
     brandFacings: '{{brand}} facings',
     hint: 'Tap a box or a brand to confirm or rename it. The next photo learns from that.',
     addBrand: 'Brand',

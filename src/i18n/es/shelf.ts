@@ -43,6 +43,7 @@ export const shelf: typeof english = {
     corrected: 'Corregido',
     confirmed: 'Confirmado',
     check: 'Revisar',
+    toCheck: '{{count}} por revisar',
     brandFacings: 'frentes de {{brand}}',
     hint: 'Toca un recuadro o una marca para confirmarla o cambiarla. La próxima foto aprende de ello.',
     addBrand: 'Marca',

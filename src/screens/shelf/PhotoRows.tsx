@@ -1,3 +1,4 @@
+import moment from 'moment';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowGroup, Tag } from '../../components';
@@ -11,11 +12,12 @@ import { useCatalog, usePhotoStatus } from './useShelfPhotos';
 
 function PhotoRow({ photo }: { photo: ShelfPhoto }) {
   const { t } = useTranslation();
-  const { formatDateTime, formatPercent } = useFormatters();
+  const { formatDate, formatPercent, formatTime } = useFormatters();
   const navigation = useAppNavigation();
   const status = usePhotoStatus(photo);
   const { ourShare, totalFacings } = summarizeShelf(photo.detections, useCatalog());
   const section = t(`shelf.sections.${photo.section}`);
+  const isToday = moment(photo.takenAt).isSame(moment(), 'day');
   const counts =
     ourShare === null
       ? undefined
@@ -33,7 +35,7 @@ function PhotoRow({ photo }: { photo: ShelfPhoto }) {
 
   return (
     <ListRow
-      title={`${section} · ${formatDateTime(photo.takenAt)}`}
+      title={`${section} · ${isToday ? formatTime(photo.takenAt) : formatDate(photo.takenAt)}`}
       subtitle={counts}
       leading={
         <Photo

@@ -2,7 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, Tag, Text } from '../../components';
-import type { BrandShare, ShelfSummary } from '../../features/shelf/shares';
+import {
+  needsCheck,
+  sumFacings,
+  type BrandShare,
+  type ShelfSummary,
+} from '../../features/shelf/shares';
 import { useFormatters } from '../../i18n';
 import type { BrandStyles } from './useBrandStyles';
 
@@ -31,6 +36,7 @@ export function ShareCard({ summary, brands, brandStyles, change }: ShareCardPro
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const { ourShare, ourFacings, totalFacings } = summary;
+  const checkCount = sumFacings(brands.flatMap(brand => brand.detections).filter(needsCheck));
   return (
     <Card testID="our-share">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -45,7 +51,12 @@ export function ShareCard({ summary, brands, brandStyles, change }: ShareCardPro
             </Text>
           </View>
         </View>
-        {change !== null && <ChangeTag change={change} />}
+        <View className="items-end gap-1">
+          {change !== null && <ChangeTag change={change} />}
+          {checkCount > 0 && (
+            <Tag tone="warning" label={t('shelf.result.toCheck', { count: checkCount })} />
+          )}
+        </View>
       </View>
       <View aria-hidden className="h-2.5 flex-row gap-0.5">
         {brands

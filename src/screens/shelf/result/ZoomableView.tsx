@@ -86,7 +86,7 @@ export function ZoomableView({ frame, content, onTap, children }: ZoomableViewPr
       <View className="absolute bottom-2 right-2 rounded-field bg-scrim/60">
         <IconButton
           variant="header"
-          icon="magnify-expand"
+          icon="magnify-plus-outline"
           accessibilityLabel={t('shelf.result.zoom')}
           onPress={toggleZoom}
         />
