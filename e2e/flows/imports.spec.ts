@@ -23,7 +23,9 @@ test('an account list is imported, and its rejected row is explained', async ({ 
   await previewImport(page, org.markets[0].name);
   await finishImport(page);
 
-  expect(await downloadText(page, 'Download these rows')).toContain('6,Rejected,Trading As is blank.');
+  expect(await downloadText(page, 'Download these rows')).toContain(
+    '6,Rejected,Trading As is blank.',
+  );
   await page.goto('/accounts');
   await expect(page.getByTestId('account-row')).toContainText([
     'Anchor Liquor',

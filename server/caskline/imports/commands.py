@@ -13,7 +13,7 @@ from caskline.imports.fields import (
     ImportKind,
     list_missing_fields,
 )
-from caskline.imports.files import read_import_table
+from caskline.imports.files import read_unchecked_import_table
 from caskline.imports.issues import RowIssue
 from caskline.imports.mapping.suggestion import suggest_mapping
 from caskline.imports.parsing.accounts import AccountRow, parse_accounts
@@ -47,7 +47,7 @@ def preview_import(
 ) -> None:
     """Print as JSON how FILE would be imported. Needs no database."""
     try:
-        table = read_import_table(kind, file, sheet)
+        table = read_unchecked_import_table(kind, file, sheet)
     except FileError as error:
         typer.echo(f"{file.name}: {error}", err=True)
         raise typer.Exit(1) from error

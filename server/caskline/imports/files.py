@@ -10,8 +10,15 @@ from caskline.spreadsheets.table import Table, read_table
 
 
 def read_import_table(kind: ImportKind, path: Path, sheet_name: str | None = None) -> Table:
-    with path.open("rb") as file:
-        check_limits(file)
+    """Read a file that has passed `check_limits`, as every upload has."""
     table = read_table(path, partial(is_known_header, kind), sheet_name)
     check_row_count(table.row_count)
     return table
+
+
+def read_unchecked_import_table(
+    kind: ImportKind, path: Path, sheet_name: str | None = None
+) -> Table:
+    with path.open("rb") as file:
+        check_limits(file)
+    return read_import_table(kind, path, sheet_name)

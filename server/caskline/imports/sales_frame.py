@@ -5,7 +5,7 @@ from pathlib import Path
 import polars as pl
 
 from caskline.imports.fields import ImportKind, list_missing_fields
-from caskline.imports.files import read_import_table
+from caskline.imports.files import read_unchecked_import_table
 from caskline.imports.issues import RowIssue
 from caskline.imports.mapping.suggestion import suggest_mapping
 from caskline.imports.parsing.cells import AmbiguousFormatError, CellReader, ValueFormats
@@ -26,7 +26,7 @@ def read_sales_frame(
     An account or product without a code is identified by its name.
     """
     try:
-        table = read_import_table(ImportKind.SALES, path)
+        table = read_unchecked_import_table(ImportKind.SALES, path)
         mapping = suggest_mapping(ImportKind.SALES, table)
         if missing_fields := list_missing_fields(ImportKind.SALES, mapping):
             raise SalesFileError(f"No column was recognized for: {', '.join(missing_fields)}.")

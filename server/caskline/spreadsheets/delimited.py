@@ -1,8 +1,8 @@
 """Records of CSV and TSV files."""
 
 import csv
+import io
 import math
-import re
 from collections import Counter
 from collections.abc import Iterable, Iterator
 from itertools import chain, islice
@@ -13,9 +13,7 @@ from caskline.spreadsheets.errors import FileError, FileErrorCode
 
 SEPARATORS = ",;\t|"
 SNIFFED_LINE_COUNT = 200
-
-# Unlike StringIO, which holds four bytes per character, this needs no copy of the text.
-_LINE = re.compile(r"[^\r\n]*(?:\r\n?|\n)|[^\r\n]+")
+BLOCK_LENGTH = 256 * 1024
 
 
 def decode_lines(data: bytes) -> Iterator[str]:
@@ -29,7 +27,16 @@ def decode_lines(data: bytes) -> Iterator[str]:
             FileErrorCode.UNREADABLE,
             "The file is not UTF-8, UTF-16 or Windows-1252 text. Save it as CSV or XLSX.",
         )
-    return (line[0] for line in _LINE.finditer(str(match)))
+    return chain.from_iterable(_split_blocks(str(match)))
+
+
+def _split_blocks(text: str) -> Iterator[io.StringIO]:
+    """Yield whole lines in blocks, because StringIO holds four bytes per character."""
+    start = 0
+    while start < len(text):
+        end = text.find("\n", start + BLOCK_LENGTH) + 1 or len(text)
+        yield io.StringIO(text[start:end], newline="")
+        start = end
 
 
 def read_delimited_records(lines: Iterator[str]) -> Iterator[list[str]]:

@@ -23,6 +23,8 @@ def clean_text(cell: str) -> str:
     """Compose accents, drop invisible characters and collapse whitespace."""
     if not (cell.isascii() and cell.isprintable()):
         cell = unicodedata.normalize("NFC", _INVISIBLE.sub("", cell))
+    elif " " not in cell and "=" not in cell and "'" not in cell:
+        return cell
     text = " ".join(cell.split())
     if text.startswith(("=", "'")) and (match := _TEXT_GUARD.fullmatch(text)):
         return match[1] or match[2] or ""

@@ -272,7 +272,7 @@ export const imports = {
     removedLineCount: 'Sales lines removed',
     keptLineCount: 'Lines kept for other imports',
     removedRecordCount: 'Records removed',
-    revertedRecordCount: 'Records changed back',
+    revertedRecordCount: 'Records reverted',
     keptRecordCount: 'Records kept, still in use',
   },
   export: {

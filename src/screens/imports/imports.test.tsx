@@ -20,7 +20,12 @@ function renderWizard(savedSettings = buildImportSettings(), job = buildImportJo
 
 async function renderUploadSheet(sizeBytes: number) {
   const session = await renderScreen(
-    <UploadSheet kind="sales" onKindChange={jest.fn()} onClose={jest.fn()} onUploaded={jest.fn()} />,
+    <UploadSheet
+      kind="sales"
+      onKindChange={jest.fn()}
+      onClose={jest.fn()}
+      onUploaded={jest.fn()}
+    />,
   );
   const { documentPicker, files } = session.platform;
   const file = { ...files.createTemporaryFile('sales.csv'), sizeBytes };

@@ -7,7 +7,7 @@ from caskline.imports.fields import FIELDS_BY_KIND, ImportField, ImportKind
 from caskline.spreadsheets.text import fold_text
 
 _ID = r"(number|num|nbr|no|nr|id|code|cd|key|ref|reference|identifier)"
-_NAME = r"(name|nm)"
+_NAME = r"(names?|nm)"
 _OUTLET = (
     r"(account|acct|store|outlet|customer|cust|client|retailer|shipto|soldto|venue|premises?|prem"
     r"|establishment|estab|business|bus|location|loc|site|facility|shop|pub|bar|restaurant"
@@ -19,7 +19,7 @@ _OF = r"(of(the)?(premises?|business|establishment))?"
 _GEO = rf"({_OUTLET}|geo|geocoded?|geometry|gps|point|map|wgs84|coordinates?|address|decimal)*"
 _DEGREES = r"(dd|deg|degrees|wgs84|coord|coordinate)?"
 _ITEM = r"(item|product|prod|sku|article|material|stock)"
-_LICENSE = r"(liquor|premises?|state)?(licen[cs]e|lic|permit)"
+_LICENSE = r"(liquor|premises?|state|primary)?(licen[cs]e|lic|permit)"
 _SOLD = r"(sold|shipped|delivered|invoiced|depleted)"
 _SALES = r"(sales?|net|total|line|order|invoice)*"
 _CURRENCY = r"(dollars?|usd|eur|gbp|cad|aud|mxn)"
@@ -35,7 +35,7 @@ _OUTLET_NAME = (
     rf"{_OUTLET}+{_NAME}|nameof(the)?{_OUTLET}|nombredel?(cliente|negocio|establecimiento|tienda)"
 )
 _OUTLET_ID = rf"{_OUTLET}{_ID}|{_ID}of{_OUTLET}|(codigo|numero|id|no)(del?)?(cliente|tienda)"
-_BARE_OUTLET = rf"{_OUTLET}|cliente|establecimiento|tienda|negocio"
+_BARE_OUTLET = rf"(retail)?{_OUTLET}s?|cliente|establecimiento|tienda|negocio"
 
 # Each field's patterns are in descending order of confidence.
 _PATTERNS: dict[ImportField, tuple[str, ...]] = {
@@ -44,14 +44,14 @@ _PATTERNS: dict[ImportField, tuple[str, ...]] = {
         _OUTLET_NAME,
         r"name|nombre|nom|aka(name)?",
         _BARE_OUTLET,
-        r"title",
+        rf"title|licen[cs]e{_NAME}",
     ),
     ImportField.LEGAL_NAME: (
         rf"(legal|corporate|corp|corporation|entity|registered)(business|entity)?{_NAME}"
         r"|razonsocial",
         rf"(licensee|licen[cs]eholder|permittee|permitholder|company|organi[sz]ation){_NAME}?",
         _OUTLET_NAME,
-        rf"(applicant|taxpayer|operator|corporation|entity|backer|licen[cs]e){_NAME}|applicant",
+        rf"(applicant|taxpayer|operator|corporation|entity|backer){_NAME}|applicant",
         r"name",
     ),
     ImportField.EXTERNAL_ID: (
@@ -61,8 +61,8 @@ _PATTERNS: dict[ImportField, tuple[str, ...]] = {
         _BARE_OUTLET,
     ),
     ImportField.LICENSE_NUMBER: (
-        rf"{_LICENSE}(serial)?{_ID}|(numero)?(de)?licencia",
-        rf"{_LICENSE}|serial{_ID}",
+        rf"{_LICENSE}(serial)?(number|num|nbr|no|nr)|(numero)?(de)?licencia",
+        rf"{_LICENSE}(id|ref|reference)?|serial{_ID}|credential",
     ),
     ImportField.ADDRESS: (
         rf"{_AT}(address|addr|add)(line|ln)?1?{_OF}(address1)?|direccion|domicilio|adresse",
@@ -78,7 +78,8 @@ _PATTERNS: dict[ImportField, tuple[str, ...]] = {
     ImportField.STREET_DIRECTION: (rf"{_AT}(street|st|pre)(pre)?(direction|dir|prefix)",),
     ImportField.STREET_TYPE: (rf"{_AT}(street|st)(type|suffix|sfx)",),
     ImportField.ADDRESS_LINE_2: (
-        rf"{_AT}(address|addr|add|street)(line|ln)?2|{_AT}address{_OF}address2|colonia",
+        rf"{_AT}(address|addr|add|street)(line|ln)?2|{_AT}address{_OF}address2|colonia"
+        r"|additionaladdress(information)?",
         rf"{_AT}(suite|unit){_ID}?",
     ),
     ImportField.ADDRESS_LINE_3: (rf"{_AT}(address|addr|add|street)(line|ln)?3",),
@@ -133,7 +134,7 @@ _PATTERNS: dict[ImportField, tuple[str, ...]] = {
     ImportField.ITEM_CODE: (
         rf"(dist|distributor)?{_ITEM}{_ID}|sku|(codigo|clave)(del?)?(producto|articulo)",
         rf"(supplier|vendor|nabca|csc){_ITEM}?code|{_ITEM}|producto|articulo",
-        rf"(upc|ean|gtin|barcode){_ID}?",
+        rf"(upc|ean|gtin|barcode|brand){_ID}?",
     ),
     ImportField.PRODUCT_NAME: (
         rf"({_ITEM}|im|wine|beer|label)({_NAME}|description|desc|descr|title)"
@@ -163,8 +164,9 @@ _PATTERNS: dict[ImportField, tuple[str, ...]] = {
         r"(invoice|inv|sales?|transaction|trans|txn|billing|depletion)(date|dt)(time)?"
         r"|dateof(sale|invoice)|fecha(de)?(factura|venta)",
         r"date(time)?|fecha|datum",
-        rf"(order|delivery|ship|posting|document)(date|dt)|(ordered|{_SOLD})(on|at|date)"
-        rf"|date(ordered|{_SOLD})",
+        r"(order|posting|document)(date|dt)|(ordered|sold|invoiced)(on|at|date)"
+        r"|date(ordered|sold|invoiced)",
+        r"(delivery|ship)(date|dt)|(shipped|delivered)(on|at|date)|date(shipped|delivered)",
         r"day|(week|month|period)(end|ending|start|starting)?(date)?|yearmonth|mes|periodo",
     ),
     ImportField.LINE_ID: (
@@ -194,7 +196,7 @@ _PATTERNS: dict[ImportField, tuple[str, ...]] = {
     ImportField.AMOUNT: (
         rf"net(sales?|amount|amt|revenue|value|total)+{_CURRENCY}?",
         rf"{_SALES}(amount|amt|revenue|value|{_CURRENCY})+|(importe|monto)(total|neto)?|umsatz",
-        rf"(ext|extended|total|line)(price|amount|amt|total|sales?){_CURRENCY}?|extension",
+        rf"(ext|extended|total|line)(price|amount|amt|total|net|sales?)+{_CURRENCY}?|extension",
         rf"(sales?|total|subtotal|turnover|ventas?|gross(sales|amount)){_CURRENCY}?",
     ),
     ImportField.UNIT_PRICE: (

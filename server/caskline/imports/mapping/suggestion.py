@@ -16,6 +16,11 @@ MIN_IDENTIFYING_RATIO = 0.995
 # A wrong guess between two equally good columns would change every row's figures.
 _UNGUESSABLE_FIELDS = frozenset({ImportField.DATE, ImportField.UNIT_COUNT, ImportField.AMOUNT})
 
+_SUBSTITUTES = {
+    ImportKind.ACCOUNTS: {ImportField.NAME: ImportField.LEGAL_NAME},
+    ImportKind.PRODUCTS: {ImportField.PRODUCT_NAME: ImportField.BRAND},
+}
+
 
 def suggest_mapping(kind: ImportKind, table: Table) -> ColumnMapping:
     samples = [sample_column(index, column) for index, column in enumerate(table.columns)]
@@ -57,8 +62,9 @@ def _match_headers(kind: ImportKind, samples: list[ColumnSample]) -> ColumnMappi
             undecided_fields.add(field)
         else:
             mapping[field] = index
-    if ImportField.LEGAL_NAME in mapping and ImportField.NAME not in mapping:
-        mapping[ImportField.NAME] = mapping.pop(ImportField.LEGAL_NAME)
+    for field, substitute in _SUBSTITUTES.get(kind, {}).items():
+        if field not in mapping and substitute in mapping:
+            mapping[field] = mapping.pop(substitute)
     return mapping
 
 
@@ -90,7 +96,10 @@ def _remove_redundant_fields(samples: list[ColumnSample], mapping: ColumnMapping
     if ImportField.UNIT_COUNT in mapping and ImportField.CASE_COUNT in mapping:
         unit_sample = samples[mapping[ImportField.UNIT_COUNT]]
         del mapping[ImportField.CASE_COUNT]
-        if "0" in unit_sample.values:
+        header_rank = rank_header(
+            ImportKind.SALES, ImportField.UNIT_COUNT, unit_sample.header or ""
+        )
+        if header_rank != 0 and "0" in unit_sample.values:
             del mapping[ImportField.UNIT_COUNT]
 
 

@@ -85,7 +85,7 @@ export function ImportHistory({ jobs }: { jobs: ImportJobListItem[] }) {
               title={job.fileName}
               subtitle={[formatDateTime(job.createdAt), describeRows(job)]
                 .filter(Boolean)
-                .join(' · ')}
+                .join('\n')}
               trailing={renderStatus(job)}
               onPress={() => openJob(job)}
             />

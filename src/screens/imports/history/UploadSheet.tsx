@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import {
   Button,
@@ -85,7 +85,12 @@ export function UploadSheet({ kind, onKindChange, onClose, onUploaded }: UploadS
         value={kind}
         onChange={onKindChange}
       />
-      <View className="items-center gap-2 rounded-card border border-dashed border-border bg-background px-4 py-6">
+      <Pressable
+        role="button"
+        disabled={!isOnline || progress !== null}
+        onPress={() => submit(pickAndUpload)}
+        className="items-center gap-2 rounded-card border border-dashed border-border bg-background px-4 py-6 active:bg-elevated"
+      >
         <IconTile icon="file-table-outline" size="large" />
         <Text variant="bodyStrong" className="text-center">
           {file ? file.name : t('imports.upload.formats')}
@@ -98,7 +103,7 @@ export function UploadSheet({ kind, onKindChange, onClose, onUploaded }: UploadS
             <ProgressBar progress={progress} accessibilityLabel={t('imports.upload.uploading')} />
           </View>
         )}
-      </View>
+      </Pressable>
       {!isOnline ? (
         <Notice tone="warning" message={t('imports.upload.offline')} />
       ) : problem ? (

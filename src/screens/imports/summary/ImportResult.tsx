@@ -1,6 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, DetailList, Notice, useConfirm, useToast } from '../../../components';
+import {
+  Button,
+  DetailList,
+  Notice,
+  SectionTitle,
+  useConfirm,
+  useToast,
+} from '../../../components';
 import { useErrorMessage } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
@@ -65,9 +72,10 @@ export function ImportResult({ job, summary }: { job: ImportJobRead; summary: Im
           message={t(items.length > 0 ? 'imports.undo.doneMessage' : 'imports.undo.noChanges')}
         />
         {items.length > 0 && (
-          <Card title={t('imports.summary.changes')}>
+          <>
+            <SectionTitle title={t('imports.summary.changes')} />
             <DetailList items={items} />
-          </Card>
+          </>
         )}
       </ImportLayout>
     );
@@ -96,6 +104,7 @@ export function ImportResult({ job, summary }: { job: ImportJobRead; summary: Im
       ) : (
         <Notice
           tone="success"
+          icon="check-circle-outline"
           title={t('imports.result.title')}
           message={formatDateTime(job.finishedAt ?? job.createdAt)}
         />

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
-  Card,
   DetailList,
   ListRow,
   Notice,
@@ -117,7 +116,10 @@ export function SummaryDetails({ job, summary, isPreview = false }: SummaryDetai
       </View>
       {sales && !hasAmounts && <Notice tone="warning" message={t('imports.summary.noAmounts')} />}
       {summary.acceptedRowCount > 0 && (
-        <Card title={t(isPreview ? 'imports.summary.plannedChanges' : 'imports.summary.changes')}>
+        <>
+          <SectionTitle
+            title={t(isPreview ? 'imports.summary.plannedChanges' : 'imports.summary.changes')}
+          />
           <DetailList
             items={[
               ...(salesItems || []),
@@ -130,7 +132,7 @@ export function SummaryDetails({ job, summary, isPreview = false }: SummaryDetai
           {summary.mergedRowCount > 0 && (
             <Text variant="secondary">{getCountText('merged', summary.mergedRowCount)}</Text>
           )}
-        </Card>
+        </>
       )}
       <IssueList job={job} summary={summary} />
       {isPreview && summary.sampleRows.length > 0 && (
