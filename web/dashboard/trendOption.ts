@@ -7,6 +7,9 @@ import { NO_VALUE } from './measureFormats';
 import type { Page } from './PageContext';
 
 const MONTHS_PER_YEAR = 12;
+const NARROW_CHART_WIDTH = 520;
+/** The number of axis labels of each style that fit a narrow chart. */
+const NARROW_LABEL_COUNTS = { month: 6, short: 5, monthYear: 4 };
 const MOMENT_UNITS = { day: 'day', week: 'isoWeek', month: 'month' } as const;
 
 export interface Bucket {
@@ -28,6 +31,8 @@ export interface Trend {
   series: TrendSeries[];
   /** Keeps the value axis on whole numbers. */
   isCount?: boolean;
+  /** For a line of totals, where the low last value would otherwise read as a fall. */
+  shadesUnfinishedBucket?: boolean;
   formatValue(value: number): string;
   formatAxisValue(value: number): string;
 }
@@ -35,7 +40,7 @@ export interface Trend {
 type Appearance = Pick<Page, 'formats' | 'palette'>;
 
 /** True if the bucket covers only part of its week or month. */
-export function isPartialBucket({ startDate, endDate }: Bucket, interval: Interval): boolean {
+function isPartialBucket({ startDate, endDate }: Bucket, interval: Interval): boolean {
   const unit = MOMENT_UNITS[interval];
   return !(
     moment(startDate).startOf(unit).isSame(startDate, 'day') &&
@@ -82,14 +87,11 @@ function buildSeriesOption({ name, shape, color, values }: TrendSeries): SeriesO
     : { ...line, lineStyle: { width: 2, type: [5, 4] } };
 }
 
-/** Shades an unfinished last week or month, whose low total would otherwise read as a fall. */
 function buildUnfinishedArea(trend: Trend, { formats, palette }: Appearance, t: TFunction) {
   const lastIndex = trend.buckets.length - 1;
   const lastBucket = trend.buckets[lastIndex];
   const isShown =
-    lastIndex > 0 &&
-    trend.series[0].shape === 'area' &&
-    isPartialBucket(lastBucket, trend.interval);
+    trend.shadesUnfinishedBucket && lastIndex > 0 && isPartialBucket(lastBucket, trend.interval);
   const area: [object, object] = [{ xAxis: lastIndex - 1 }, { xAxis: lastIndex }];
   return {
     silent: true,
@@ -112,12 +114,11 @@ export function buildTrendOption(trend: Trend, appearance: Appearance, t: TFunct
   const { formats, palette } = appearance;
   const names = buckets.map(bucket => nameBucket(bucket, interval, appearance));
   const monthStyle = buckets.length > MONTHS_PER_YEAR ? 'monthYear' : 'month';
+  const tickStyle = interval === 'month' ? monthStyle : 'short';
   const formatTick = (name: string) =>
-    formats.formatDate(
-      buckets[names.indexOf(name)].startDate,
-      interval === 'month' ? monthStyle : 'short',
-    );
+    formats.formatDate(buckets[names.indexOf(name)].startDate, tickStyle);
   const axisLabel = { color: palette.muted, fontSize: 12, fontFamily: 'inherit' };
+  const skippedLabelCount = Math.ceil(buckets.length / NARROW_LABEL_COUNTS[tickStyle]) - 1;
   const [mainSeries, ...otherSeries] = series.map(buildSeriesOption);
 
   return {
@@ -142,8 +143,6 @@ export function buildTrendOption(trend: Trend, appearance: Appearance, t: TFunct
         ...axisLabel,
         margin: 12,
         formatter: formatTick,
-        hideOverlap: true,
-        textMargin: [0, 5],
       },
     },
     yAxis: {
@@ -153,6 +152,13 @@ export function buildTrendOption(trend: Trend, appearance: Appearance, t: TFunct
       axisLabel: { ...axisLabel, formatter: value => trend.formatAxisValue(value) },
       splitLine: { lineStyle: { color: palette.border } },
     },
+    media: [
+      {
+        query: { maxWidth: NARROW_CHART_WIDTH },
+        option: { xAxis: { axisLabel: { interval: skippedLabelCount } } },
+      },
+      { option: { xAxis: { axisLabel: { interval: 'auto' } } } },
+    ],
     series: [
       { ...mainSeries, markArea: buildUnfinishedArea(trend, appearance, t) },
       ...otherSeries,

@@ -12,7 +12,6 @@ export const RANGE_NAMES = [
   'lastMonth',
   'yearToDate',
   'last12Months',
-  'lastYear',
   'custom',
 ] as const;
 export const CHANNELS = ['on_premise', 'off_premise'] as const;
@@ -88,8 +87,6 @@ function getRangeBounds(range: Exclude<RangeName, 'custom'>, today: string) {
       return [date().startOf('year'), date()];
     case 'last12Months':
       return [date().subtract(11, 'months').startOf('month'), date()];
-    case 'lastYear':
-      return [date().subtract(1, 'year').startOf('year'), date().dayOfYear(0)];
   }
 }
 

@@ -59,10 +59,9 @@ export const dashboards = {
     lastMonth: 'Last month',
     yearToDate: 'Year to date',
     last12Months: 'Last 12 months',
-    lastYear: 'Last year',
     custom: 'Choose dates',
   },
-  caseUnits: { nine_litre: 'Cases (9 L)', beer_equivalent: 'Case equivalents (8.52 L)' },
+  caseUnits: { nine_litre: 'Cases (9\u00a0L)', beer_equivalent: 'Case equivalents (8.52\u00a0L)' },
   measures: {
     cases: 'Cases',
     amount: 'Amount',
@@ -94,7 +93,7 @@ export const dashboards = {
   details: {
     vsLastYear: 'vs last year',
     before: 'before',
-    noLastYear: 'None last year',
+    noLastYear: 'No comparison',
     noPrevious: 'No earlier photos',
     noCompetitor: 'None among the largest',
     facingsEach: 'facings each',

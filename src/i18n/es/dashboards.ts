@@ -66,10 +66,12 @@ export const dashboards: typeof english = {
     lastMonth: 'Mes pasado',
     yearToDate: 'Este año',
     last12Months: 'Últimos 12 meses',
-    lastYear: 'Año pasado',
     custom: 'Elegir fechas',
   },
-  caseUnits: { nine_litre: 'Cajas (9 L)', beer_equivalent: 'Cajas equivalentes (8.52 L)' },
+  caseUnits: {
+    nine_litre: 'Cajas (9\u00a0L)',
+    beer_equivalent: 'Cajas equivalentes (8.52\u00a0L)',
+  },
   measures: {
     cases: 'Cajas',
     amount: 'Importe',
@@ -101,7 +103,7 @@ export const dashboards: typeof english = {
   details: {
     vsLastYear: 'interanual',
     before: 'antes',
-    noLastYear: 'Nada el año pasado',
+    noLastYear: 'Sin comparación',
     noPrevious: 'Sin fotos previas',
     noCompetitor: 'Ninguno entre los mayores',
     facingsEach: 'frentes por cuenta',

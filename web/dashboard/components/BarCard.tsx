@@ -51,7 +51,7 @@ function BarRow({ bar, fraction }: { bar: Bar; fraction: number }) {
   return (
     <Row className="bar-row" onClick={bar.onClick}>
       <span className="bar-text">
-        <span className="truncated" title={bar.name}>
+        <span className="clamped" title={bar.name}>
           {bar.name}
         </span>
         {bar.detail && <span className="bar-detail muted">{bar.detail}</span>}

@@ -115,7 +115,7 @@ function SortableTable<Figures>({ report, columns }: BreakdownTableProps<Figures
               <tr key={row.id}>
                 <th scope="row">
                   <button className="link" title={getName(row)} onClick={() => selectRow(row)}>
-                    <span className="truncated">{getName(row)}</span>
+                    <span className="clamped">{getName(row)}</span>
                     <Icon path={mdiChevronRight} size={16} />
                   </button>
                 </th>

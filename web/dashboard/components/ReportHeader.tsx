@@ -1,11 +1,17 @@
 import { mdiChevronRight } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { drillUp } from '../../../src/features/dashboards/drillDown';
-import { resolveDates } from '../../../src/features/dashboards/view';
+import {
+  DEFAULT_REPORT,
+  resolveDates,
+  type ReportName,
+} from '../../../src/features/dashboards/view';
 import type { Group, ReportPeriod } from '../../../src/services/generatedApi';
 import { usePage } from '../PageContext';
 import { useGroupName } from '../useGroupName';
 import { Icon } from './Icon';
+
+const SALES_REPORT_NAMES: ReportName[] = ['overview', 'sales'];
 
 interface ReportHeaderProps {
   breadcrumbs: Group[];
@@ -15,7 +21,9 @@ interface ReportHeaderProps {
 export function ReportHeader({ breadcrumbs, period }: ReportHeaderProps) {
   const { t } = useTranslation();
   const { view, formats, changeView } = usePage();
-  const { startDate, endDate, salesThroughDate } = period;
+  const { startDate, endDate } = period;
+  const hasSales = SALES_REPORT_NAMES.includes(view.report ?? DEFAULT_REPORT);
+  const salesThroughDate = hasSales ? period.salesThroughDate : null;
   const rangeText = [startDate, endDate]
     .map(date => formats.formatDate(date, 'medium'))
     .join(' – ');

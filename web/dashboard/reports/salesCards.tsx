@@ -92,6 +92,7 @@ export function SalesTrendCard({ report: { period, salesTrend }, span }: SalesTr
         },
       ]}
       emptyText={t(period.salesThroughDate ? 'dashboards.empty.sales' : 'dashboards.empty.import')}
+      shadesUnfinishedBucket
       formatValue={formats.formatCases}
       formatAxisValue={formats.formatCompact}
     />

@@ -45,8 +45,6 @@
 }
 
 .stat-value {
-  flex: 1;
-  align-content: end;
   padding: 6px 16px 10px;
   font-size: 1.734rem;
   font-weight: 800;
@@ -60,7 +58,9 @@
 
 .stat-footer {
   display: flex;
+  flex: 1;
   flex-direction: column;
+  justify-content: center;
   padding: 7px 16px;
   background: var(--elevated);
   font-size: 0.867rem;
@@ -75,6 +75,7 @@
 @container (min-width: 260px) {
   .stat-footer {
     flex-direction: row;
+    align-items: center;
     padding-inline: 0;
     gap: 0;
   }
@@ -90,11 +91,16 @@
 
 @container (max-width: 190px) {
   .stat-header {
-    padding: 12px 8px 0 12px;
-    gap: 8px;
+    min-height: 44px;
+    padding: 12px 6px 0 12px;
+    gap: 7px;
+  }
+  .stat-header .icon-tile {
+    width: 28px;
+    height: 28px;
   }
   .stat-header .label {
-    letter-spacing: 0.02em;
+    letter-spacing: 0.01em;
   }
   .stat-value,
   .stat-footer {

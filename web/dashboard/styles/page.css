@@ -112,13 +112,14 @@ ol {
   white-space: nowrap;
 }
 
-.visually-hidden {
-  position: absolute;
+.clamped {
+  display: -webkit-box;
   overflow: hidden;
-  width: 1px;
-  height: 1px;
-  clip-path: inset(50%);
-  white-space: nowrap;
+  min-width: 0;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+  overflow-wrap: break-word;
+  white-space: normal;
 }
 
 .icon {

@@ -32,6 +32,9 @@
     width: 100%;
     margin-top: 6px;
   }
+  .segments button {
+    padding-inline: 2px;
+  }
 }
 
 @media (pointer: fine) {
@@ -76,6 +79,10 @@
   text-transform: inherit;
 }
 
+.breakdown thead th {
+  min-width: 92px;
+}
+
 .breakdown th[aria-sort] {
   color: var(--primary);
 }
@@ -87,7 +94,8 @@
 }
 
 .breakdown tr > :first-child button {
-  max-width: clamp(150px, 28vw, 380px);
+  width: max-content;
+  max-width: clamp(160px, 28vw, 380px);
   justify-content: flex-start;
   padding-left: 16px;
 }
@@ -109,7 +117,6 @@
 
 @media (max-width: 639px) {
   .breakdown tr > :first-child {
-    min-width: 150px;
     border-right: 1px solid var(--border);
   }
 }
