@@ -27,3 +27,14 @@ export function listSevenDays(firstDate: PlainDate): PlainDate[] {
 export function listWeekDates(date: PlainDate): PlainDate[] {
   return listSevenDays(moment.utc(date).startOf('isoWeek').format(PLAIN_DATE_FORMAT));
 }
+
+const dateFormatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+/** Returns the date of `instant` in the IANA `timeZone`, or the device's if it is undefined. */
+export function toZonedDate(instant: string | number, timeZone: string | undefined): PlainDate {
+  if (timeZone === undefined) return toPlainDate(instant);
+  const dateFormat =
+    dateFormatsByTimeZone.get(timeZone) ?? new Intl.DateTimeFormat('en-US', { timeZone });
+  dateFormatsByTimeZone.set(timeZone, dateFormat);
+  return moment.utc(dateFormat.format(new Date(instant)), 'M/D/YYYY').format(PLAIN_DATE_FORMAT);
+}

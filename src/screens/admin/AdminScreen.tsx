@@ -129,7 +129,7 @@ export function AdminScreen() {
               tone="success"
               title={t('admin.hub.surveysTitle')}
               subtitle={t('admin.hub.surveys')}
-              onPress={() => navigate('SurveyReports')}
+              onPress={() => navigate('Surveys')}
             />
             <ListRow
               icon="presentation"

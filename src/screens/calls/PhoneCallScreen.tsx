@@ -23,6 +23,7 @@ import { useFormatters } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { isRejection, toApiError } from '../../services/apiError';
 import { useGetPhoneCallQuery } from '../../services/generatedApi';
+import { CallTasks } from '../interactions/CallTasks';
 import { TextEditSheet } from '../notes/TextEditSheet';
 import { OUTCOME_APPEARANCE } from './outcomeAppearance';
 
@@ -71,6 +72,7 @@ function PhoneCallDetail({ call, account }: { call: PhoneCall; account: Account 
           {call.note ?? t('calls.detail.noNote')}
         </Text>
       </Card>
+      <CallTasks call={call} account={account} />
       {isEditing && (
         <TextEditSheet
           title={t('calls.fields.note')}

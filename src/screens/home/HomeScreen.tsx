@@ -16,6 +16,7 @@ import { generatedApi } from '../../services/generatedApi';
 import { useBreakpoint } from '../../theme';
 import { toPlainDate } from '../../utils/plainDates';
 import { TopInsights } from '../insights/TopInsights';
+import { ObjectivesStat, OpenObjectives } from '../objectives/HomeObjectives';
 import { AreaLinks } from './components/AreaLinks';
 import { DueFollowUps } from './components/DueFollowUps';
 import { OpenVisitCard } from './components/OpenVisitCard';
@@ -47,14 +48,17 @@ function DaySections({ today }: { today: string }) {
           {role !== 'executive' && (
             <View className="flex-row flex-wrap gap-3">
               {role === 'inside' ? <CallsTodayStat /> : <VisitsTodayStat stops={stops} />}
+              <ObjectivesStat />
             </View>
           )}
           {role === 'inside' && <TodayCalls />}
           <TodayStops stops={stops} today={today} />
           {role !== 'inside' && <DueFollowUps today={today} />}
+          {role === 'executive' && <OpenObjectives />}
         </View>
         <View className={columnClassName}>
           <TopInsights />
+          {role !== 'executive' && <OpenObjectives />}
         </View>
       </View>
     </>
@@ -72,7 +76,7 @@ export function HomeScreen() {
   const isNewOrg = useRecords('accounts').length === 0 && user.isAdmin;
 
   function refreshHome() {
-    dispatch(generatedApi.util.invalidateTags(['insights', 'dashboards']));
+    dispatch(generatedApi.util.invalidateTags(['insights', 'dashboards', 'objectives']));
     return refreshRecords();
   }
 

@@ -21,9 +21,11 @@ export function useOpenSubject(): (notification: Notification) => void {
       case 'visit':
         return subjectId && navigation.navigate('Visit', { visitId: subjectId });
       case 'objective':
-        return navigation.navigate('Objectives');
+        return subjectId
+          ? navigation.navigate('Objective', { objectiveId: subjectId })
+          : navigation.navigate('Objectives');
       case 'survey':
-        return navigation.navigate('SurveyReports');
+        return navigation.navigate('SurveyReports', { surveyId: subjectId ?? undefined });
       case 'document':
         return subjectId && navigation.navigate('DocumentViewer', { documentId: subjectId });
       case 'import':

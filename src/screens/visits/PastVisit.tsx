@@ -7,9 +7,10 @@ import { capitalizeFirst, useFormatters } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { useListNotesQuery } from '../../services/generatedApi';
 import { PastVisitPitchbook } from '../documents/PastVisitPitchbook';
-import { PastVisitObjectives } from '../objectives/PastVisitObjectives';
+import { RecordedObjectives } from '../objectives/RecordedObjectives';
 import { PastVisitShelf } from '../shelf/PastVisitShelf';
-import { PastVisitSurveys } from '../surveys/PastVisitSurveys';
+import { RecordedSurveys } from '../surveys/RecordedSurveys';
+import { UnfinishedSurveys } from '../surveys/UnfinishedSurveys';
 import { CheckInNotice, useCheckInDistance } from './CheckInNotice';
 import { VisitNotes } from './VisitNotes';
 import { VisitTag } from './VisitTag';
@@ -19,6 +20,7 @@ import type { VisitProps } from './VisitTask';
 export function PastVisit(props: VisitProps) {
   const { visit, account } = props;
   const { checkInAt, checkOutAt } = visit;
+  const interaction = { accountId: account.id, visitId: visit.id };
   const { t } = useTranslation();
   const { formatDate, formatDateTime, formatDuration } = useFormatters();
   const navigation = useAppNavigation();
@@ -62,8 +64,9 @@ export function PastVisit(props: VisitProps) {
       {notes.length > 0 && <SectionTitle title={t('visits.past.notes')} />}
       <VisitNotes notes={notes} />
       <PastVisitShelf {...props} />
-      <PastVisitObjectives {...props} />
-      <PastVisitSurveys {...props} />
+      <RecordedObjectives interaction={interaction} />
+      <UnfinishedSurveys interaction={interaction} />
+      <RecordedSurveys interaction={interaction} />
       <PastVisitPitchbook {...props} />
     </Screen>
   );

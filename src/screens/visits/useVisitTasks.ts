@@ -5,10 +5,11 @@ import { useSurveysTask } from '../surveys/useSurveysTask';
 import type { VisitProps, VisitTask } from './VisitTask';
 
 export function useVisitTasks(props: VisitProps): VisitTask[] {
+  const interaction = { accountId: props.account.id, visitId: props.visit.id };
   return [
     useShelfTask(props),
-    useObjectivesTask(props),
-    useSurveysTask(props),
+    useObjectivesTask(interaction, props.account),
+    useSurveysTask(interaction, props.account),
     usePitchbookTask(props),
   ].filter(task => task !== null);
 }

@@ -1,0 +1,166 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Card,
+  Field,
+  FormDateField,
+  FormMultiSelectField,
+  FormSegmentedField,
+  FormSelectField,
+  FormTextField,
+  Screen,
+  Text,
+  useDiscardGuard,
+} from '../../components';
+import {
+  getObjectiveFormValues,
+  objectiveFormSchema,
+} from '../../features/objectives/objectiveForm';
+import { EVIDENCE_TYPES, type Objective } from '../../features/objectives/objectives';
+import { useRecord, useRecordOptions, useToday } from '../../hooks';
+import { useAppNavigation, type ScreenProps } from '../../navigation';
+import { usePlatform } from '../../platform';
+import {
+  useCreateObjectiveMutation,
+  useDeleteObjectiveMutation,
+  useUpdateObjectiveMutation,
+} from '../../services/generatedApi';
+import { useAdminForm } from '../admin/useAdminForm';
+import {
+  EditorDeleteButton,
+  EditorNotices,
+  EditorSaveButton,
+} from '../interactions/editorControls';
+import { MissingObjectiveScreen } from './components/MissingObjectiveScreen';
+
+function ObjectiveForm({ objective }: { objective: Objective | undefined }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { random } = usePlatform();
+  // One id for every attempt, so that a retry after a lost response creates no second objective.
+  const [newId] = useState(() => random.createUuid());
+  const supplierOptions = useRecordOptions('suppliers', [objective?.supplierId ?? null]);
+  const marketOptions = useRecordOptions('markets', objective?.marketIds);
+  const [createObjective] = useCreateObjectiveMutation();
+  const [updateObjective] = useUpdateObjectiveMutation();
+  const [deleteObjective] = useDeleteObjectiveMutation();
+  const { control, status } = useAdminForm({
+    schema: objectiveFormSchema,
+    defaultValues: getObjectiveFormValues(objective, useToday()),
+    save: values =>
+      objective
+        ? updateObjective({ objectiveId: objective.id, objectiveUpdate: values })
+        : createObjective({ 'Idempotency-Key': newId, objectiveCreate: { id: newId, ...values } }),
+    successMessage: t('objectives.form.saved'),
+    onSaved: () => {
+      disableDiscardGuard();
+      navigation.goBack();
+    },
+  });
+  const disableDiscardGuard: () => void = useDiscardGuard(status.isDirty);
+  const evidence = useWatch({ control, name: 'evidence' });
+
+  return (
+    <Screen
+      title={t(objective ? 'objectives.form.editTitle' : 'objectives.form.newTitle')}
+      actions={
+        objective && (
+          <EditorDeleteButton
+            area="objectives"
+            deleteRecord={() => deleteObjective({ objectiveId: objective.id })}
+            onDeleted={() => {
+              disableDiscardGuard();
+              navigation.popToTop();
+            }}
+          />
+        )
+      }
+      footer={<EditorSaveButton status={status} />}
+    >
+      <EditorNotices status={status} />
+      <Card>
+        <FormTextField
+          control={control}
+          name="title"
+          label={t('objectives.form.title')}
+          placeholder={t('objectives.form.titleExample')}
+        />
+        <FormTextField
+          control={control}
+          name="description"
+          label={t('objectives.form.description')}
+          placeholder={t('common.optional')}
+          multiline
+        />
+        <FormSelectField
+          control={control}
+          name="supplierId"
+          label={t('objectives.form.supplier')}
+          placeholder={t('common.none')}
+          options={supplierOptions}
+          isClearable
+        />
+      </Card>
+      <Card>
+        {objective ? (
+          <Field label={t('objectives.form.evidence')} hint={t('objectives.form.evidenceFixed')}>
+            <Text variant="bodyStrong">{t(`objectives.evidence.${evidence}`)}</Text>
+          </Field>
+        ) : (
+          <FormSegmentedField
+            control={control}
+            name="evidence"
+            label={t('objectives.form.evidence')}
+            hint={t(`objectives.form.evidenceHints.${evidence}`)}
+            options={EVIDENCE_TYPES.map(value => ({
+              value,
+              label: t(`objectives.evidence.${value}`),
+            }))}
+          />
+        )}
+        {evidence === 'number' && (
+          <FormTextField
+            control={control}
+            name="target"
+            label={t('objectives.form.target')}
+            hint={t('objectives.form.targetHint')}
+            inputMode="decimal"
+          />
+        )}
+      </Card>
+      <Card>
+        <FormMultiSelectField
+          control={control}
+          name="marketIds"
+          label={t('objectives.form.markets')}
+          placeholder={t('objectives.allMarkets')}
+          options={marketOptions}
+        />
+        <View className="flex-row flex-wrap gap-3">
+          {(['startDate', 'endDate'] as const).map(name => (
+            <FormDateField
+              key={name}
+              control={control}
+              name={name}
+              label={t(`objectives.form.${name}`)}
+              className="min-w-[150px] flex-1"
+            />
+          ))}
+        </View>
+      </Card>
+    </Screen>
+  );
+}
+
+export function ObjectiveFormScreen({ route }: ScreenProps<'ObjectiveForm'>) {
+  const objectiveId = route.params?.objectiveId;
+  const objective = useRecord('objectives', objectiveId);
+  return objectiveId && !objective ? (
+    <MissingObjectiveScreen />
+  ) : (
+    <ObjectiveForm objective={objective} />
+  );
+}

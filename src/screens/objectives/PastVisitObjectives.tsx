@@ -1,5 +1,0 @@
-import type { VisitProps } from '../visits/VisitTask';
-
-export function PastVisitObjectives(_props: VisitProps) {
-  return null;
-}

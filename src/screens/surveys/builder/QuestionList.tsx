@@ -1,0 +1,111 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Sortable from 'react-native-sortables';
+
+import { ActionMenu, Button, Card, ListRow, type MenuAction } from '../../../components';
+import { MAX_QUESTION_COUNT, moveItem } from '../../../features/surveys/surveyForm';
+import type { Question } from '../../../features/surveys/surveys';
+import { DragHandle } from '../../plan/components/SortableStops';
+import { QUESTION_ICONS } from '../questionIcons';
+import { QuestionSheet } from './QuestionSheet';
+
+const ROW_GAP = 8;
+
+interface QuestionListProps {
+  questions: Question[];
+  onChange: (questions: Question[]) => void;
+}
+
+/** Questions reorder by dragging, or through their menu for keyboards and screen readers. */
+export function QuestionList({ questions, onChange }: QuestionListProps) {
+  const { t } = useTranslation();
+  // `questions.length` stands for a new question.
+  const [editedIndex, setEditedIndex] = useState<number | null>(null);
+
+  function saveQuestion(index: number, question: Question) {
+    onChange([...questions.slice(0, index), question, ...questions.slice(index + 1)]);
+    setEditedIndex(null);
+  }
+
+  function listActions(index: number): MenuAction[] {
+    const moves = [
+      { label: t('surveys.builder.moveUp'), icon: 'arrow-up', toIndex: index - 1 },
+      { label: t('surveys.builder.moveDown'), icon: 'arrow-down', toIndex: index + 1 },
+    ] as const;
+    return [
+      ...moves
+        .filter(({ toIndex }) => toIndex in questions)
+        .map(({ toIndex, ...action }) => ({
+          ...action,
+          onPress: () => onChange(moveItem(questions, index, toIndex)),
+        })),
+      {
+        label: t('common.actions.remove'),
+        icon: 'trash-can-outline',
+        isDestructive: true,
+        onPress: () => onChange(questions.filter(question => question !== questions[index])),
+      },
+    ];
+  }
+
+  function renderQuestion({
+    item: { text, type, required },
+    index,
+  }: {
+    item: Question;
+    index: number;
+  }) {
+    return (
+      <Card isPadded={false}>
+        <ListRow
+          icon={QUESTION_ICONS[type]}
+          title={`${index + 1}. ${text}`}
+          subtitle={`${t(`surveys.types.${type}`)} · ${t(required ? 'surveys.required' : 'common.optional')}`}
+          onPress={() => setEditedIndex(index)}
+          actions={
+            <>
+              <ActionMenu
+                title={text}
+                accessibilityLabel={t('surveys.builder.questionActions', { position: index + 1 })}
+                actions={listActions(index)}
+              />
+              <DragHandle />
+            </>
+          }
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <>
+      {questions.length > 0 && (
+        <Sortable.Grid
+          customHandle
+          data={questions}
+          rowGap={ROW_GAP}
+          overDrag="vertical"
+          activeItemScale={1.02}
+          dragActivationDelay={0}
+          renderItem={renderQuestion}
+          onDragEnd={({ data }) => onChange(data)}
+        />
+      )}
+      {questions.length < MAX_QUESTION_COUNT && (
+        <Button
+          variant="tinted"
+          icon="plus"
+          label={t('surveys.builder.addQuestion')}
+          onPress={() => setEditedIndex(questions.length)}
+        />
+      )}
+      {editedIndex !== null && (
+        <QuestionSheet
+          question={questions.at(editedIndex)}
+          onSave={question => saveQuestion(editedIndex, question)}
+          onClose={() => setEditedIndex(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,144 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  Card,
+  FieldError,
+  FormMultiSelectField,
+  FormSwitchField,
+  FormTextField,
+  Notice,
+  Screen,
+  SectionTitle,
+  useDiscardGuard,
+} from '../../../components';
+import { getSurveyFormValues, surveyFormSchema } from '../../../features/surveys/surveyForm';
+import type { Survey } from '../../../features/surveys/surveys';
+import { useRecord, useRecordOptions } from '../../../hooks';
+import { useAppNavigation, type ScreenProps } from '../../../navigation';
+import { usePlatform } from '../../../platform';
+import {
+  useCreateSurveyMutation,
+  useDeleteSurveyMutation,
+  useUpdateSurveyMutation,
+} from '../../../services/generatedApi';
+import { useAdminForm } from '../../admin/useAdminForm';
+import {
+  EditorDeleteButton,
+  EditorNotices,
+  EditorSaveButton,
+} from '../../interactions/editorControls';
+import { MissingSurveyScreen } from '../MissingSurveyScreen';
+import { QuestionList } from './QuestionList';
+import { SurveyPreview } from './SurveyPreview';
+
+function SurveyBuilder({ survey }: { survey: Survey | undefined }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { random } = usePlatform();
+  // One id for every attempt, so that a retry after a lost response creates no second survey.
+  const [newId] = useState(() => random.createUuid());
+  const [isPreviewOpen, setIsPreviewOpen] = useState(false);
+  const marketOptions = useRecordOptions('markets', survey?.marketIds);
+  const [createSurvey] = useCreateSurveyMutation();
+  const [updateSurvey] = useUpdateSurveyMutation();
+  const [deleteSurvey] = useDeleteSurveyMutation();
+  const { control, status } = useAdminForm({
+    schema: surveyFormSchema,
+    defaultValues: getSurveyFormValues(survey),
+    save: values =>
+      survey
+        ? updateSurvey({ surveyId: survey.id, surveyUpdate: values })
+        : createSurvey({ 'Idempotency-Key': newId, surveyCreate: { id: newId, ...values } }),
+    successMessage: t('surveys.builder.saved'),
+    onSaved: closeBuilder,
+  });
+  const disableDiscardGuard = useDiscardGuard(status.isDirty);
+  const { field, fieldState } = useController({ control, name: 'questions' });
+  const questions = field.value;
+
+  function closeBuilder(): void {
+    disableDiscardGuard();
+    navigation.goBack();
+  }
+
+  if (isPreviewOpen) {
+    return <SurveyPreview questions={questions} onClose={() => setIsPreviewOpen(false)} />;
+  }
+  return (
+    <Screen
+      title={t(survey ? 'surveys.builder.editTitle' : 'surveys.builder.newTitle')}
+      actions={
+        survey && (
+          <EditorDeleteButton
+            area="surveys"
+            deleteRecord={() => deleteSurvey({ surveyId: survey.id })}
+            onDeleted={closeBuilder}
+          />
+        )
+      }
+      footer={
+        <>
+          <Button
+            variant="secondary"
+            icon="eye-outline"
+            label={t('surveys.builder.preview')}
+            isDisabled={questions.length === 0}
+            onPress={() => setIsPreviewOpen(true)}
+          />
+          <EditorSaveButton status={status} />
+        </>
+      }
+    >
+      <EditorNotices status={status} />
+      <Card>
+        <FormTextField control={control} name="title" label={t('surveys.builder.title')} />
+      </Card>
+      <SectionTitle title={t('surveys.builder.questions')} />
+      {survey && fieldState.isDirty && (
+        <Notice message={t('surveys.builder.newVersion', { version: survey.version + 1 })} />
+      )}
+      {fieldState.error && (
+        <FieldError
+          message={
+            questions.length === 0
+              ? t('surveys.builder.questionsMissing')
+              : t('sync.errors.validation_failed')
+          }
+        />
+      )}
+      <QuestionList questions={questions} onChange={field.onChange} />
+      <SectionTitle title={t('surveys.builder.schedule')} />
+      <Card>
+        <FormMultiSelectField
+          control={control}
+          name="marketIds"
+          label={t('objectives.form.markets')}
+          placeholder={t('objectives.allMarkets')}
+          options={marketOptions}
+        />
+        <FormTextField
+          control={control}
+          name="repeatIntervalDays"
+          label={t('surveys.builder.repeat')}
+          hint={t('surveys.builder.repeatHint')}
+          inputMode="numeric"
+        />
+        <FormSwitchField
+          control={control}
+          name="active"
+          label={t('surveys.active')}
+          hint={t('surveys.builder.activeHint')}
+        />
+      </Card>
+    </Screen>
+  );
+}
+
+export function SurveyBuilderScreen({ route }: ScreenProps<'SurveyBuilder'>) {
+  const surveyId = route.params?.surveyId;
+  const survey = useRecord('surveys', surveyId);
+  return surveyId && !survey ? <MissingSurveyScreen /> : <SurveyBuilder survey={survey} />;
+}
