@@ -76,3 +76,17 @@ test('a saved filter restores its criteria', async ({ page, org }) => {
 
   await expect(page.getByTestId('account-row')).toHaveText([/Lantern Taproom/]);
 });
+
+test('swiping a row reveals Archive and does not open the account', async ({ page, org }) => {
+  await org.createAccount();
+  await signIn(page, org.users.field, '/accounts');
+  await page.getByTestId('account-row').hover({ position: { x: 300, y: 40 } });
+  await page.mouse.down();
+  await page.mouse.move(80, 260, { steps: 20 });
+  await page.mouse.up();
+
+  await page.getByText('Archive', { exact: true }).click();
+
+  await expect(page).toHaveURL('/accounts');
+  await expect.poll(() => org.adminApi.list('/accounts?archived=true')).toHaveLength(1);
+});

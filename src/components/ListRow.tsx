@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { TONE_COLOR_NAMES, type Tone } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { joinClasses } from './joinClasses';
+import { SwipeContext } from './SwipeContext';
 import { Text } from './Text';
 
 export interface ListRowProps {
@@ -45,7 +46,8 @@ export function ListRow({
   accessibilityLabel,
   testID,
 }: ListRowProps) {
-  const hasChevron = onPress && trailing === undefined && !actions;
+  const isSwiped = useContext(SwipeContext);
+const hasChevron = onPress && trailing === undefined && !actions;
   const contentClassName = joinClasses(
     'min-h-16 flex-1 flex-row gap-3 py-3 pl-4',
     isTopAligned ? 'items-start' : 'items-center',
@@ -84,7 +86,7 @@ export function ListRow({
     >
       {onPress ? (
         <Pressable
-          role="button"
+          role="button" disabled={isSwiped}
           aria-label={accessibilityLabel}
           onPress={() => onPress()}
           className={joinClasses(contentClassName, 'active:opacity-60')}

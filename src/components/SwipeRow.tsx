@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -6,6 +6,7 @@ import ReanimatedSwipeable, {
 import { TINT_CLASSES, TONE_COLOR_NAMES, type Tone } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { joinClasses } from './joinClasses';
+import { SwipeContext } from './SwipeContext';
 import { Text } from './Text';
 
 export interface SwipeAction {
@@ -26,7 +27,15 @@ interface SwipeRowProps {
 
 export function SwipeRow({ actions, children, recycleKey }: SwipeRowProps) {
   const swipeableRef = useRef<SwipeableMethods>(null);
-  useEffect(() => () => swipeableRef.current?.reset(), [recycleKey]);
+  const [isSwiped, setIsSwiped] = useState(false);
+useEffect(() => {
+  const swipeable = swipeableRef.current;
+  return () => {
+    swipeable?.reset();
+    setIsSwiped(false);
+  };
+}, [recycleKey]);
+
   const renderActions = () => (
     <View aria-hidden className="flex-row gap-2 pl-2">
       {actions.map(({ label, icon, tone = 'primary', onPress }) => (
@@ -54,9 +63,11 @@ export function SwipeRow({ actions, children, recycleKey }: SwipeRowProps) {
     <ReanimatedSwipeable
       ref={swipeableRef}
       overshootRight={false}
-      renderRightActions={renderActions}
+      renderRightActions={renderActions} onSwipeableOpenStartDrag={() => setIsSwiped(true)} onSwipeableClose={() => setIsSwiped(false)}
     >
-      {children}
-    </ReanimatedSwipeable>
+      <SwipeContext.Provider value={isSwiped}>{children}</SwipeContext.Provider>
+{/* A press on a swiped row closes it and does not reach the row's own controls. */}
+{isSwiped && <Pressable aria-hidden tabIndex={-1} onPress={() => swipeableRef.current?.close()} className="absolute inset-0" />}
+</ReanimatedSwipeable>
   );
 }

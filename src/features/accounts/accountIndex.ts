@@ -15,8 +15,8 @@ export interface IndexEntry {
 export interface AccountIndex {
   /** Sorted by name. */
   entries: readonly IndexEntry[];
-  /** The normalized names and phone digits of each account's contacts. */
-  contactTextByAccountId: ReadonlyMap<string, string>;
+  /** For each entry, the normalized names and phone digits of the account's contacts. */
+contactTexts: readonly string[];
 }
 
 /** Also drops apostrophes and periods, so that "joes" matches "Joe's". */
@@ -55,8 +55,9 @@ const buildContactText = weakMapMemoize((contacts: readonly Contact[]) => {
 
 /** Returns the search index, memoized by the identity of `accounts` and `contacts`. */
 export const getAccountIndex = weakMapMemoize(
-  (accounts: readonly Account[], contacts: readonly Contact[]): AccountIndex => ({
-    entries: buildEntries(accounts),
-    contactTextByAccountId: buildContactText(contacts),
-  }),
+  (accounts: readonly Account[], contacts: readonly Contact[]): AccountIndex => {
+ const entries = buildEntries(accounts);
+ const textByAccountId = buildContactText(contacts);
+ return { entries, contactTexts: entries.map(entry => textByAccountId.get(entry.account.id) ?? '') };
+},
 );

@@ -8,6 +8,8 @@ import { countDaysSince, getVisitStatus, type VisitStatusContext } from './visit
 export const ACCOUNT_SORTS = ['name', 'distance', 'oldestVisit', 'latestVisit'] as const;
 export type AccountSort = (typeof ACCOUNT_SORTS)[number];
 
+/** Keeps a packed key exact in a double for up to 2 ** 19 accounts. */
+const MAX_SORT_KEY = 2 ** 33;
 const PHONE_QUERY_PATTERN = /^[\d\s()+.-]+$/;
 
 export interface AccountSearch {
@@ -21,7 +23,7 @@ export interface AccountSearch {
   additionalMatchIds?: ReadonlySet<string>;
 }
 
-type Predicate = (entry: IndexEntry) => boolean;
+type Predicate = (entry: IndexEntry, entryIndex: number) => boolean;
 
 function createQueryPredicate(
   index: AccountIndex,
@@ -32,8 +34,8 @@ function createQueryPredicate(
     .filter(Boolean);
   if (terms.length === 0) return () => true;
   const phoneDigits = PHONE_QUERY_PATTERN.test(query) ? extractDigits(query) : '';
-  return ({ account, text }) => {
-    const contactText = index.contactTextByAccountId.get(account.id) ?? '';
+  return ({ account, text }, entryIndex) => {
+    const contactText = index.contactTexts[entryIndex];
     return (
       terms.every(term => text.includes(term) || contactText.includes(term)) ||
       (phoneDigits !== '' && contactText.includes(phoneDigits)) ||
@@ -52,33 +54,36 @@ function allowsAnyValue(selected: readonly string[], values: readonly string[]):
 
 function createFilterPredicate({ filters, statusContext }: AccountSearch): Predicate {
   const { notVisitedDays, statuses } = filters;
-  return ({ account, lastVisitMs }) =>
-    account.archived === filters.isArchived &&
-    allowsValue(filters.marketIds, account.marketId) &&
-    allowsValue(filters.channels, account.channel) &&
-    allowsValue(filters.tiers, account.tier) &&
-    allowsValue(filters.ownerIds, account.ownerUserId) &&
-    allowsAnyValue(filters.distributorIds, account.distributorIds) &&
-    allowsAnyValue(filters.supplierIds, account.supplierIds) &&
+  return ({ account, lastVisitMs }) => account.archived === filters.isArchived &&
+allowsValue(filters.marketIds, account.marketId) && allowsValue(filters.channels, account.channel) && allowsValue(filters.tiers, account.tier) && allowsValue(filters.ownerIds, account.ownerUserId) &&
+allowsAnyValue(filters.distributorIds, account.distributorIds) && allowsAnyValue(filters.supplierIds, account.supplierIds) &&
     (notVisitedDays === null ||
       countDaysSince(lastVisitMs, statusContext.startOfTodayMs) >= notVisitedDays) &&
     (statuses.length === 0 ||
       statuses.includes(getVisitStatus(account, statusContext, lastVisitMs)));
 }
 
-/** Computes each key once. Entries with equal keys keep their order. */
+/**
+ * Sorts by a key from 0 to `MAX_SORT_KEY`, rounded to an integer; ties keep their order. Packing
+ * each key with its index lets the engine sort numbers natively, without a comparator.
+ */
 function sortByKey(entries: IndexEntry[], getKey: (entry: IndexEntry) => number): IndexEntry[] {
-  const keys = Float64Array.from(entries.map(getKey));
-  // Subtracting equal infinite keys gives NaN, which is falsy like 0.
-  return entries
-    .map((_, index) => index)
-    .sort((first, second) => keys[first] - keys[second] || first - second)
-    .map(index => entries[index]);
+  const entryCount = entries.length;
+  const packedKeys = new Float64Array(entryCount);
+  entries.forEach((entry, index) => {
+    packedKeys[index] = Math.round(getKey(entry)) * entryCount + index;
+  });
+  packedKeys.sort();
+  return entries.map((_, index) => entries[packedKeys[index] % entryCount]);
+}
+
+function getLastVisitSeconds({ lastVisitMs }: IndexEntry): number {
+  return Math.max(0, lastVisitMs / 1000);
 }
 
 function sortEntries(entries: IndexEntry[], { sort, position }: AccountSearch): IndexEntry[] {
-  if (sort === 'oldestVisit') return sortByKey(entries, entry => entry.lastVisitMs);
-  if (sort === 'latestVisit') return sortByKey(entries, entry => -entry.lastVisitMs);
+  if (sort === 'oldestVisit') return sortByKey(entries, getLastVisitSeconds);
+  if (sort === 'latestVisit') return sortByKey(entries, entry => MAX_SORT_KEY - getLastVisitSeconds(entry));
   if (sort === 'distance' && position) {
     return sortByKey(entries, entry => computeDistanceM(position, entry.account));
   }
@@ -88,6 +93,6 @@ function sortEntries(entries: IndexEntry[], { sort, position }: AccountSearch): 
 export function searchAccounts(index: AccountIndex, search: AccountSearch): Account[] {
   const matchesFilters = createFilterPredicate(search);
   const matchesQuery = createQueryPredicate(index, search);
-  const matches = index.entries.filter(entry => matchesFilters(entry) && matchesQuery(entry));
+  const matches = index.entries.filter((entry, entryIndex) => matchesQuery(entry, entryIndex) && matchesFilters(entry, entryIndex));
   return sortEntries(matches, search).map(entry => entry.account);
 }

@@ -10,7 +10,7 @@ import {
 } from '../accounts/visitStatus';
 
 const TILE_SIZE_DP = 256;
-const CLUSTER_RADIUS_DP = 32;
+const CLUSTER_RADIUS_DP = 42;
 /** Accounts that are still clustered at this zoom share a building or an approximate pin. */
 const MAX_ZOOM = 18;
 /** Markers are read for this multiple of the visible span, so that a short pan finds them drawn. */
