@@ -47,7 +47,7 @@ export function ListRow({
   testID,
 }: ListRowProps) {
   const isSwiped = useContext(SwipeContext);
-const hasChevron = onPress && trailing === undefined && !actions;
+  const hasChevron = onPress && trailing === undefined && !actions;
   const contentClassName = joinClasses(
     'min-h-16 flex-1 flex-row gap-3 py-3 pl-4',
     isTopAligned ? 'items-start' : 'items-center',
@@ -86,7 +86,8 @@ const hasChevron = onPress && trailing === undefined && !actions;
     >
       {onPress ? (
         <Pressable
-          role="button" disabled={isSwiped}
+          role="button"
+          disabled={isSwiped}
           aria-label={accessibilityLabel}
           onPress={() => onPress()}
           className={joinClasses(contentClassName, 'active:opacity-60')}

@@ -28,13 +28,13 @@ interface SwipeRowProps {
 export function SwipeRow({ actions, children, recycleKey }: SwipeRowProps) {
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useState(false);
-useEffect(() => {
-  const swipeable = swipeableRef.current;
-  return () => {
-    swipeable?.reset();
-    setIsSwiped(false);
-  };
-}, [recycleKey]);
+  useEffect(() => {
+    const swipeable = swipeableRef.current;
+    return () => {
+      swipeable?.reset();
+      setIsSwiped(false);
+    };
+  }, [recycleKey]);
 
   const renderActions = () => (
     <View aria-hidden className="flex-row gap-2 pl-2">
@@ -63,11 +63,20 @@ useEffect(() => {
     <ReanimatedSwipeable
       ref={swipeableRef}
       overshootRight={false}
-      renderRightActions={renderActions} onSwipeableOpenStartDrag={() => setIsSwiped(true)} onSwipeableClose={() => setIsSwiped(false)}
+      renderRightActions={renderActions}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
     >
       <SwipeContext.Provider value={isSwiped}>{children}</SwipeContext.Provider>
-{/* A press on a swiped row closes it and does not reach the row's own controls. */}
-{isSwiped && <Pressable aria-hidden tabIndex={-1} onPress={() => swipeableRef.current?.close()} className="absolute inset-0" />}
-</ReanimatedSwipeable>
+      {/* A press on a swiped row closes it and does not reach the row's own controls. */}
+      {isSwiped && (
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => swipeableRef.current?.close()}
+          className="absolute inset-0"
+        />
+      )}
+    </ReanimatedSwipeable>
   );
 }

@@ -81,8 +81,11 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
     <View
       role="navigation"
       aria-hidden={isHidden}
-// In a browser, only `visibility` takes the closed drawer out of the focus order.
-className={joinClasses('flex-1 web:transition-[visibility] web:duration-300', isHidden && 'web:invisible')}
+      // In a browser, only `visibility` takes the closed drawer out of the focus order.
+      className={joinClasses(
+        'flex-1 web:transition-[visibility] web:duration-300',
+        isHidden && 'web:invisible',
+      )}
       style={{ paddingBottom: insets.bottom }}
     >
       <ScrollView bounces={false}>

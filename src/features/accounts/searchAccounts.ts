@@ -23,25 +23,18 @@ export interface AccountSearch {
   additionalMatchIds?: ReadonlySet<string>;
 }
 
-type Predicate = (entry: IndexEntry, entryIndex: number) => boolean;
+type Predicate = (entry: IndexEntry) => boolean;
 
-function createQueryPredicate(
-  index: AccountIndex,
-  { query, additionalMatchIds }: AccountSearch,
-): Predicate {
+function createQueryPredicate({ query, additionalMatchIds }: AccountSearch): Predicate {
   const terms = normalizeTerms(query)
     .split(/[\s,]+/)
     .filter(Boolean);
   if (terms.length === 0) return () => true;
   const phoneDigits = PHONE_QUERY_PATTERN.test(query) ? extractDigits(query) : '';
-  return ({ account, text }, entryIndex) => {
-    const contactText = index.contactTexts[entryIndex];
-    return (
-      terms.every(term => text.includes(term) || contactText.includes(term)) ||
-      (phoneDigits !== '' && contactText.includes(phoneDigits)) ||
-      additionalMatchIds?.has(account.id) === true
-    );
-  };
+  return ({ id, text }) =>
+    terms.every(term => text.includes(term)) ||
+    (phoneDigits !== '' && text.includes(phoneDigits)) ||
+    additionalMatchIds?.has(id) === true;
 }
 
 function allowsValue(selected: readonly (string | null)[], value: string | null): boolean {
@@ -54,13 +47,18 @@ function allowsAnyValue(selected: readonly string[], values: readonly string[]):
 
 function createFilterPredicate({ filters, statusContext }: AccountSearch): Predicate {
   const { notVisitedDays, statuses } = filters;
-  return ({ account, lastVisitMs }) => account.archived === filters.isArchived &&
-allowsValue(filters.marketIds, account.marketId) && allowsValue(filters.channels, account.channel) && allowsValue(filters.tiers, account.tier) && allowsValue(filters.ownerIds, account.ownerUserId) &&
-allowsAnyValue(filters.distributorIds, account.distributorIds) && allowsAnyValue(filters.supplierIds, account.supplierIds) &&
+  return entry =>
+    entry.archived === filters.isArchived &&
+    allowsValue(filters.marketIds, entry.marketId) &&
+    allowsValue(filters.channels, entry.channel) &&
+    allowsValue(filters.tiers, entry.tier) &&
+    allowsValue(filters.ownerIds, entry.ownerUserId) &&
+    allowsAnyValue(filters.distributorIds, entry.distributorIds) &&
+    allowsAnyValue(filters.supplierIds, entry.supplierIds) &&
     (notVisitedDays === null ||
-      countDaysSince(lastVisitMs, statusContext.startOfTodayMs) >= notVisitedDays) &&
+      countDaysSince(entry.lastVisitMs, statusContext.startOfTodayMs) >= notVisitedDays) &&
     (statuses.length === 0 ||
-      statuses.includes(getVisitStatus(account, statusContext, lastVisitMs)));
+      statuses.includes(getVisitStatus(entry, statusContext, entry.lastVisitMs)));
 }
 
 /**
@@ -83,16 +81,17 @@ function getLastVisitSeconds({ lastVisitMs }: IndexEntry): number {
 
 function sortEntries(entries: IndexEntry[], { sort, position }: AccountSearch): IndexEntry[] {
   if (sort === 'oldestVisit') return sortByKey(entries, getLastVisitSeconds);
-  if (sort === 'latestVisit') return sortByKey(entries, entry => MAX_SORT_KEY - getLastVisitSeconds(entry));
+  if (sort === 'latestVisit')
+    return sortByKey(entries, entry => MAX_SORT_KEY - getLastVisitSeconds(entry));
   if (sort === 'distance' && position) {
-    return sortByKey(entries, entry => computeDistanceM(position, entry.account));
+    return sortByKey(entries, entry => computeDistanceM(position, entry));
   }
   return entries;
 }
 
 export function searchAccounts(index: AccountIndex, search: AccountSearch): Account[] {
   const matchesFilters = createFilterPredicate(search);
-  const matchesQuery = createQueryPredicate(index, search);
-  const matches = index.entries.filter((entry, entryIndex) => matchesQuery(entry, entryIndex) && matchesFilters(entry, entryIndex));
+  const matchesQuery = createQueryPredicate(search);
+  const matches = index.filter(entry => matchesFilters(entry) && matchesQuery(entry));
   return sortEntries(matches, search).map(entry => entry.account);
 }

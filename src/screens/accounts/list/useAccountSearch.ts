@@ -63,5 +63,5 @@ export function useAccountSearch(query: string, position: Coordinates | null) {
       }),
     [additionalMatchIds, deferredQuery, filters, index, position, sort, statusContext],
   );
-  return { accounts, filters, sort, statusContext, hasAnyAccount: index.entries.length > 0 };
+  return { accounts, filters, sort, statusContext, hasAnyAccount: index.length > 0 };
 }
