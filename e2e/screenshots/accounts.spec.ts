@@ -4,7 +4,7 @@ import { DEMO_USERS, test } from '../support/screenshots';
 
 test.use({
   geolocation: { latitude: 41.5868, longitude: -93.625, accuracy: 12 },
-  permissions: ['geolocation'],
+  permissions: ['geolocation', 'microphone'],
 });
 
 async function openAccount(page: Page) {

@@ -122,7 +122,7 @@ function OpenCameraSheet(props: CameraSheetProps) {
             {hint}
           </Text>
         )}
-        {children}
+        {children && <View className="max-w-full self-center">{children}</View>}
         <View className="flex-row items-center justify-center gap-12">
           <View className="rounded-full bg-on-brand/15">
             <IconButton
