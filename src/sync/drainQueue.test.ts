@@ -41,6 +41,28 @@ test('writes made offline are sent in order on reconnect', async () => {
   expect(store.getState().sync.writes).toEqual([]);
 });
 
+test('a long drain does not pull once per write', async () => {
+  const { api, store, setOnline } = await startSyncSession();
+  setOnline(false);
+  for (let index = 0; index < 50; index++) {
+    await store.dispatch(enqueueNote(`note ${index}`));
+  }
+  api.interceptor = async (request, handle) => {
+    await new Promise<void>(resolve => setTimeout(resolve, 10));
+    if (request.method === 'POST') {
+      api.publishEvent({ type: 'data.changed' });
+    }
+    return handle();
+  };
+  api.requests.length = 0;
+
+  setOnline(true);
+  await advanceTime(RETRY_WINDOW_MS);
+
+  expect(store.getState().sync.writes).toEqual([]);
+  expect(api.getRequests('GET /sync/changes').length).toBeLessThan(10);
+});
+
 test('two writes to one record count as one pending change', async () => {
   const { store, setOnline } = await startSyncSession();
   const note = buildNote();

@@ -9,21 +9,28 @@ import { RetryingTask } from './RetryingTask';
 import type { SyncRootState } from './selectors';
 import { realtimeEventReceived, syncRequested, type SyncState } from './syncSlice';
 import type { SyncThunk } from './syncThunk';
+import { findSendableWrite } from './writeOrder';
+import type { Lane } from './writes';
+
+const LANES: Lane[] = ['records', 'uploads'];
 
 /** Keeps the queue draining and the replica current until the returned function is called. */
 export function startSync(
   listeners: ListenerMiddlewareInstance<SyncRootState>,
 ): SyncThunk<Unsubscribe> {
   return (dispatch, getState, { syncStorage, platform }) => {
+    const hasAcceptedWrite = () => getState().sync.writes.some(({ status }) => status === 'accepted');
+    const hasSendableWrite = (lane: Lane) => !!findSendableWrite(getState().sync.writes, lane);
+
     const createTask = (task: () => Promise<boolean>) =>
       new RetryingTask(task, error =>
         platform.crashReporter.recordError(new Error(`Sync task failed: ${error}`)),
       );
     const pullTask = createTask(() => dispatch(pullChanges()));
-    const drainTasks = (['records', 'uploads'] as const).map(lane =>
+    const drainTasks = LANES.map(lane =>
       createTask(async () => {
         const isDrained = await dispatch(drainQueue(lane));
-        if (getState().sync.writes.some(write => write.status === 'accepted')) {
+        if (hasAcceptedWrite()) {
           pullTask.schedule();
         }
         return isDrained;
@@ -50,13 +57,19 @@ export function startSync(
       listeners.startListening({
         actionCreator: realtimeEventReceived,
         effect: ({ payload: event }) => {
-          pullTask.runNow();
+          // Each accepted write echoes as an event. The one pull that ends the drain covers them all.
+          const isMidDrain = hasAcceptedWrite() && hasSendableWrite('records');
+          if (!isMidDrain) {
+            pullTask.runNow();
+          }
           dispatch(generatedApi.util.invalidateTags(TAGS_BY_EVENT[event.type]));
         },
       }),
-      onChange(
-        (current, previous) => current.writes !== previous.writes,
-        () => drainTasks.forEach(task => task.schedule()),
+      ...LANES.map((lane, index) =>
+        onChange(
+          (current, previous) => current.writes !== previous.writes && hasSendableWrite(lane),
+          () => drainTasks[index].schedule(),
+        ),
       ),
       // The pull is the probe: it retries for as long as the API is unreachable.
       onChange(

@@ -38,7 +38,7 @@ class Blockers {
 export function findSendableWrite(
   writes: QueuedWrite[],
   lane: Lane,
-  skippedIds: ReadonlySet<string>,
+  skippedIds?: ReadonlySet<string>,
 ): QueuedWrite | undefined {
   const blockers = new Blockers();
   for (const write of writes) {
@@ -46,7 +46,7 @@ export function findSendableWrite(
       continue;
     }
     const isCandidate =
-      write.status === 'pending' && getLane(write) === lane && !skippedIds.has(write.id);
+      write.status === 'pending' && getLane(write) === lane && !skippedIds?.has(write.id);
     if (isCandidate && !blockers.blocks(write)) {
       return write;
     }
