@@ -19,7 +19,8 @@ export function startSync(
   listeners: ListenerMiddlewareInstance<SyncRootState>,
 ): SyncThunk<Unsubscribe> {
   return (dispatch, getState, { syncStorage, platform }) => {
-    const hasAcceptedWrite = () => getState().sync.writes.some(({ status }) => status === 'accepted');
+    const hasAcceptedWrite = () =>
+      getState().sync.writes.some(({ status }) => status === 'accepted');
     const hasSendableWrite = (lane: Lane) => !!findSendableWrite(getState().sync.writes, lane);
 
     const createTask = (task: () => Promise<boolean>) =>

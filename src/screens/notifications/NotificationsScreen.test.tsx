@@ -59,6 +59,18 @@ test('a realtime event adds the new notification', async () => {
   expect(await screen.findByText('Build a display')).toBeOnTheScreen();
 });
 
+test("a notification's text comes from its type, code and parameters", async () => {
+  const notification = buildNotification({
+    type: 'objective',
+    code: 'objective_ending',
+    params: { title: 'Floor display', endDate: '2020-05-01' },
+  });
+
+  await renderScreen(<NotificationsScreen />, { records: { notifications: [notification] } });
+
+  expect(screen.getByText('Floor display ends on May 1, 2020.')).toBeOnTheScreen();
+});
+
 test('a notification opens its account', async () => {
   const account = buildAccount();
   const notification = buildNotification({ subjectType: 'account', subjectId: account.id });
