@@ -14,6 +14,8 @@ from caskline.spreadsheets.errors import FileError, FileErrorCode
 
 MAX_FILE_BYTES = 250 * 1024 * 1024
 MAX_ROW_COUNT = 1_000_000
+# On average, counting blank lines and line breaks within cells.
+MAX_LINES_PER_ROW = 10
 CHUNK_BYTES = 1024 * 1024
 
 _QUOTED_CELL = re.compile(rb'"[^"]*"')
@@ -67,11 +69,15 @@ def check_limits(file: BinaryIO) -> None:
         if container is Container.XLSX:
             _check_workbook(file)
         else:
-            _check_line_count(
-                read_chunks(
-                    gzip.GzipFile(fileobj=file, mode="rb") if container is Container.GZIP else file
-                )
+            content = (
+                gzip.GzipFile(fileobj=file, mode="rb") if container is Container.GZIP else file
             )
+            # The first pass is the faster one, and settles all files but those near the row limit.
+            line_count = sum(map(_count_line_breaks, read_chunks(content)))
+            check_row_count(line_count // MAX_LINES_PER_ROW)
+            if line_count > MAX_ROW_COUNT:
+                content.seek(0)
+                _check_line_count(read_chunks(content))
     file.seek(0)
 
 
@@ -102,6 +108,10 @@ def _check_byte_count(byte_count: int) -> None:
             f"The file's content is larger than {MAX_FILE_BYTES // 1024**2} MB. "
             "Split it into smaller files.",
         )
+
+
+def _count_line_breaks(chunk: bytes) -> int:
+    return chunk.count(b"\n") or chunk.count(b"\r")
 
 
 def _check_line_count(chunks: Iterable[bytes]) -> None:

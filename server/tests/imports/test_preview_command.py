@@ -76,10 +76,10 @@ def test_sales_layouts_give_the_same_row(preview: Preview, content: str) -> None
     assert (row["unitCount"], row["amount"]) == (12, 240.5)
 
 
-def test_the_legal_name_stands_in_for_a_blank_trade_name(preview: Preview) -> None:
-    rows = preview("accounts", "Licensee,DBA\nAB LLC,NULL\nCD LLC,Beacon")["rows"]
+def test_the_legal_name_stands_in_for_an_unusable_trade_name(preview: Preview) -> None:
+    rows = preview("accounts", "Licensee,DBA\nAB LLC,NULL\nCD LLC,Beacon\nEF LLC,P")["rows"]
 
-    assert [row["name"] for row in rows] == ["AB LLC", "Beacon"]
+    assert [row["name"] for row in rows] == ["AB LLC", "Beacon", "EF LLC"]
 
 
 @pytest.mark.parametrize(("region", "expected"), [("MA", "MA 02110"), ("WA", "WA 2110")])

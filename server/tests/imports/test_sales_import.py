@@ -89,6 +89,26 @@ def test_unmatched_lines_are_listed(importer: Importer, factory: Factory) -> Non
     assert list_issues(job) == [(2, "unmatched_product"), (3, "unmatched_account")]
 
 
+def test_stores_with_one_name_and_no_street_stay_apart(
+    importer: Importer, session: Session
+) -> None:
+    content = "Date,Store No,Store Name,SKU,Qty\n2026-03-26,1,Kwik,A,1\n2026-03-25,2,Kwik,A,1"
+
+    importer.run("sales", content)
+
+    assert set(session.scalars(select(Account.name))) == {"Kwik", "Kwik #2"}
+
+
+def test_a_line_with_only_a_name_matches_the_one_account_of_that_name(
+    importer: Importer, factory: Factory, session: Session
+) -> None:
+    account = factory.create_account(name="Anchor Bar")
+
+    importer.run("sales", "Date,Customer,SKU,Qty\n2026-03-25,ANCHOR BAR,A1,1")
+
+    assert session.scalars(select(Depletion.account_id)).one() == account.id
+
+
 def test_a_renamed_store_keeps_its_account(importer: Importer, session: Session) -> None:
     importer.run("sales", HEADER + SALE)
 

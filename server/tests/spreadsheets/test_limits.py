@@ -41,6 +41,7 @@ def build_archive(member_name: str, content: bytes) -> bytes:
             FileErrorCode.TOO_LARGE,
             id="workbook bomb",
         ),
+        pytest.param(b"\n" * 100, FileErrorCode.TOO_MANY_ROWS, id="blank lines"),
         pytest.param(b"name\na\nb\nc\nd", FileErrorCode.TOO_MANY_ROWS, id="rows"),
         pytest.param(build_workbook(A=[["x"]] * 5), FileErrorCode.TOO_MANY_ROWS, id="sheet rows"),
         pytest.param(gzip.compress(b"name\n" * 2)[:-9], FileErrorCode.UNREADABLE, id="truncated"),

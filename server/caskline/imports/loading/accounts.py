@@ -15,7 +15,7 @@ from caskline.geocoding.parsing import parse_address
 from caskline.geocoding.service import Geocoder
 from caskline.imports.choices import Choices
 from caskline.imports.loading.records import AccountState, RecordSet, normalize_code
-from caskline.imports.parsing.accounts import AccountValues
+from caskline.imports.parsing.accounts import MAX_NAME_LENGTH, AccountValues
 from caskline.imports.schemas import ChoiceField, ImportDefaults
 from caskline.orgs.models import Market
 from caskline.spreadsheets.coordinates import Point
@@ -51,9 +51,11 @@ class AccountLoader:
         self._id_by_key = dict(session.execute(stored_keys).all())
         self._keys: dict[tuple[str, str], UUID] = {}
         self._by_code: defaultdict[str, list[AccountState]] = defaultdict(list)
+        self._by_name: defaultdict[str, list[AccountState]] = defaultdict(list)
         self._by_street: dict[tuple[str, str, str, str], AccountState] = {}
         for account in self.records.by_id.values():
             self._index_street(account)
+            self._by_name[fold_text(account.name)].append(account)
             if account.external_id:
                 self._by_code[normalize_code(account.external_id)].append(account)
 
@@ -64,14 +66,16 @@ class AccountLoader:
     def find(
         self, values: AccountValues, distributor_id: UUID | None = None
     ) -> AccountState | None:
-        """Match by external id, else by name and address."""
+        """Match by external id, else by name and address, else by a unique name alone."""
         if account := self._find_by_code(values, distributor_id):
             return account
         name, address = get_display_name(values), values.place.address
         if account_id := self._id_by_key.get(self._get_key(name, address)):
             return self.records.by_id[account_id]
-        street_key = _build_street_key(name, address)
-        return self._by_street.get(street_key) if street_key else None
+        if street_key := _build_street_key(name, address):
+            return self._by_street.get(street_key)
+        namesakes = [] if address else self._by_name.get(fold_text(name), [])
+        return namesakes[0] if len(namesakes) == 1 else None
 
     def create(self, values: AccountValues) -> AccountState:
         market_id = self._choices.resolve_id(ChoiceField.MARKET, values.market)
@@ -187,6 +191,11 @@ def get_display_name(values: AccountValues) -> str:
         if values.name and len(values.name) > 1
         else f"#{values.external_id or values.name}"
     )
+
+
+def add_code_to_name(values: AccountValues) -> AccountValues:
+    suffix = f" #{values.external_id}"
+    return values._replace(name=get_display_name(values)[: MAX_NAME_LENGTH - len(suffix)] + suffix)
 
 
 def _build_street_key(name: str, address: str) -> tuple[str, str, str, str] | None:

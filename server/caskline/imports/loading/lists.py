@@ -43,7 +43,7 @@ def load_accounts(
     groups: defaultdict[tuple[str, str, str | None], list[AccountRow]] = defaultdict(list)
     for row in rows:
         name, address = row.account.name or "", row.account.place.address
-        distinct_id = None if address else row.account.external_id
+        distinct_id = None if row.account.place.has_street else row.account.external_id
         groups[fold_text(name), fold_text(address), distinct_id].append(row)
     accounts.prefetch_keys(row.account for row in rows)
     loaded_ids: set[UUID] = set()
@@ -74,7 +74,7 @@ def _load_account(
         # An earlier row has this account. Only its name and address can make it this row's too.
         account = accounts.find(values._replace(external_id=None))
         if account and account.id in loaded_ids:
-            if not values.place.address:
+            if not values.place.has_street:
                 raise DuplicateAccountError
             return account
     if account is None:

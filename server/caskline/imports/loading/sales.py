@@ -12,7 +12,7 @@ from sqlalchemy.orm import Session
 from caskline.imports.choices import Choices
 from caskline.imports.fields import ImportField
 from caskline.imports.issues import IssueCode, RowIssue
-from caskline.imports.loading.accounts import AccountLoader
+from caskline.imports.loading.accounts import AccountLoader, add_code_to_name
 from caskline.imports.loading.codes import CodeBook
 from caskline.imports.loading.depletions import StagedLine
 from caskline.imports.loading.lists import merge_accounts, merge_products
@@ -74,6 +74,9 @@ class SalesLoader:
         account_id = self.account_codes.find_record_id(distributor_id, values.external_id)
         account = self._accounts.records.by_id[account_id] if account_id else None
         account = account or self._accounts.find(values, distributor_id)
+        if account and not account_id and self._is_other_store(account.id, distributor_id, values):
+            values = add_code_to_name(values)
+            account = self._accounts.find(values._replace(external_id=None))
         if account is None:
             if not self._settings.creates_missing_records:
                 return None
@@ -81,6 +84,13 @@ class SalesLoader:
         self._accounts.add_distributors(account, [distributor_id])
         self.account_codes.add(distributor_id, values.external_id, account.id)
         return account.id
+
+    def _is_other_store(
+        self, account_id: UUID, distributor_id: UUID, values: AccountValues
+    ) -> bool:
+        """Without a street, only their codes tell two stores of a chain apart."""
+        has_other_code = distributor_id in self.account_codes.get_distributor_ids(account_id)
+        return has_other_code and values.external_id is not None and not values.place.has_street
 
     def _load_product(self, distributor_id: UUID, spellings: list[ProductValues]) -> UUID | None:
         values = merge_products(spellings)

@@ -47,7 +47,7 @@ class AccountRow(NamedTuple):
 
 def parse_accounts(reader: CellReader) -> list[AccountRow]:
     names = [
-        trade_name or legal_name
+        trade_name if len(trade_name or "") >= MIN_NAME_LENGTH else legal_name or trade_name
         for trade_name, legal_name in zip(
             reader.read_values(ImportField.NAME, clean_text),
             reader.read_values(ImportField.LEGAL_NAME, clean_text),
