@@ -69,3 +69,21 @@ test('an admin adds a pack shot and removes it', async ({ page, org }) => {
   await expect(page.getByText('No pack shots yet')).toBeVisible();
   expect(await org.adminApi.list(`/product-references?productId=${product.id}`)).toEqual([]);
 });
+
+test('a tap on a zoomed and panned photo opens the run under it', async ({ page, org }) => {
+  await createSolano(org);
+  await openShelfCamera(page, org);
+  await pickSample(page, 'shelf-1');
+  await waitForResult(page);
+  const boxes = page.getByTestId('facing-boxes');
+  await getButton(page, 'Zoom in or out').click();
+  await expect.poll(async () => (await boxes.boundingBox())?.width).toBeCloseTo(390 * 2.5, 0);
+
+  await page.mouse.move(20, 80);
+  await page.mouse.down();
+  await page.mouse.move(380, 300, { steps: 12 });
+  await page.mouse.up();
+  await page.getByTestId('zoom-frame').click({ position: { x: 240, y: 200 } });
+
+  await expect(page.getByRole('heading', { name: 'Solano' })).toBeVisible();
+});

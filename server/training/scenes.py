@@ -207,9 +207,9 @@ def _draw_lip(
     cv2.rectangle(bay, (0, top), (bay.shape[1], floor + height), color, -1)
     if random.random() < 0.25:
         cv2.line(bay, (0, top - height), (bay.shape[1], top - height), color, 1 + height // 10)
-    tag_height = max(3, int(height * random.uniform(0.7, 1.6)))
+    tag_height = max(3, int(height * random.uniform(0.7, random.choice([1.6, 1.6, 2.8]))))
     tags = assets.price_tags if random.random() < 0.85 else assets.signs
-    tag_size = (int(tag_height * random.uniform(1, 2.5)), tag_height)
+    tag_size = (int(tag_height * random.uniform(0.7, 2.5)), tag_height)
     for _ in range(random.randint(0, 1 + bay.shape[1] // (tag_size[0] * 2))):
         tag = cv2.resize(random.choice(tags), tag_size, interpolation=cv2.INTER_AREA)
         paste_sprite(bay, tag, random.randrange(bay.shape[1]), top)

@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 from io import BytesIO
-from pathlib import PurePosixPath
+from pathlib import Path, PurePosixPath
 from uuid import UUID, uuid4
 
 from fastapi import UploadFile
@@ -10,7 +10,6 @@ from PIL import Image
 
 from caskline.accounts.models import Channel
 from caskline.catalog.models import Product
-from caskline.core.settings import get_settings
 from caskline.core.storage import get_storage
 from caskline.media.files import get_thumbnail_path, store_photo
 from caskline.shelves.analysis import detect_runs, embed_new_references, load_references
@@ -56,11 +55,11 @@ def _store_image(org_id: UUID, image: Image.Image) -> str:
 
 def _link_image(source_path: str) -> str:
     """Give a stored image a second key without copying it."""
-    directory = get_settings().media_directory
     image_path = str(PurePosixPath(source_path).with_stem(str(uuid4())))
-    (directory / image_path).hardlink_to(directory / source_path)
-    thumbnail = directory / get_thumbnail_path(image_path)
-    thumbnail.hardlink_to(directory / get_thumbnail_path(source_path))
+    with get_storage().open_local_path(source_path) as source:
+        link = source.with_name(PurePosixPath(image_path).name)
+        link.hardlink_to(source)
+        Path(get_thumbnail_path(str(link))).hardlink_to(get_thumbnail_path(str(source)))
     return image_path
 
 

@@ -16,8 +16,8 @@ MIN_INPUT_PIXELS = 160 * 160
 MAX_INPUT_PIXELS = 1280 * 960
 MAX_INPUT_SIDE = 4096
 # The square root of a facing's area, in input pixels, at which the detector is most accurate.
-BEST_FACING_SIZE = 56
-MIN_SCORE = 0.35
+BEST_FACING_SIZE = 46
+MIN_SCORE = 0.4
 MAX_CONTAINMENT = 0.65
 MAX_FACING_COUNT = 500
 

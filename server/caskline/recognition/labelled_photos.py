@@ -6,8 +6,8 @@ import numpy as np
 from pydantic import BaseModel
 
 from caskline.recognition.embedder import EMBEDDING_SIZE, embed_boxes
-from caskline.recognition.runtime import FloatArray
 from caskline.recognition.pipeline import open_photo
+from caskline.recognition.runtime import FloatArray
 
 
 class LabelledFacing(BaseModel):

@@ -32,16 +32,19 @@ function ReferenceTile({ reference, number }: { reference: ProductReferenceRead;
   }
 
   return (
-    <View className="w-[104px] gap-1">
+    <View className="w-[150px] overflow-hidden rounded-field border border-border">
       <Photo
         id={id}
         url={`/product-references/${id}/image`}
         variant="thumbnail"
         resizeMode="contain"
         accessibilityLabel={caption}
-        className="h-[132px] rounded-field border border-border"
+        className="h-[140px]"
       />
-      <View className="absolute right-0 top-0 rounded-bl-field rounded-tr-field border border-border bg-card">
+      <View className="flex-row items-center border-t border-border pl-3">
+        <Text variant="secondary" numberOfLines={2} className="flex-1">
+          {caption}
+        </Text>
         <IconButton
           icon="trash-can-outline"
           tone="danger"
@@ -50,9 +53,6 @@ function ReferenceTile({ reference, number }: { reference: ProductReferenceRead;
           onPress={() => runAction(confirmRemoval)}
         />
       </View>
-      <Text variant="caption" numberOfLines={2} className="text-center">
-        {caption}
-      </Text>
     </View>
   );
 }
