@@ -5,6 +5,7 @@ import { sortNewestFirst } from '../../features/shelf/history';
 import type { Catalog, ShelfPhoto } from '../../features/shelf/types';
 import {
   useAppDispatch,
+  useAppSelector,
   useIsOnline,
   useMergedRecords,
   useRecord,
@@ -12,7 +13,7 @@ import {
   useRecordsById,
 } from '../../hooks';
 import { useGetPhotoQuery, useListPhotosQuery } from '../../services/generatedApi';
-import { syncRequested } from '../../sync';
+import { selectUnsyncedIds, syncRequested } from '../../sync';
 import { usePhotoUploadState } from '../photos';
 
 const POLL_INTERVAL_MS = 3000;
@@ -50,8 +51,10 @@ export function usePhotoStatus(photo: ShelfPhoto): ShelfPhoto['status'] {
   const isOnline = useIsOnline();
   const isUploaded = usePhotoUploadState(photo.id).status === 'uploaded';
   const status = photo.status === 'uploading' && isUploaded ? 'analysing' : photo.status;
+  // Until a retry reaches the server, a poll would only return the previous result.
+  const hasUnsentWrite = useAppSelector(state => selectUnsyncedIds(state).has(photo.id));
   const { currentData, fulfilledTimeStamp } = useGetPhotoQuery(
-    status === 'analysing' && isOnline ? { photoId: photo.id } : skipToken,
+    status === 'analysing' && isOnline && !hasUnsentWrite ? { photoId: photo.id } : skipToken,
     { pollingInterval: POLL_INTERVAL_MS },
   );
   const hasEnded = currentData !== undefined && currentData.status !== 'analysing';
