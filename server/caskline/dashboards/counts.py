@@ -15,10 +15,12 @@ CountStatement = Select[*tuple[Any, ...]]
 
 # Fewer than the pool's overflow, so these connections never keep a request from getting one.
 MAX_CONCURRENT_QUERIES = 4
-# The defaults assume spinning disks and spill a hash of 50,000 accounts to a temporary file.
-PLANNER_SETTINGS = text(
-    "SELECT set_config('random_page_cost', '1.1', true), set_config('work_mem', '32MB', true)"
-)
+# PostgreSQL's defaults assume spinning disks, spill a hash of 50,000 accounts to a temporary file,
+# and start parallel workers that cost more than one market's query. These last one transaction.
+PLANNER_SETTINGS = text("""
+    SELECT set_config('random_page_cost', '1.1', true), set_config('work_mem', '32MB', true),
+        set_config('max_parallel_workers_per_gather', '0', true)
+""")
 
 executor = ThreadPoolExecutor(MAX_CONCURRENT_QUERIES, thread_name_prefix="report-count")
 

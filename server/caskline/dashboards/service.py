@@ -10,6 +10,7 @@ from caskline.core.errors import NotFoundError
 from caskline.core.schemas import ResponseSchema
 from caskline.core.scope import Scope, require_scoped_ids
 from caskline.dashboards.context import ReportContext
+from caskline.dashboards.counts import PLANNER_SETTINGS
 from caskline.dashboards.measures import activity, objectives, sales_rankings
 from caskline.dashboards.measures.sales import SalesScan
 from caskline.dashboards.measures.shelves import ShelfScan
@@ -76,6 +77,7 @@ class ReportBuilder:
         self.breadcrumbs = load_breadcrumbs(self.context)
         if query.supplier_id:
             require_scoped_ids(session, scope, Supplier, [query.supplier_id])
+        session.execute(PLANNER_SETTINGS)
         refresh_rollups(session, scope.org_id)
 
     def build_overview(self) -> OverviewReport:

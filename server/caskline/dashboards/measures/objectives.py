@@ -2,8 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, any_, exists, func, or_, select, tuple_
-from sqlalchemy.orm import aliased
+from sqlalchemy import ColumnElement, SQLColumnExpression, any_, func, or_, select
+from sqlalchemy.dialects.postgresql import distinct_on
 
 from caskline.accounts.models import Account
 from caskline.dashboards.context import ReportContext
@@ -48,23 +48,29 @@ def count_eligible_pairs(context: ReportContext) -> CountQuery:
 
 
 def count_done_pairs(context: ReportContext) -> CountQuery:
-    execution, later = ObjectiveExecution, aliased(ObjectiveExecution)
-    has_later_execution = exists().where(
-        later.objective_id == execution.objective_id,
-        later.account_id == execution.account_id,
-        tuple_(later.executed_at, later.id) > tuple_(execution.executed_at, execution.id),
-    )
-    return CountQuery(
-        context.select_groups(subject_id=Objective.id)
-        .add_columns(func.count().label("done_objective_count"))
+    execution = ObjectiveExecution
+    pair = (execution.account_id, execution.objective_id)
+    latest = (
+        select(context.get_group_column().label("group"), execution.objective_id, execution.status)
+        .ext(distinct_on(*pair))
         .where(
             execution.account_id == Account.id,
             execution.objective_id == Objective.id,
-            execution.status == ExecutionStatus.DONE,
-            ~has_later_execution,
             ~Account.archived,
+            *context.filter_served_accounts(),
             *filter_objectives(context, Account.market_id),
         )
+        .order_by(*pair, execution.executed_at.desc(), execution.id.desc())
+        .subquery()
+    ).c
+    return CountQuery(
+        select(
+            context.format_group_key(latest.group),
+            latest.objective_id,
+            func.count().label("done_objective_count"),
+        )
+        .where(latest.status == ExecutionStatus.DONE)
+        .group_by(func.grouping_sets(latest.group, latest.objective_id))
     )
 
 
