@@ -34,6 +34,8 @@ ENV PATH=/app/.venv/bin:$PATH \
     DASHBOARD_DIRECTORY=/app/dashboard \
     MEDIA_DIRECTORY=/var/lib/caskline/media
 USER caskline
+# Otherwise each new container would build the geocoder's index at its first use.
+RUN python -c 'from caskline.geocoding.gazetteer import prepare_gazetteer; prepare_gazetteer()'
 EXPOSE 8000
 # The keep-alive timeout exceeds the proxy's, so the proxy never reuses a connection being closed.
 CMD ["uvicorn", "caskline.main:app", "--host=0.0.0.0", "--log-level=warning", \

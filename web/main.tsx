@@ -1,3 +1,4 @@
+import './configureZod';
 import { version } from '../package.json';
 import { App } from '../src/App';
 import { createWebConfig, createWebPlatform } from '../src/platform/web';

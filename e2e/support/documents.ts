@@ -16,7 +16,10 @@ export function drawPitchbook(): Buffer {
   return execFileSync(PYTHON, ['-c', DRAW_PITCHBOOK_SCRIPT], { env });
 }
 
-export async function createPitchbook(org: TestOrg, title = 'Solano spring range') {
+export async function createPitchbook(
+  org: Pick<TestOrg, 'adminApi'>,
+  title = 'Solano spring range',
+) {
   const body = new FormData();
   body.append('title', title);
   body.append('kind', 'pitchbook');

@@ -1,5 +1,5 @@
 /** The dashboard page, which the API server serves and the Dashboards screen embeds. */
-import './configureZod';
+import '../configureZod';
 import '@fontsource-variable/inter/wght.css';
 import './styles/page.css';
 import './styles/cards.css';

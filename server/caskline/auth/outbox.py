@@ -21,7 +21,7 @@ def request_link(session: Session, email: str) -> None:
 
 
 def take_requests(session: Session, email: str) -> bool:
-    """Delete the requests for `email` that no other worker holds, and return whether any existed."""
+    """Delete the requests for `email` that no other worker holds. Return whether any existed."""
     unlocked_ids = (
         select(LinkRequest.id).where(LinkRequest.email == email).with_for_update(skip_locked=True)
     )

@@ -23,7 +23,8 @@ class UploadAuthenticationMiddleware:
             try:
                 verify_uploader(Headers(scope=scope))
             except UnauthorizedError as error:
-                return await build_error_response(error)(scope, receive, send)
+                await build_error_response(error)(scope, receive, send)
+                return
         await self.app(scope, receive, send)
 
 

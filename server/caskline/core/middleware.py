@@ -53,7 +53,8 @@ class RequestContextMiddleware:
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http":
-            return await self.app(scope, receive, send)
+            await self.app(scope, receive, send)
+            return
         # Never reset, so that uvicorn's report of an unhandled exception has the id too.
         current_request_id.set(choose_request_id(scope))
         start_time = time.perf_counter()

@@ -6,6 +6,7 @@ RecognitionResult. The API runs it as a child process, which keeps the model out
 
 import re
 import sys
+from functools import cached_property
 from io import BytesIO
 from typing import BinaryIO
 
@@ -32,8 +33,10 @@ def split_words(text: str) -> list[str]:
 
 
 class Recognizer:
-    def __init__(self) -> None:
-        self._transcriber = Transcriber(get_model_path("tiny-en"), ModelArch.TINY)
+    @cached_property
+    def _transcriber(self) -> Transcriber:
+        """Loaded on first use, so that refusing a recording does not wait for the model."""
+        return Transcriber(get_model_path("tiny-en"), ModelArch.TINY)
 
     def recognize_recording(self, source: BinaryIO) -> RecognitionResult:
         try:

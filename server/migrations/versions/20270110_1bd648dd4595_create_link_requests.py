@@ -3,7 +3,6 @@
 import sqlalchemy as sa
 from alembic import op
 
-
 revision = "1bd648dd4595"
 down_revision = "4be1c07a93d2"
 

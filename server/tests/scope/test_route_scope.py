@@ -5,25 +5,19 @@ It takes a Factory, creates the records that the route needs in `factory.market`
 ScopeRequest. See `tests/notes/scope_cases.py`.
 """
 
-import importlib
 import re
 from collections.abc import Collection
-from dataclasses import dataclass
-from pathlib import Path
 from uuid import UUID, uuid4
 
 import pytest
 from fastapi.testclient import TestClient
-from httpx2 import Response
-from pydantic.alias_generators import to_snake
-from pydantic_core import to_jsonable_python
 
 from caskline.core.scope import Role
-from caskline.main import app
 from caskline.users.models import User
 from tests.scope.database_dump import Row, dump_rows, find_dependent_rows
 from tests.support.clients import create_client
 from tests.support.factory import Factory
+from tests.support.routes import ROUTES, Route, build_valid_request, get_route_name
 from tests.support.scope import ScopeRequest
 
 # These need no access token.
@@ -56,52 +50,14 @@ CALLER_ROUTES = {
     "update_me",
     "update_org",
 }
-
-
-@dataclass(frozen=True)
-class Route:
-    name: str
-    method: str
-    path: str
-
-    def send(self, client: TestClient, request: ScopeRequest) -> Response:
-        return client.request(
-            self.method,
-            self.path.format(**request.path),
-            params=to_jsonable_python(request.params),
-            json=to_jsonable_python(request.json),
-            data=to_jsonable_python(request.data),
-            files=request.files,
-        )
-
-    def send_as(self, user: User, request: ScopeRequest) -> Response:
-        return self.send(create_client(user), request)
-
-
-ROUTES = [
-    Route(to_snake(operation["operationId"]), method.upper(), path)
-    for path, operations in app.openapi()["paths"].items()
-    for method, operation in operations.items()
-]
 PROTECTED_ROUTES = [route for route in ROUTES if route.name not in PUBLIC_ROUTES]
 SCOPED_ROUTES = [route for route in PROTECTED_ROUTES if route.name not in CALLER_ROUTES]
-CASE_MODULES = [
-    importlib.import_module(f"tests.{path.parent.name}.scope_cases")
-    for path in sorted(Path(__file__).parents[1].glob("*/scope_cases.py"))
-]
-
-
-def get_route_name(route: Route) -> str:
-    return route.name
 
 
 def build_request(route: Route, factory: Factory) -> ScopeRequest:
-    for module in CASE_MODULES:
-        build_case = getattr(module, route.name, None)
-        if build_case is not None and build_case.__module__ == module.__name__:
-            request: ScopeRequest = build_case(factory)
-            return request
-    pytest.fail(f"Add `def {route.name}(factory) -> ScopeRequest` to tests/<domain>/scope_cases.py")
+    return build_valid_request(route, factory) or pytest.fail(
+        f"Add `def {route.name}(factory) -> ScopeRequest` to tests/<domain>/scope_cases.py"
+    )
 
 
 def create_admin(factory: Factory) -> User:

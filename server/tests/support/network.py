@@ -4,6 +4,10 @@ import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
 
+import httpx2
+
+START_TIMEOUT_SECONDS = 120
+
 
 def find_free_port() -> int:
     with socket.create_server(("127.0.0.1", 0)) as listener:
@@ -18,6 +22,11 @@ def run_api_process() -> Iterator[str]:
         command = [sys.executable, "-m", "uvicorn", "caskline.main:app", "--fd", str(descriptor)]
         with subprocess.Popen(command, pass_fds=[descriptor]) as process:
             try:
-                yield f"127.0.0.1:{listener.getsockname()[1]}"
+                address = f"127.0.0.1:{listener.getsockname()[1]}"
+                # The socket is already listening, so this blocks until uvicorn has started.
+                httpx2.get(
+                    f"http://{address}/health", timeout=START_TIMEOUT_SECONDS, trust_env=False
+                )
+                yield address
             finally:
                 process.terminate()
