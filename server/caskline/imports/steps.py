@@ -6,7 +6,7 @@ from datetime import timedelta
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import func, select, text, update
 from sqlalchemy.orm import Session
 
 from caskline.accounts.suppliers import refresh_supplier_ids
@@ -38,6 +38,13 @@ logger = logging.getLogger(__name__)
 
 MAX_ATTEMPT_COUNT = 3
 STALL_TIMEOUT = timedelta(minutes=1)
+
+_WRITTEN_TABLES = {
+    ImportKind.ACCOUNTS: "import_changes, accounts, contacts",
+    ImportKind.PRODUCTS: "import_changes, products, suppliers",
+    ImportKind.SALES: "import_changes, accounts, products, suppliers, depletions, "
+    "account_codes, product_codes",
+}
 
 
 def run_step(job_id: UUID) -> None:
@@ -135,6 +142,9 @@ def _read_table(job: ImportJob) -> Table:
 
 
 def _refresh_derived_data(session: Session, job: ImportJob) -> None:
+    # Until autovacuum catches up, the planner would take a newly filled org for an empty one and
+    # join its tables with nested loops that run for minutes.
+    session.execute(text(f"ANALYZE (SKIP_LOCKED) {_WRITTEN_TABLES[job.kind]}"))
     if job.kind is not ImportKind.ACCOUNTS:
         refresh_supplier_ids(session, job.org_id)
     if job.kind is ImportKind.SALES:

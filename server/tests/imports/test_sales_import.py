@@ -1,4 +1,4 @@
-from sqlalchemy import func, select
+from sqlalchemy import func, select, text
 from sqlalchemy.orm import Session
 
 from caskline.accounts.models import Account
@@ -154,6 +154,12 @@ def test_recent_sales_set_the_accounts_suppliers(importer: Importer, session: Se
 
     supplier_id = session.scalars(select(Product.supplier_id)).one()
     assert session.scalars(select(Account.supplier_ids)).one() == [supplier_id]
+
+
+def test_planner_statistics_include_the_new_lines(importer: Importer, session: Session) -> None:
+    importer.run("sales", HEADER + SALE + RETURN)
+
+    assert session.scalar(text("SELECT reltuples FROM pg_class WHERE relname = 'depletions'")) == 2
 
 
 def test_insights_are_regenerated(importer: Importer, jobs: JobQueue) -> None:
