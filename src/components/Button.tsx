@@ -1,8 +1,11 @@
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator, Pressable, useWindowDimensions } from 'react-native';
 import { useTheme, type ColorName } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { joinClasses } from './joinClasses';
 import { Text } from './Text';
+
+/** Above this font scale the label needs the icon's room. */
+const MAX_FONT_SCALE_WITH_ICON = 1.4;
 
 const VARIANTS = {
   primary: { className: 'bg-brand', color: 'onBrand' },
@@ -44,7 +47,8 @@ export function Button({
 }: ButtonProps) {
   const { colors } = useTheme();
   const { color, className: variantClassName } = VARIANTS[variant];
-  const isInline = variant === 'text' || variant === 'header';
+  const hasRoomForIcon = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICON;
+const isInline = variant === 'text' || variant === 'header';
   const boxClassName = size === 'large' ? 'min-h-[52px] px-4 py-2' : 'min-h-11 px-3.5 py-1.5';
   return (
     <Pressable
@@ -64,7 +68,7 @@ export function Button({
       )}
     >
       {isLoading && <ActivityIndicator size="small" color={colors[color]} aria-hidden />}
-      {icon && !isLoading && <Icon name={icon} size={isInline ? 16 : 20} color={color} />}
+      {icon && hasRoomForIcon && !isLoading && <Icon name={icon} size={isInline ? 16 : 20} color={color} />}
       <Text
         variant={isInline ? 'secondaryStrong' : 'bodyStrong'}
         color={color}
