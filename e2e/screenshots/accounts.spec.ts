@@ -9,7 +9,7 @@ test.use({
 
 async function openAccount(page: Page) {
   await page.getByRole('textbox', { name: 'Search accounts' }).fill('riverside wine');
-await page.getByTestId('account-row').filter({ hasText: '410 Locust St' }).click();
+  await page.getByTestId('account-row').filter({ hasText: '410 Locust St' }).click();
   await expect(page.getByRole('tab', { name: 'Overview' })).toBeVisible();
 }
 
@@ -59,7 +59,7 @@ test('account beside the list', async ({ page, capture }) => {
   await page.setViewportSize({ width: 1440, height: 900 });
   await signIn(page, DEMO_USERS.inside, '/accounts');
   await page.getByTestId('account-row').filter({ hasText: 'Tier A' }).first().click();
-await capture('accounts-split');
+  await capture('accounts-split');
 });
 
 test('visit', async ({ page, capture }) => {

@@ -48,7 +48,7 @@ export function Button({
   const { colors } = useTheme();
   const { color, className: variantClassName } = VARIANTS[variant];
   const hasRoomForIcon = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICON;
-const isInline = variant === 'text' || variant === 'header';
+  const isInline = variant === 'text' || variant === 'header';
   const boxClassName = size === 'large' ? 'min-h-[52px] px-4 py-2' : 'min-h-11 px-3.5 py-1.5';
   return (
     <Pressable
@@ -68,7 +68,9 @@ const isInline = variant === 'text' || variant === 'header';
       )}
     >
       {isLoading && <ActivityIndicator size="small" color={colors[color]} aria-hidden />}
-      {icon && hasRoomForIcon && !isLoading && <Icon name={icon} size={isInline ? 16 : 20} color={color} />}
+      {icon && hasRoomForIcon && !isLoading && (
+        <Icon name={icon} size={isInline ? 16 : 20} color={color} />
+      )}
       <Text
         variant={isInline ? 'secondaryStrong' : 'bodyStrong'}
         color={color}

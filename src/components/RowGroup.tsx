@@ -2,10 +2,6 @@ import { Children, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from './Card';
 
-export function Divider() {
-  return <View className="h-px bg-border" />;
-}
-
 interface RowGroupProps {
   children: ReactNode;
   className?: string;

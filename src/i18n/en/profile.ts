@@ -1,6 +1,6 @@
 export const profile = {
   title: 'Profile',
-  details: 'Your details',
+
   email: 'E-mail',
   organization: 'Organization',
   markets: 'Markets',

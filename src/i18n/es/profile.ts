@@ -2,7 +2,7 @@ import type { profile as english } from '../en/profile';
 
 export const profile: typeof english = {
   title: 'Perfil',
-  details: 'Tus datos',
+
   email: 'Correo',
   organization: 'Organización',
   markets: 'Mercados',

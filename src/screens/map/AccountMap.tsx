@@ -28,7 +28,7 @@ const NEIGHBORHOOD_SPAN_DEGREES = 0.02;
 
 /** Drops the hundreds of a large count, which do not fit in a marker. */
 function roundForMarker(count: number): number {
- return count < 1000 ? count : Math.round(count / 1000) * 1000;
+  return count < 1000 ? count : Math.round(count / 1000) * 1000;
 }
 
 interface AccountMapProps {
@@ -94,7 +94,12 @@ export function AccountMap(props: AccountMapProps) {
         lng,
         anchor: 'center',
         accessibilityLabel: t('map.cluster', { count: accountCount }),
-        content: <ClusterMarker label={formatCompact(roundForMarker(accountCount))} statusCounts={statusCounts} />,
+        content: (
+          <ClusterMarker
+            label={formatCompact(roundForMarker(accountCount))}
+            statusCounts={statusCounts}
+          />
+        ),
         onPress: () => {
           const spanDegrees = clusters.getExpansionSpan(clusterId, widthDp);
           if (spanDegrees === null) setColocatedAccounts(clusters.getAccounts(clusterId));
