@@ -1,0 +1,80 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import { buildQuestion, buildSurvey } from '../../../../testing/execution';
+import { buildAccount, buildVisit } from '../../../../testing/records';
+import { renderVisitTasks } from '../../../../testing/renderVisitTasks';
+import type { TestSetup } from '../../../../testing/testSession';
+import { pullChanges } from '../../../sync/pullChanges';
+
+const OTHER_USER_ID = '00000000-0000-4000-8000-0000000000aa';
+const account = buildAccount();
+const visit = buildVisit({ accountId: account.id });
+const survey = buildSurvey();
+
+interface RunnerSetup extends Pick<TestSetup, 'platform' | 'user'> {
+  openedVisit?: typeof visit;
+  openedSurvey?: typeof survey;
+}
+
+async function renderRunner({ openedVisit = visit, openedSurvey = survey, ...setup }: RunnerSetup = {}) {
+  const records = { surveys: [openedSurvey] };
+  const session = await renderVisitTasks({ ...setup, visit: openedVisit, account, records });
+  // After a relaunch, the stored cursor is already past the new stand-in's seed records.
+  session.api.feed.putRecords({ ...records, visits: [openedVisit] });
+  await act(() => session.store.dispatch(pullChanges()));
+  await userEvent.press(screen.getByRole('button', { name: /^Surveys/ }));
+  return session;
+}
+
+const findPriceField = () => screen.findByLabelText('Price?');
+
+/** Types an answer, ends the process without a lifecycle event, and launches on the same storage. */
+async function answerAndRelaunch(setup: RunnerSetup = {}) {
+  const { platform, stop } = await renderRunner();
+  await userEvent.type(await findPriceField(), '29.99');
+  await act(async () => stop());
+  await screen.unmountAsync();
+  await renderRunner({ platform, ...setup });
+}
+
+test('an answer entered just before the process dies is there after the relaunch', async () => {
+  await answerAndRelaunch();
+
+  expect(await findPriceField()).toHaveDisplayValue('29.99');
+});
+
+test.each<[string, RunnerSetup]>([
+  ['visit', { openedVisit: buildVisit({ accountId: account.id }) }],
+  ['survey version', { openedSurvey: { ...survey, version: 2 } }],
+  [
+    'user',
+    {
+      user: { id: OTHER_USER_ID, email: 'marcus@example.com' },
+      openedVisit: { ...visit, userId: OTHER_USER_ID },
+    },
+  ],
+])('a draft does not reopen for another %s', async (_difference, setup) => {
+  await answerAndRelaunch(setup);
+
+  expect(await findPriceField()).toHaveDisplayValue('');
+});
+
+test('a version that syncs while the runner is open does not replace its questions', async () => {
+  const { api, store, getQueuedRequests } = await renderRunner();
+  await userEvent.type(await findPriceField(), '29.99');
+  const questions = [buildQuestion({ id: 'other', text: 'Stock?' })];
+  api.feed.putRecords({ surveys: [{ ...survey, version: 2, questions }] });
+  await act(() => store.dispatch(pullChanges()));
+
+  await userEvent.press(screen.getByRole('button', { name: 'Submit' }));
+
+  expect(getQueuedRequests()).toMatchObject([
+    { args: { surveyResponseCreate: { surveyVersion: 1, answers: { price: 29.99 } } } },
+  ]);
+});
+
+test('another rep’s visit does not open the runner', async () => {
+  await renderRunner({ openedVisit: { ...visit, userId: OTHER_USER_ID } });
+
+  expect(await screen.findByText('Start a visit or log a call first')).toBeOnTheScreen();
+});
