@@ -44,7 +44,10 @@ test('an inside rep records an objective and a survey on a call', async ({ page,
   }
 });
 
-test('a manager’s open review shows a failure and its reason as it syncs', async ({ page, org }) => {
+test('a manager’s open review shows a failure and its reason as it syncs', async ({
+  page,
+  org,
+}) => {
   const objective = await createObjective(org);
   const { id: accountId } = await org.createAccount();
   await signIn(page, org.users.executive, `/objectives/${objective.id}`);
@@ -87,7 +90,7 @@ test('a manager narrows the team’s visits to flagged ones and exports them', a
   await getButton(page, 'Export visits').click();
   await page.getByRole('radio', { name: /CSV/ }).click();
   const download = page.waitForEvent('download');
-  await getButton(page, 'Export').click();
+  await getButton(page, 'Download').click();
   const csv = await readFile(await (await download).path(), 'utf8');
   expect(csv.match(/Near Market|Far Tavern/g)).toEqual(['Far Tavern']);
 });

@@ -1,4 +1,4 @@
-import { expect, getButton, signIn } from '../support';
+import { connectApi, expect, getButton, signIn } from '../support';
 import { DEMO_USERS, test } from '../support/screenshots';
 
 test('objective list, review and editor', async ({ page, capture }) => {
@@ -15,6 +15,13 @@ test('objective list, review and editor', async ({ page, capture }) => {
   await page.getByRole('radio', { name: 'Number' }).click();
   await getButton(page, 'Save').click();
   await capture('objective-form');
+});
+
+test('an account’s objectives', async ({ page, capture }) => {
+  const api = await connectApi(DEMO_USERS.field);
+  const [{ accountId }] = await api.list('/objective-executions');
+  await signIn(page, DEMO_USERS.field, `/accounts/${accountId}?tab=objectives`);
+  await capture('account-objectives');
 });
 
 test('team visits', async ({ page, capture }) => {

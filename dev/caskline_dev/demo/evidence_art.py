@@ -9,8 +9,8 @@ from PIL import Image, ImageDraw, ImageFont
 
 from caskline.media.files import StoredPhoto, get_thumbnail_path, store_photo
 from caskline.media.models import EvidencePhoto
-from caskline.visits.models import Visit
 from caskline_dev.demo.context import Demo
+from caskline_dev.demo.interactions import Interaction
 
 WIDTH, HEIGHT = 800, 600
 FLOOR_TOP = 440
@@ -77,13 +77,13 @@ def store_display_photos(demo: Demo, brand: str, color: str) -> list[StoredPhoto
     return photos
 
 
-def add_evidence_photo(demo: Demo, visit: Visit, variants: list[StoredPhoto]) -> UUID:
+def add_evidence_photo(demo: Demo, interaction: Interaction, variants: list[StoredPhoto]) -> UUID:
     stored_photo = demo.random.choice(variants)
     photo = EvidencePhoto(
         id=uuid4(),
         org_id=demo.org.id,
-        account_id=visit.account_id,
-        user_id=visit.user_id,
+        account_id=interaction.account_id,
+        user_id=interaction.user_id,
         image_path=stored_photo.image_path,
         thumbnail_path=get_thumbnail_path(stored_photo.image_path),
         width=stored_photo.width,

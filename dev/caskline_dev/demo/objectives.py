@@ -1,8 +1,7 @@
-"""Running, scheduled and ended objectives, executed during the demo's visits."""
+"""Running, scheduled and ended objectives, executed during the demo's visits and calls."""
 
 from dataclasses import asdict, dataclass
 from datetime import datetime, time, timedelta
-from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from caskline.core.clock import get_local_date
@@ -11,12 +10,10 @@ from caskline.media.files import StoredPhoto
 from caskline.notifications.models import Notification
 from caskline.objectives.models import EvidenceType, ExecutionStatus, Objective, ObjectiveExecution
 from caskline.objectives.notifications import describe_ending_objective, describe_started_objective
-from caskline.visits.models import Visit
 from caskline_dev.demo.context import TIME_ZONE, Demo
 from caskline_dev.demo.evidence_art import add_evidence_photo, store_display_photos
+from caskline_dev.demo.interactions import Interaction, list_interactions
 
-# The first stop of the demo day keeps its objectives open.
-UNTOUCHED_ACCOUNT_NAME = "Riverside Wine & Spirits"
 ATTEMPT_RATE = 0.85
 SUCCESS_RATE = 0.84
 FAILURE_REASONS = [
@@ -81,18 +78,6 @@ PLANS = [
 ]
 
 
-def list_visits_in_markets(demo: Demo, market_ids: list[UUID]) -> list[Visit]:
-    """Return the visits oldest first. Empty `market_ids` means every market."""
-    account_ids = {
-        account.id
-        for account in demo.accounts
-        if account.name != UNTOUCHED_ACCOUNT_NAME
-        and (not market_ids or account.market_id in market_ids)
-    }
-    visits = (visit for visit in demo.visits if visit.account_id in account_ids)
-    return sorted(visits, key=lambda visit: visit.check_in_at)
-
-
 def build_objective(demo: Demo, plan: ObjectivePlan) -> Objective:
     start_date, end_date = (demo.today + timedelta(days=offset) for offset in plan.day_offsets)
     return Objective(
@@ -109,18 +94,19 @@ def build_objective(demo: Demo, plan: ObjectivePlan) -> Objective:
 
 
 def build_execution(
-    demo: Demo, objective: Objective, visit: Visit, photos: list[StoredPhoto]
+    demo: Demo, objective: Objective, interaction: Interaction, photos: list[StoredPhoto]
 ) -> ObjectiveExecution:
     is_done = demo.random.random() < SUCCESS_RATE
     execution = ObjectiveExecution(
         org_id=demo.org.id,
         objective_id=objective.id,
-        account_id=visit.account_id,
-        user_id=visit.user_id,
-        visit_id=visit.id,
+        account_id=interaction.account_id,
+        user_id=interaction.user_id,
+        visit_id=interaction.visit_id,
+        call_id=interaction.call_id,
         status=ExecutionStatus.DONE if is_done else ExecutionStatus.FAILED,
         reason=None if is_done else demo.random.choice(FAILURE_REASONS),
-        executed_at=visit.check_in_at + timedelta(minutes=6),
+        executed_at=interaction.started_at + timedelta(minutes=6),
     )
     if objective.target is not None:
         difference = demo.random.randint(0, 3) if is_done else -demo.random.randint(1, 2)
@@ -128,21 +114,22 @@ def build_execution(
     elif objective.evidence is EvidenceType.YES_NO:
         execution.value = "yes" if is_done else "no"
     elif is_done:
-        execution.photo_id = add_evidence_photo(demo, visit, photos)
+        execution.photo_id = add_evidence_photo(demo, interaction, photos)
     return execution
 
 
 def seed_executions(demo: Demo, objective: Objective, photos: list[StoredPhoto]) -> None:
     done_account_ids = set()
-    for visit in list_visits_in_markets(demo, objective.market_ids):
-        day = get_local_date(visit.check_in_at, TIME_ZONE)
-        is_open = visit.account_id not in done_account_ids
+    for interaction in list_interactions(demo, objective.market_ids):
+        day = get_local_date(interaction.started_at, TIME_ZONE)
+        is_open = interaction.account_id not in done_account_ids
         is_running = objective.start_date <= day <= objective.end_date
-        if is_open and is_running and demo.random.random() < ATTEMPT_RATE:
-            execution = build_execution(demo, objective, visit, photos)
+        can_record = interaction.call_id is None or objective.evidence is not EvidenceType.PHOTO
+        if is_open and is_running and can_record and demo.random.random() < ATTEMPT_RATE:
+            execution = build_execution(demo, objective, interaction, photos)
             demo.session.add(execution)
             if execution.status is ExecutionStatus.DONE:
-                done_account_ids.add(visit.account_id)
+                done_account_ids.add(interaction.account_id)
 
 
 def seed_objectives(demo: Demo) -> None:

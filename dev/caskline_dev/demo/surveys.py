@@ -1,4 +1,4 @@
-"""Two surveys, answered during the demo's visits."""
+"""Two surveys, answered during the demo's visits and calls."""
 
 from collections.abc import Callable
 from dataclasses import dataclass
@@ -14,10 +14,9 @@ from caskline.surveys.models import (
     SurveyVersion,
 )
 from caskline.surveys.schemas import Answer
-from caskline.visits.models import Visit
 from caskline_dev.demo.context import Demo
 from caskline_dev.demo.evidence_art import add_evidence_photo, store_display_photos
-from caskline_dev.demo.objectives import list_visits_in_markets
+from caskline_dev.demo.interactions import Interaction, list_interactions
 
 HISTORY = timedelta(days=75)
 RESPONSE_RATE = 0.6
@@ -40,7 +39,7 @@ BUYER_COMMENTS = [
 class QuestionPlan:
     type: QuestionType
     text: str
-    draw_answer: Callable[[Visit], Answer]
+    draw_answer: Callable[[Interaction], Answer]
     options: list[str] | None = None
     required: bool = False
 
@@ -55,14 +54,14 @@ class QuestionPlan:
 
 
 def plan_single_choice(demo: Demo, text: str, options: list[str]) -> QuestionPlan:
-    def draw_option(_visit: Visit) -> Answer:
+    def draw_option(_interaction: Interaction) -> Answer:
         return demo.random.choices(options, weights=[9, 5, 3, 1])[0]
 
     return QuestionPlan(QuestionType.SINGLE_CHOICE, text, draw_option, options, required=True)
 
 
 def plan_multi_choice(demo: Demo, text: str, options: list[str]) -> QuestionPlan:
-    def draw_options(_visit: Visit) -> Answer:
+    def draw_options(_interaction: Interaction) -> Answer:
         chosen = [each for rank, each in enumerate(options, 1) if demo.random.random() < 0.7 / rank]
         return chosen or options[-1:]
 
@@ -75,7 +74,7 @@ def plan_price_check(demo: Demo) -> list[QuestionPlan]:
         QuestionPlan(
             QuestionType.NUMBER,
             "What is the price of Solano Blanco 750 ml?",
-            lambda _visit: round(round(demo.random.gauss(29, 2)) + 0.99, 2),
+            lambda _interaction: round(round(demo.random.gauss(29, 2)) + 0.99, 2),
             required=True,
         ),
         plan_multi_choice(demo, "Which rival brands are on promotion?", RIVAL_BRANDS),
@@ -83,14 +82,19 @@ def plan_price_check(demo: Demo) -> list[QuestionPlan]:
         QuestionPlan(
             QuestionType.PHOTO,
             "Photograph the Solano display",
-            lambda visit: str(add_evidence_photo(demo, visit, photos)),
+            lambda interaction: str(add_evidence_photo(demo, interaction, photos)),
         ),
         QuestionPlan(
             QuestionType.TEXT,
             "What did the buyer say?",
-            lambda _visit: demo.random.choice(BUYER_COMMENTS),
+            lambda _interaction: demo.random.choice(BUYER_COMMENTS),
         ),
     ]
+
+
+def is_optional_answered(demo: Demo, plan: QuestionPlan, interaction: Interaction) -> bool:
+    is_photo_on_call = plan.type is QuestionType.PHOTO and interaction.call_id is not None
+    return not is_photo_on_call and demo.random.random() < OPTIONAL_ANSWER_RATE
 
 
 def seed_survey(
@@ -107,23 +111,27 @@ def seed_survey(
     demo.save([survey])
     interval = timedelta(days=repeat_interval_days) if repeat_interval_days else HISTORY
     due_times = {account.id: demo.now - HISTORY for account in demo.accounts}
-    for visit in list_visits_in_markets(demo, []):
-        if visit.check_in_at < due_times[visit.account_id] or demo.random.random() > RESPONSE_RATE:
+    for interaction in list_interactions(demo, []):
+        if (
+            interaction.started_at < due_times[interaction.account_id]
+            or demo.random.random() > RESPONSE_RATE
+        ):
             continue
-        due_times[visit.account_id] = visit.check_in_at + interval
+        due_times[interaction.account_id] = interaction.started_at + interval
         response = SurveyResponse(
             org_id=demo.org.id,
             survey_id=survey.id,
             survey_version=1,
-            account_id=visit.account_id,
-            user_id=visit.user_id,
-            visit_id=visit.id,
+            account_id=interaction.account_id,
+            user_id=interaction.user_id,
+            visit_id=interaction.visit_id,
+            call_id=interaction.call_id,
             status=ResponseStatus.SUBMITTED,
-            submitted_at=visit.check_in_at + timedelta(minutes=9),
+            submitted_at=interaction.started_at + timedelta(minutes=9),
             answers={
-                question["id"]: plan.draw_answer(visit)
+                question["id"]: plan.draw_answer(interaction)
                 for plan, question in zip(plans, questions, strict=True)
-                if plan.required or demo.random.random() < OPTIONAL_ANSWER_RATE
+                if plan.required or is_optional_answered(demo, plan, interaction)
             },
         )
         demo.session.add(response)

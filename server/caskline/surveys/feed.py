@@ -1,4 +1,4 @@
-from sqlalchemy import ColumnElement, and_, exists, or_
+from sqlalchemy import ColumnElement, DateTime, and_, exists, or_, type_coerce
 from sqlalchemy.orm import aliased, selectinload
 
 from caskline.accounts.visibility import filter_assigned_markets, filter_replicated_activity
@@ -23,7 +23,8 @@ def filter_replicated_responses(scope: Scope) -> ColumnElement[bool]:
         scope,
         SurveyResponse,
         user_id=SurveyResponse.user_id,
-        occurred_at=SurveyResponse.submitted_at,
+        # Never null in a submitted response.
+        occurred_at=type_coerce(SurveyResponse.submitted_at, DateTime(timezone=True)),
     )
     return and_(IS_SUBMITTED, or_(is_recent, is_latest))
 

@@ -16,11 +16,15 @@ test.each([
 });
 
 test('an objective runs until it has ended in its last market', () => {
-  expect(getPhase(mayObjective, [madrid, chicago], Date.parse('2024-06-01T01:00Z'))).toBe('running');
+  expect(getPhase(mayObjective, [madrid, chicago], Date.parse('2024-06-01T01:00Z'))).toBe(
+    'running',
+  );
 });
 
 test('a market lists its own objectives and those for every market', () => {
-  const objectives = [[chicago.id], [], [madrid.id]].map(marketIds => buildObjective({ marketIds }));
+  const objectives = [[chicago.id], [], [madrid.id]].map(marketIds =>
+    buildObjective({ marketIds }),
+  );
 
   expect(listMarketObjectives(objectives, chicago, Date.now())).toEqual(objectives.slice(0, 2));
 });

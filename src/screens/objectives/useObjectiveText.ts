@@ -11,7 +11,7 @@ const ENDING_SOON_DAYS = 6;
 export const EVIDENCE_ICONS = {
   photo: 'camera-outline',
   yes_no: 'checkbox-marked-circle-outline',
-  number: 'counter',
+  number: 'pound',
 } as const satisfies Record<Objective['evidence'], IconName>;
 
 export function isEndingSoon({ endDate }: Objective, today: string): boolean {

@@ -4,7 +4,7 @@ import type { QuestionType } from '../../features/surveys/surveys';
 export const QUESTION_ICONS: Record<QuestionType, IconName> = {
   single_choice: 'radiobox-marked',
   multi_choice: 'checkbox-multiple-marked-outline',
-  number: 'counter',
+  number: 'pound',
   text: 'text',
   photo: 'camera-outline',
 };

@@ -108,14 +108,16 @@ export function VisitDays({ visits }: { visits: Visit[] }) {
               key={visit.id}
               leading={<Avatar name={getRepName(visit)} />}
               title={getAccountName(visit)}
-              subtitle={[getRepName(visit), formatTime(visit.checkInAt), getDuration(visit)]
-                .filter(Boolean)
-                .join(' · ')}
+              subtitle={`${getRepName(visit)} · ${formatTime(visit.checkInAt)}`}
               onPress={() => openVisit(visit)}
             >
               <View className="mt-1 flex-row flex-wrap gap-1.5">
                 <DistanceTags visit={visit} />
-                {visit.status !== 'completed' && <StatusTag visit={visit} />}
+                {visit.status === 'completed' ? (
+                  <Tag icon="clock-outline" label={getDuration(visit)} />
+                ) : (
+                  <StatusTag visit={visit} />
+                )}
               </View>
             </ListRow>
           ))}

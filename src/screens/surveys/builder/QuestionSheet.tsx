@@ -50,6 +50,12 @@ export function QuestionSheet({ question, onSave, onClose }: QuestionSheetProps)
       onClose={onClose}
     >
       <FormTextField control={control} name="text" label={t('surveys.builder.question')} />
+      <FormSwitchField
+        control={control}
+        name="required"
+        label={t('surveys.required')}
+        hint={t('surveys.builder.requiredHint')}
+      />
       <Field label={t('surveys.builder.answerType')}>
         <ChipRow isWrapping>
           {QUESTION_TYPES.map(value => (
@@ -90,12 +96,6 @@ export function QuestionSheet({ question, onSave, onClose }: QuestionSheetProps)
           onPress={() => options.append({ label: '' })}
         />
       )}
-      <FormSwitchField
-        control={control}
-        name="required"
-        label={t('surveys.required')}
-        hint={t('surveys.builder.requiredHint')}
-      />
     </FormSheet>
   );
 }

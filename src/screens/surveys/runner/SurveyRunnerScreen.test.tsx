@@ -16,7 +16,11 @@ interface RunnerSetup extends Pick<TestSetup, 'platform' | 'user'> {
   openedSurvey?: typeof survey;
 }
 
-async function renderRunner({ openedVisit = visit, openedSurvey = survey, ...setup }: RunnerSetup = {}) {
+async function renderRunner({
+  openedVisit = visit,
+  openedSurvey = survey,
+  ...setup
+}: RunnerSetup = {}) {
   const records = { surveys: [openedSurvey] };
   const session = await renderVisitTasks({ ...setup, visit: openedVisit, account, records });
   // After a relaunch, the stored cursor is already past the new stand-in's seed records.
