@@ -9,7 +9,7 @@ from sqlalchemy import select
 from caskline.calls.models import CallOutcome, PhoneCall
 from caskline_dev.demo.context import Demo
 
-# The next stop of the demo day keeps its objectives open and its surveys due.
+# This stop of the demo day keeps its objectives open and its surveys due.
 UNTOUCHED_ACCOUNT_NAME = "Riverside Wine & Spirits"
 
 
