@@ -91,12 +91,10 @@ def draw_back_panel(random: Random, front: Image.Image, palette: Palette) -> Ima
 
 def _draw_ground_pattern(random: Random, panel: Image.Image, color: Color) -> None:
     draw = ImageDraw.Draw(panel)
-    pattern = random.choice(["band", "band", "column", "wave", "gradient", "scatter", "stripes"])
+    pattern = random.choice(["band", "band", "wave", "gradient", "scatter", "stripes"])
     top = random.uniform(-10, 120)
     if pattern == "band":
         draw.rectangle([0, top, PANEL_SIZE, top + random.uniform(4, 60)], color)
-    elif pattern == "column":
-        draw.rectangle([top, 0, top + random.uniform(10, 70), PANEL_SIZE], color)
     elif pattern == "wave":
         amplitude, phase = random.uniform(4, 35), random.uniform(0, 6.3)
         points = [(x, top + amplitude * np.sin(phase + x / 20.4)) for x in range(-16, 145, 8)]

@@ -58,13 +58,6 @@ def resize_pack_shots(products: list[list[Pixels]], view_count: int = 14) -> Pix
     )
 
 
-def swap_labels(bottles: Tensor, donors: Tensor, tops: Tensor) -> Tensor:
-    """Return RGBA `bottles` with a band of `donors` from `tops`: a competitor in the same glass."""
-    rows = torch.linspace(0, 1, bottles.shape[2], device=DEVICE)[:, None]
-    is_label = (rows > tops) & (rows < tops + 0.3) & (donors[:, 3:] > 200)
-    return torch.cat([torch.where(is_label, donors[:, :3], bottles[:, :3]), bottles[:, 3:]], dim=1)
-
-
 def sample_box_errors(count: int) -> Tensor:
     """Return affine matrices that imitate a tilted product and an imprecise box."""
     noise = torch.randn(count, 2, 3, device=DEVICE).clamp(-2.2, 2.2)

@@ -55,7 +55,7 @@ def cut_out_product(pixels: Pixels, box: list[float]) -> Pixels:
     height, width = pixels.shape[:2]
     ramp = np.linspace(0, 1, width, dtype=np.float32)[None, :, None]
     background = pixels[:, :1] * (1 - ramp) + pixels[:, -1:] * ramp
-    is_foreground = np.maximum.reduce([*np.abs(pixels - background).transpose(2, 0, 1)]) > 20
+    is_foreground = np.abs(pixels - background).max(axis=2) > 20
     x, y, box_width, box_height = np.multiply(box, [width, height, width, height]).astype(int)
     region = np.s_[y : y + box_height + 1, x : x + box_width + 1]
     is_foreground = is_foreground[region]
@@ -67,13 +67,10 @@ def cut_out_product(pixels: Pixels, box: list[float]) -> Pixels:
     right = columns[-1] - _smooth_edge(is_foreground[:, ::-1].argmax(axis=1), has_foreground)
     mask = (columns > left[:, None]) & (columns < right[:, None])
     alpha = cv2.GaussianBlur(mask.astype(np.uint8) * 255, (3, 3), 0.6)
-    # The labelled boxes leave a small margin, which would teach the detector loose boxes.
-    rows = np.flatnonzero(has_foreground)
-    start, width = int(left.min()), int(right.max() - left.min()) + 1
-    return np.dstack([pixels[region], alpha])[rows[0] : rows[-1] + 1, start : start + max(width, 4)]
+    return np.dstack([pixels[region], alpha])
 
 
 def _smooth_edge(offsets: NDArray[np.intp], is_known: NDArray[np.bool_]) -> NDArray[np.float64]:
     rows = np.arange(len(offsets))
     padded = np.pad(np.interp(rows, rows[is_known], offsets[is_known]), 6, mode="edge")
-    return np.sort(np.lib.stride_tricks.sliding_window_view(padded, 13), axis=1)[:, 4]
+    return np.percentile(np.lib.stride_tricks.sliding_window_view(padded, 13), 35, axis=1)

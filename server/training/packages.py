@@ -1,6 +1,6 @@
 """Procedural bottles, cans and multipacks, rendered as RGBA sprites."""
 
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from pathlib import Path
 from random import Random
 
@@ -140,24 +140,18 @@ def render_container(
     return np.clip(sprite, 0, 255).astype(np.uint8)
 
 
-def render_multipack(random: Random, fonts: list[Path], pack_shot: Pixels) -> Pixels:
-    """Render a carton, a carrier or a shrink-wrapped pack. Some borrow `pack_shot`'s label."""
+def render_multipack(random: Random, fonts: list[Path]) -> Pixels:
+    """Render a carton, an open carrier of bottles, or a shrink-wrapped pack."""
     kind = random.choice(["carton", "carton", "carrier", "carrier", "wrap"])
     height = 128
     style = choose_style(random, random.choice(["beer", "can"]) if kind == "carton" else "beer")
-    if random.random() < 0.6:
-        style = replace(style, body_color=(*random.choice(GLASS_COLORS[:3]), 250))
     container = create_container(random, style, fonts)
     unit_width = int(height / style.aspect_ratio)
-    unit_count = random.choice([2, 2, 2, 3, 3, 3, 4])
+    unit_count = random.choice([2, 2, 3, 3, 4])
     width = int(height * random.uniform(0.6, 2.2)) if kind == "carton" else unit_width * unit_count
     pack = Image.new("RGBA", (width, height))
     unit = Image.fromarray(render_container(random, container, (unit_width, height), 0))
     panel = draw_panel(random, style.palette, fonts).convert("RGBA")
-    if random.random() < 0.4:
-        rows, columns = pack_shot.shape[:2]
-        label = pack_shot[rows * 2 // 5 : rows * 9 // 10, columns // 8 : columns * 7 // 8, :3]
-        panel = Image.fromarray(label[..., random.sample(range(3), 3)]).convert("RGBA")
     if kind == "carton":
         pack.paste(panel.resize(pack.size))
         if random.random() < 0.4:
@@ -169,7 +163,7 @@ def render_multipack(random: Random, fonts: list[Path], pack_shot: Pixels) -> Pi
     else:
         for index in range(unit_count):
             pack.alpha_composite(unit, (index * unit_width, 0))
-        top = int(height * random.uniform(0.3, 0.55))
+        top = int(height * random.uniform(0.35, 0.55))
         if kind == "carrier":
             handle_width = random.choice([3, width * 2 // 3])
             pack.paste(style.palette[0], ((width - handle_width) // 2, 8, width * 2 // 3, top))

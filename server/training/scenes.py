@@ -30,7 +30,6 @@ class SceneAssets:
     backgrounds: list[Pixels]
     signs: list[Pixels]
     price_tags: list[Pixels]
-    banners: list[Pixels]
 
 
 def create_assets(
@@ -42,17 +41,13 @@ def create_assets(
 ) -> SceneAssets:
     """Return assets with `product_count` procedural containers and as many multipacks."""
     containers = [_create_container_views(random, fonts) for _ in range(product_count)]
-    multipacks = [
-        [render_multipack(random, fonts, random.choice(pack_shots)[0])]
-        for _ in range(product_count)
-    ]
+    multipacks = [[render_multipack(random, fonts)] for _ in range(product_count)]
     signs = [np.array(draw_panel(random, choose_palette(random), fonts)) for _ in range(30)]
     return SceneAssets(
-        assortments=[pack_shots] * 2 + [containers] * 3 + [multipacks] * 2,
+        assortments=[pack_shots, pack_shots, containers, containers, containers, multipacks],
         backgrounds=[margin for scene in coolers for margin in _crop_margins(scene)],
         signs=signs,
         price_tags=[_draw_price_tag(random, fonts) for _ in range(30)],
-        banners=[_draw_banner(random, fonts) for _ in range(30)],
     )
 
 
@@ -77,13 +72,8 @@ def compose_scene(random: Random, assets: SceneAssets, size: int) -> Scene:
         shadow = bay[max(top, 0) : max(floor, 0)]
         ramp = np.linspace(random.uniform(0.3, 1), 1, len(shadow), dtype=np.float32)
         shadow[:] = shadow * ramp[:, None, None]
-        if random.random() < 0.3:
-            _draw_wires(random, shadow)
-        if random.random() < 0.87:
+        if random.random() < 0.93:
             boxes += _fill_shelf(random, bay, assortment, top, floor)
-        elif random.random() < 0.6:
-            banner_size = (bay.shape[1], int((floor - top) * random.uniform(0.3, 1)))
-            paste_sprite(bay, cv2.resize(random.choice(assets.banners), banner_size), 0, top)
         _draw_lip(random, bay, assets, floor, lip_height, lip_color)
         top = floor + lip_height
     corners = np.array(boxes, np.float32).reshape(-1, 4) + np.float32([left, 0, left, 0])
@@ -111,27 +101,6 @@ def _draw_price_tag(random: Random, fonts: list[Path]) -> Pixels:
     tag.paste(ink, (4, 3), draw_word(random, fonts).resize((38, 6)))
     tag.paste(ink, (12, 13), draw_word(random, fonts).resize((30, 15)))
     return np.array(tag)
-
-
-def _draw_banner(random: Random, fonts: list[Path]) -> Pixels:
-    """Draw a sign whose large letters must not be taken for facings."""
-    palette = choose_palette(random)
-    banner = Image.new("RGB", (480, 80), palette[0])
-    width = 480 // random.randint(1, 4)
-    for left in range(0, 480, width):
-        word = draw_word(random, fonts).resize((width - 30, random.randint(30, 64)))
-        banner.paste(random.choice(palette[1:]), (left + 15, 8), word)
-    return np.array(banner)
-
-
-def _draw_wires(random: Random, wall: Pixels) -> None:
-    """Draw a wire rack, slats or dividers on the wall behind a shelf."""
-    period, level = random.randint(4, 40), random.randint(0, 255)
-    for offset in range(1 + period // 12):
-        if random.random() < 0.7:
-            wall[:, offset::period] = level
-        else:
-            wall[offset::period] = level
 
 
 def _draw_background(random: Random, assets: SceneAssets, size: int) -> Pixels:
@@ -207,9 +176,9 @@ def _draw_lip(
     cv2.rectangle(bay, (0, top), (bay.shape[1], floor + height), color, -1)
     if random.random() < 0.25:
         cv2.line(bay, (0, top - height), (bay.shape[1], top - height), color, 1 + height // 10)
-    tag_height = max(3, int(height * random.uniform(0.7, random.choice([1.6, 1.6, 2.8]))))
+    tag_height = max(3, int(height * random.uniform(0.7, 1.6)))
     tags = assets.price_tags if random.random() < 0.85 else assets.signs
-    tag_size = (int(tag_height * random.uniform(0.7, 2.5)), tag_height)
+    tag_size = (int(tag_height * random.uniform(1, 2.5)), tag_height)
     for _ in range(random.randint(0, 1 + bay.shape[1] // (tag_size[0] * 2))):
         tag = cv2.resize(random.choice(tags), tag_size, interpolation=cv2.INTER_AREA)
         paste_sprite(bay, tag, random.randrange(bay.shape[1]), top)

@@ -107,7 +107,7 @@ def compute_detection_loss(
 
 def main() -> None:
     parser = build_parser(__doc__, batch_size=64)
-    parser.add_argument("--scene-count", type=int, default=8000)
+    parser.add_argument("--scene-count", type=int, default=6000)
     arguments = parser.parse_args()
     torch.manual_seed(arguments.seed)
     render = partial(

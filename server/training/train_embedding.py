@@ -10,20 +10,13 @@ from torch import Tensor
 from torch.nn import functional
 
 from training.artwork import list_fonts
-from training.augmentation import (
-    CHANNEL_ORDERS,
-    permute_channels,
-    sample_mask,
-    sample_uniform,
-    simulate_camera,
-)
+from training.augmentation import CHANNEL_ORDERS, permute_channels, sample_mask, simulate_camera
 from training.crops import (
     FAMILY_SIZE,
     UnlabelledCrops,
     place_on_shelves,
     render_families,
     resize_pack_shots,
-    swap_labels,
 )
 from training.datasets import read_cooler_scenes, read_pack_shots
 from training.networks import CROP_SIZE, Embedder
@@ -53,10 +46,10 @@ def compute_contrastive_loss(embeddings: Tensor, is_ambiguous: Tensor) -> Tensor
 
 
 def main() -> None:
-    parser = build_parser(__doc__, batch_size=896)
-    parser.add_argument("--family-count", type=int, default=5000)
+    parser = build_parser(__doc__, batch_size=768)
+    parser.add_argument("--family-count", type=int, default=3000)
     parser.add_argument(
-        "--cooler-fraction", type=float, default=0.2, help="share of unlabelled real pairs"
+        "--cooler-fraction", type=float, default=0.25, help="share of unlabelled real pairs"
     )
     arguments = parser.parse_args()
     torch.manual_seed(arguments.seed)
@@ -74,9 +67,7 @@ def main() -> None:
     coolers = UnlabelledCrops(read_cooler_scenes(arguments.data_directory / "coolers/train", 416))
     cooler_count = int(arguments.batch_size * arguments.cooler_fraction)
     pack_shot_count = arguments.batch_size // 4
-    imitation_count = pack_shot_count // 2
-    rendered_count = arguments.batch_size - cooler_count - pack_shot_count - imitation_count
-    family_count = rendered_count // FAMILY_SIZE
+    family_count = (arguments.batch_size - cooler_count - pack_shot_count) // FAMILY_SIZE
     model = Embedder()
     steps = count()
 
@@ -88,14 +79,11 @@ def main() -> None:
         members = families[:, None] * FAMILY_SIZE + torch.arange(FAMILY_SIZE, device=DEVICE)
         photographed = torch.randperm(len(pack_shots), device=DEVICE)[:pack_shot_count]
         first, second = coolers.sample_pairs(cooler_count)
-        donors = pack_shots[photographed.flip(0)[:imitation_count], 0].permute(0, 3, 1, 2)
-        label_tops = sample_uniform(donors, 0.4, 0.6)
         sides = []
         for cooler_indices in (first, second):
-            bottles = sample_views(pack_shots, photographed)
-            # Donors show their first view on both sides of a pair, so that the label is the same.
-            imitations = swap_labels(bottles[:imitation_count], donors, label_tops)
-            sprites = torch.cat([sample_views(rendered, members.flatten()), bottles, imitations])
+            sprites = torch.cat(
+                [sample_views(rendered, members.flatten()), sample_views(pack_shots, photographed)]
+            )
             clutter = sample_views(rendered, torch.randint(len(rendered), (len(sprites),)))
             crops = place_on_shelves(sprites, clutter[:, :3] / 255)
             sides.append(torch.cat([coolers.sample_crops(cooler_indices), crops]))
@@ -104,7 +92,6 @@ def main() -> None:
         pair_count = len(sides[0])
         orders = torch.randint(-2, len(CHANNEL_ORDERS), (pair_count,), device=DEVICE).clamp(min=0)
         orders[cooler_count : cooler_count + members.numel()] = 0
-        orders[-imitation_count:] = orders[-imitation_count - pack_shot_count :][:imitation_count]
         is_mirrored = sample_mask(sides[0], 0.3).repeat(2, 1, 1, 1)
         crops = permute_channels(torch.cat(sides), orders.repeat(2))
         crops = simulate_camera(torch.where(is_mirrored, crops.flip(3), crops), max_blur_sigma=1.5)
