@@ -15,10 +15,6 @@ class LabelledFacing(BaseModel):
     product: str | None = None
     box: tuple[float, float, float, float]
 
-    @property
-    def name(self) -> str:
-        return self.brand or self.product or ""
-
 
 class LabelledPhoto(BaseModel):
     file: str
@@ -30,16 +26,22 @@ class Labels(BaseModel):
 
 
 def read_labels(directory: Path) -> list[LabelledPhoto]:
-    return Labels.model_validate_json((directory / "labels.json").read_bytes()).images
+    """Return the directory's labels. If none of them has a brand, product names stand in."""
+    photos = Labels.model_validate_json((directory / "labels.json").read_bytes()).images
+    facings = [facing for photo in photos for facing in photo.facings]
+    if not any(facing.brand for facing in facings):
+        for facing in facings:
+            facing.brand = facing.product
+    return photos
 
 
 def embed_references(directory: Path) -> tuple[FloatArray, list[str]]:
-    """Return each facing's embedding and its brand, or its product where it has no brand."""
+    """Return the embedding and the brand of each facing that has a brand."""
     embeddings = [np.empty((0, EMBEDDING_SIZE), np.float32)]
     brands: list[str] = []
     for photo in read_labels(directory):
-        if facings := [facing for facing in photo.facings if facing.name]:
+        if facings := [facing for facing in photo.facings if facing.brand]:
             boxes = np.array([facing.box for facing in facings], np.float32)
             embeddings.append(embed_boxes(open_photo(directory / photo.file), boxes))
-            brands += [facing.name for facing in facings]
+            brands += [facing.brand for facing in facings if facing.brand]
     return np.vstack(embeddings), brands
