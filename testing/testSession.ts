@@ -1,3 +1,5 @@
+import { cleanupAsync } from '@testing-library/react-native';
+
 import { ApiStandIn } from '../dev/standIns/api/ApiStandIn';
 import { STAND_IN_PASSWORD } from '../dev/standIns/api/AuthStandIn';
 import type { SeedRecords } from '../dev/standIns/api/FeedStandIn';
@@ -27,7 +29,9 @@ export interface TestSetup {
 
 const runningControllers = new Set<() => void>();
 
-afterEach(() => {
+afterEach(async () => {
+  // Unmounting starts each query's cache timer, so it must precede the stop that clears them.
+  await cleanupAsync();
   runningControllers.forEach(stop => stop());
   runningControllers.clear();
 });
