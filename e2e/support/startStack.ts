@@ -1,8 +1,10 @@
 /**
  * Starts the stack that Playwright tests, on a new database and a release build of the dev entry.
  * With `--watch`, it keeps the database and serves the client from Vite's dev server instead.
+ * With `--production-entry`, it builds the client from `web/`, without stand-ins.
  */
 import { mkdirSync, rmSync } from 'node:fs';
+import { relative } from 'node:path';
 import { parseArgs } from 'node:util';
 import {
   buildDashboardPage,
@@ -14,10 +16,13 @@ import {
 } from '../../dev/scripts/stack';
 import { stack } from './stack';
 
-const { values: options } = parseArgs({ options: { watch: { type: 'boolean' } } });
+const { values: options } = parseArgs({
+  options: { watch: { type: 'boolean' }, 'production-entry': { type: 'boolean' } },
+});
 
-const viteArguments = 'dev/web --config vite.config.mjs --logLevel warn';
-const buildArguments = `${viteArguments} --outDir ../../out/e2e-web`;
+const entryDirectory = options['production-entry'] ? 'web' : 'dev/web';
+const viteArguments = `${entryDirectory} --config vite.config.mjs --logLevel warn`;
+const buildArguments = `${viteArguments} --outDir ${relative(entryDirectory, 'out/e2e-web')}`;
 const portArguments = `--port ${stack.webPort} --strictPort`;
 
 requireServerEnvironment();

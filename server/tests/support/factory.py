@@ -30,11 +30,11 @@ def generate_name(prefix: str) -> str:
 
 
 class Factory:
-    """Owns one new org. `market`, `rep` and `supplier` are the defaults of other records."""
+    """Owns `org`, or a new one. `market`, `rep` and `supplier` are other records' defaults."""
 
-    def __init__(self, session: Session) -> None:
+    def __init__(self, session: Session, org: Org | None = None) -> None:
         self.session = session
-        self.org = Org(name=generate_name("Org"))
+        self.org = org or Org(name=generate_name("Org"))
         session.add(self.org)
         session.commit()
 

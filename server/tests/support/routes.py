@@ -5,8 +5,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from pathlib import Path
 
-from fastapi.testclient import TestClient
-from httpx2 import Response
+from httpx2 import Client, Response
 from pydantic.alias_generators import to_snake
 from pydantic_core import to_jsonable_python
 
@@ -25,7 +24,7 @@ class Route:
     method: str
     path: str
 
-    def send(self, client: TestClient, request: ScopeRequest) -> Response:
+    def send(self, client: Client, request: ScopeRequest) -> Response:
         return client.request(
             self.method,
             self.path.format(**request.path),
