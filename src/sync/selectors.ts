@@ -27,8 +27,12 @@ function getVisibleChanges({ status, changes }: QueuedWrite): RecordChange[] {
   return status === 'rejected' ? changes.filter(change => change.type === 'create') : changes;
 }
 
+const listVisibleChanges = weakMapMemoize((writes: QueuedWrite[]) =>
+  writes.flatMap(getVisibleChanges),
+);
+
 const getOverlay = weakMapMemoize((writes: QueuedWrite[], collection: Collection) =>
-  writes.flatMap(getVisibleChanges).filter(change => change.collection === collection),
+  listVisibleChanges(writes).filter(change => change.collection === collection),
 );
 
 // Each change is a cache key, so a write to another collection does not change the result.

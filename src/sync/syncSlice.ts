@@ -1,4 +1,4 @@
-import { createAction, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, freeze, original, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { RealtimeEvent } from '../services/RealtimeConnection';
 import { applyEntries, type Replica, type ReplicaEntry } from './records';
@@ -64,7 +64,9 @@ export const syncSlice = createSlice({
       const { replicaUpdate, savedWrites = [], removedWriteIds = [] } = payload;
       const { replica, writes } = original(state) ?? state;
       if (replicaUpdate) {
-        state.replica = applyEntries(replicaUpdate.isReset ? {} : replica, replicaUpdate.entries);
+        const { isReset, entries } = replicaUpdate;
+        // Immer does not traverse a frozen value, which saves it a visit to every record.
+        state.replica = freeze(applyEntries(isReset ? {} : replica, entries));
         state.cursor = replicaUpdate.cursor;
         state.lastPulledAt = replicaUpdate.pulledAt;
       }

@@ -13,12 +13,18 @@ from caskline.accounts.visibility import filter_visible_accounts
 from caskline.core.clock import get_current_time
 from caskline.core.errors import InvalidInputError
 from caskline.core.geo import build_distance_rank
-from caskline.core.pagination import Page, fetch_page
+from caskline.core.pagination import DictBundle, Page, fetch_page
 from caskline.core.scope import Scope
 
 MAX_SEARCH_TERMS = 8
 PHONE_QUERY = re.compile(r"[0-9 ().+-]*[0-9]{3}[0-9 ().+-]*")
 NEVER_VISITED = datetime(1970, 1, 1, tzinfo=UTC)
+
+# Built once: an alias takes longer to construct than the search takes to run.
+MatchedAccount = aliased(Account)
+ACCOUNT_FIELDS = DictBundle(
+    "account", *(getattr(Account, name) for name in AccountRead.model_fields)
+)
 
 
 def match_term(column: SQLColumnExpression[str], term: str) -> ColumnElement[bool]:
@@ -31,12 +37,11 @@ def filter_by_search(scope: Scope, search: str) -> ColumnElement[bool]:
     """Match accounts whose name and address, or one contact, contain every word of `search`."""
     terms = search.split()[:MAX_SEARCH_TERMS]
     contact_terms = [re.sub(r"[^0-9]", "", search)] if PHONE_QUERY.fullmatch(search) else terms
-    account = aliased(Account)
     # A union lets each table use its trigram index, which an OR across tables would prevent.
     matching_ids = union_all(
-        select(account.id).where(
-            account.org_id == scope.org_id,
-            *(match_term(account.search_text, term) for term in terms),
+        select(MatchedAccount.id).where(
+            MatchedAccount.org_id == scope.org_id,
+            *(match_term(MatchedAccount.search_text, term) for term in terms),
         ),
         select(Contact.account_id).where(
             Contact.org_id == scope.org_id,
@@ -86,6 +91,6 @@ def build_sort_key(query: AccountQuery) -> SQLColumnExpression[Any]:
 
 
 def list_accounts(session: Session, scope: Scope, query: AccountQuery) -> Page[AccountRead]:
-    accounts = select(Account).where(*build_account_conditions(scope, query))
+    accounts = select(ACCOUNT_FIELDS).where(*build_account_conditions(scope, query))
     order_by = [build_sort_key(query), Account.id]
     return fetch_page(session, accounts, query, AccountRead, order_by=order_by)

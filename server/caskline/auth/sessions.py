@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, select, update
+from sqlalchemy import ColumnElement, and_, bindparam, delete, select, update
 from sqlalchemy.orm import Session
 
 from caskline.auth.models import AuthSession, ClientType, RefreshToken
@@ -18,6 +18,16 @@ from caskline.users.models import User, UserStatus
 
 # The app reports input at most once a minute, so the server's record can be that much older.
 HEARTBEAT_INTERVAL = timedelta(minutes=1)
+
+# Built once, because every request runs it.
+SELECT_SESSION_STATE = (
+    select(User, Org.session_timeout_min, AuthSession.last_input_at)
+    .join(Org, Org.id == User.org_id)
+    .outerjoin(
+        AuthSession, and_(AuthSession.user_id == User.id, AuthSession.id == bindparam("session_id"))
+    )
+    .where(User.id == bindparam("user_id"))
+)
 
 
 @dataclass(frozen=True)
@@ -53,14 +63,8 @@ def issue_tokens(session: Session, auth_session: AuthSession, generation: int) -
 
 def load_session_scope(session: Session, claims: TokenClaims) -> Scope:
     """Return the user's current scope, or raise UnauthorizedError if the session has ended."""
-    row = session.execute(
-        select(User, Org.session_timeout_min, AuthSession.last_input_at)
-        .join(Org, Org.id == User.org_id)
-        .outerjoin(
-            AuthSession, and_(AuthSession.user_id == User.id, AuthSession.id == claims.session_id)
-        )
-        .where(User.id == claims.user_id)
-    ).one_or_none()
+    parameters = {"user_id": claims.user_id, "session_id": claims.session_id}
+    row = session.execute(SELECT_SESSION_STATE, parameters).one_or_none()
     if row is not None and row.User.status is UserStatus.SUSPENDED:
         raise UnauthorizedError("The user is suspended", code="suspended")
     if row is None or row.last_input_at is None:

@@ -1,13 +1,13 @@
 """Keyset paging: a cursor holds the sort key of the previous page's last row."""
 
 import base64
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from typing import Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
 from sqlalchemy import Label, Select, SQLColumnExpression, literal, tuple_
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Bundle, Session
 
 from caskline.core.errors import InvalidInputError
 from caskline.core.schemas import RequestSchema, ResponseSchema, reject_unstorable_values
@@ -28,6 +28,16 @@ class PageQuery(RequestSchema):
 class Page(ResponseSchema, Generic[SchemaT]):
     items: list[SchemaT]
     next_cursor: str | None
+
+
+class DictBundle(Bundle[dict[str, Any]]):
+    """Loads its columns as one dict, which is cheaper to build and validate than an ORM object."""
+
+    def create_row_processor(
+        self, query: Any, procs: Sequence[Callable[[Any], Any]], labels: Sequence[str]
+    ) -> Callable[[Any], dict[str, Any]]:
+        getters = dict(zip(labels, procs, strict=True))
+        return lambda row: {label: get_value(row) for label, get_value in getters.items()}
 
 
 def encode_cursor(values: Sequence[object]) -> str:
@@ -55,7 +65,7 @@ def fetch_page(
     order_by: Sequence[SQLColumnExpression[Any]],
     descending: bool = False,
 ) -> Page[SchemaT]:
-    """Return one page of `query`, which selects one entity, as instances of `schema`.
+    """Return one page of `query`, which selects one entity or bundle, as instances of `schema`.
 
     The `order_by` expressions must be non-null, and the last one unique.
     """

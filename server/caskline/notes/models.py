@@ -15,7 +15,11 @@ class NoteSource(StrEnum):
 
 class Note(ChangeTracked, Timestamped, AccountRecord):
     __tablename__ = "notes"
-    __table_args__ = (Index(None, "account_id", "created_at"), build_change_index())
+    __table_args__ = (
+        Index(None, "account_id", "created_at"),
+        Index(None, "org_id", "created_at"),
+        build_change_index(),
+    )
 
     visit_id: Mapped[UUID | None] = mapped_column(ForeignKey("visits.id"), index=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))

@@ -47,6 +47,7 @@ class ObjectiveExecution(ChangeTracked, AccountRecord):
         CheckConstraint("num_nonnulls(visit_id, call_id) = 1", name="visit_or_call"),
         Index(None, "objective_id", "account_id", "executed_at"),
         Index(None, "account_id"),
+        Index(None, "org_id", "executed_at"),
         build_change_index(),
     )
 

@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session, aliased
 
 from caskline.accounts.models import Account
-from caskline.accounts.visibility import filter_visible_accounts
+from caskline.accounts.visibility import filter_by_account, filter_visible_accounts
 from caskline.core.pagination import Page, fetch_page
 from caskline.core.scope import Scope
 from caskline.objectives.models import ExecutionStatus, Objective, ObjectiveExecution
@@ -36,7 +36,7 @@ def list_objective_progress(
         select(Account.market_id, func.count()).where(*is_active).group_by(Account.market_id)
     ).all()
 
-    latest = _alias_latest_executions(objectives.keys())
+    latest = _alias_latest_executions(scope, objectives.keys())
     execution_counts: Counter[tuple[UUID, ExecutionStatus]] = Counter()
     for objective_id, market_id, status, account_count in session.execute(
         select(latest.objective_id, Account.market_id, latest.status, func.count())
@@ -62,7 +62,7 @@ def list_objective_progress(
 def list_owner_progress(
     session: Session, scope: Scope, objective: Objective
 ) -> list[OwnerProgress]:
-    latest = _alias_latest_executions([objective.id])
+    latest = _alias_latest_executions(scope, [objective.id])
     rows = session.execute(
         select(
             Account.owner_user_id,
@@ -81,7 +81,7 @@ def list_owner_progress(
 def list_account_progress(
     session: Session, scope: Scope, objective: Objective, query: AccountProgressQuery
 ) -> Page[AccountProgress]:
-    latest = _alias_latest_executions([objective.id])
+    latest = _alias_latest_executions(scope, [objective.id])
     accounts = (
         select(Account)
         .outerjoin(latest, latest.account_id == Account.id)
@@ -112,13 +112,18 @@ def _filter_eligible_accounts(scope: Scope, objective: Objective) -> list[Column
     return conditions
 
 
-def _alias_latest_executions(objective_ids: Collection[UUID]) -> type[ObjectiveExecution]:
+def _alias_latest_executions(
+    scope: Scope, objective_ids: Collection[UUID]
+) -> type[ObjectiveExecution]:
     """Return an alias with one row per objective and account: its latest execution."""
     pair = (ObjectiveExecution.objective_id, ObjectiveExecution.account_id)
+    # One direction for all columns lets PostgreSQL read them in index order.
+    sort_columns = (*pair, ObjectiveExecution.executed_at, ObjectiveExecution.id)
     latest_executions = (
         select(ObjectiveExecution)
         .where(ObjectiveExecution.objective_id.in_(objective_ids))
+        .where(filter_by_account(scope, ObjectiveExecution))
         .ext(distinct_on(*pair))
-        .order_by(*pair, ObjectiveExecution.executed_at.desc(), ObjectiveExecution.id.desc())
+        .order_by(*(column.desc() for column in sort_columns))
     )
     return aliased(ObjectiveExecution, latest_executions.subquery())

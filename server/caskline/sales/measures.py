@@ -48,20 +48,23 @@ def get_distributor_through_dates(
     last_line_date = select(func.max(Depletion.date)).where(
         Depletion.date <= get_current_time().date()
     )
-    account_date = last_line_date.where(Depletion.account_id == Account.id).scalar_subquery()
-    market_date = session.scalar(
-        select(func.max(account_date)).select_from(Account).where(Account.market_id == market_id)
-    )
-    if market_date is None:
-        return {}
     distributor_date = last_line_date.where(Depletion.distributor_id == Distributor.id)
     rows = session.execute(
         select(Distributor.id, distributor_date.scalar_subquery()).where(
             Distributor.id.in_(distributor_ids)
         )
     )
-    return {
-        distributor_id: min(last_date, market_date)
-        for distributor_id, last_date in rows
-        if last_date is not None
-    }
+    last_dates = {key: last_date for key, last_date in rows if last_date is not None}
+    if not last_dates:
+        return {}
+
+    account_date = last_line_date.where(Depletion.account_id == Account.id).scalar_subquery()
+    market_accounts = select(Account.id).select_from(Account).where(Account.market_id == market_id)
+    # This stops at the first up-to-date account, whereas the maximum below reads every account.
+    is_market_current = market_accounts.where(account_date >= max(last_dates.values())).exists()
+    if session.scalar(select(is_market_current)):
+        return last_dates
+    market_date = session.scalar(market_accounts.with_only_columns(func.max(account_date)))
+    if market_date is None:
+        return {}
+    return {key: min(last_date, market_date) for key, last_date in last_dates.items()}

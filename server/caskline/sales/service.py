@@ -1,4 +1,6 @@
-from sqlalchemy import func, select
+from operator import attrgetter
+
+from sqlalchemy import BigInteger, case, func, select
 from sqlalchemy.orm import Session
 
 from caskline.accounts.models import Account
@@ -27,32 +29,30 @@ def summarize_account_sales(session: Session, account: Account) -> SalesSummary 
     )
     _, through_date = max((date, through_dates[key]) for date, key in last_lines)
 
-    rows = session.execute(
+    start_date = subtract_year(list_months(through_date)[0])
+    daily = (
         select(
             Depletion.product_id,
             Depletion.date,
-            func.sum(Depletion.units),
-            func.sum(Depletion.amount_cents),
-            func.array_agg(Depletion.distributor_id),
+            func.sum(Depletion.units).label("units"),
+            func.sum(Depletion.amount_cents).cast(BigInteger).label("amount_cents"),
+            func.max(case(through_dates, value=Depletion.distributor_id)).label("through_date"),
         )
-        .where(is_account_line, Depletion.date >= subtract_year(list_months(through_date)[0]))
-        .group_by(Depletion.date, Depletion.product_id)
-        .order_by(Depletion.date)
+        .where(is_account_line, Depletion.date >= start_date)
+        .group_by(Depletion.product_id, Depletion.date)
+        .subquery()
+    )
+    # One row of arrays per product, because a large store has tens of thousands of daily sales.
+    columns = (daily.c.date, daily.c.units, daily.c.amount_cents, daily.c.through_date)
+    rows = session.execute(
+        select(Product, *(func.array_agg(column) for column in columns))
+        .join(daily, daily.c.product_id == Product.id)
+        .group_by(Product.id)
     ).all()
-    products = {
-        product.id: product
-        for product in session.scalars(
-            select(Product).where(Product.id.in_({row.product_id for row in rows}))
-        )
-    }
     sales = [
-        DailySale(
-            product_id=product_id,
-            sale_date=date,
-            volume_ml=units * products[product_id].size_ml,
-            amount_cents=int(amount_cents),
-            through_date=max(through_dates[key] for key in distributor_ids),
-        )
-        for product_id, date, units, amount_cents, distributor_ids in rows
+        DailySale(product.id, sale_date, units * product.size_ml, amount_cents, known_date)
+        for product, *arrays in rows
+        for sale_date, units, amount_cents, known_date in zip(*arrays, strict=True)
     ]
-    return summarize_sales(sales, products, through_date)
+    sales.sort(key=attrgetter("sale_date"))
+    return summarize_sales(sales, {product.id: product for product, *_ in rows}, through_date)

@@ -70,6 +70,7 @@ class SurveyResponse(ChangeTracked, AccountRecord):
         CheckConstraint("num_nonnulls(visit_id, call_id) = 1", name="visit_or_call"),
         Index(None, "survey_id", "submitted_at"),
         Index(None, "account_id"),
+        Index(None, "org_id", "submitted_at"),
         build_change_index(),
     )
 

@@ -22,7 +22,12 @@ def create_job(factory: Factory, *worker_statuses: ImportStatus) -> ImportJob:
         file_path=f"{factory.org.id}/imports/{uuid4()}",
     )
     get_storage().save(job.file_path, CONTENT)
-    for status in (ImportStatus.READING, *worker_statuses):
+    run_step(job.id)
+    factory.session.refresh(job)
+    settings = ImportSettings.model_validate(job.settings)
+    settings.defaults.market_id = factory.market.id
+    factory.update(job, settings=settings.model_dump(mode="json"))
+    for status in worker_statuses:
         factory.update(job, status=status, attempt_count=0)
         run_step(job.id)
     factory.session.refresh(job)

@@ -4,6 +4,8 @@ import { createFakePlatform } from '../../../../testing/fakePlatform';
 import { pressButton } from '../../../../testing/pressButton';
 import { buildAccount, buildMarket, MARKET_ID } from '../../../../testing/records';
 import { renderApp } from '../../../../testing/renderApp';
+// The screen loads this on demand. Importing it here keeps its compilation out of a test's timeout.
+import '../../map/AccountMap';
 
 const market = buildMarket({ id: MARKET_ID });
 const downtown = { lat: market.centerLat, lng: market.centerLng };

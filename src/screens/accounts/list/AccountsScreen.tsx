@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import {
+  createLazyComponent,
+  ErrorState,
   Fab,
   joinClasses,
   Notice,
@@ -10,6 +12,7 @@ import {
   ScreenBody,
   SearchField,
   SegmentedControl,
+  Skeleton,
   Text,
 } from '../../../components';
 import { EMPTY_FILTERS } from '../../../features/accounts/accountFilters';
@@ -18,13 +21,17 @@ import { useAppDispatch, usePosition, useSyncRefresh } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation';
 import { usePlatform } from '../../../platform';
 import { SPLIT_BREAKPOINT } from '../../../theme';
-import { AccountMap } from '../../map/AccountMap';
 import { SelectedAccount } from '../detail/SelectedAccount';
 import { AccountList } from './AccountList';
 import { AccountsEmptyState } from './AccountsEmptyState';
 import { FilterChips } from './FilterChips';
 import { SortButton } from './SortButton';
 import { useAccountSearch } from './useAccountSearch';
+
+const AccountMap = createLazyComponent(
+  async () => (await import('../../map/AccountMap')).AccountMap,
+  onRetry => (onRetry ? <ErrorState onRetry={onRetry} /> : <Skeleton className="flex-1" />),
+);
 
 export function AccountsScreen({ navigation, route }: ScreenProps<'Accounts'>) {
   const { t } = useTranslation();
