@@ -80,6 +80,7 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
   return (
     <View
       role="navigation"
+      collapsable={false}
       aria-hidden={isHidden}
       // In a browser, only `visibility` takes the closed drawer out of the focus order.
       className={joinClasses(

@@ -30,7 +30,12 @@ export function LayerStack({ layers, children }: LayerStackProps) {
   const stack = (
     <View style={variables} className="absolute inset-0" onAccessibilityEscape={onRequestClose}>
       {layers.map(([id, layer], index) => (
-        <View key={id} aria-hidden={index < layers.length - 1} className="absolute inset-0">
+        <View
+          key={id}
+          collapsable={false}
+          aria-hidden={index < layers.length - 1}
+          className="absolute inset-0"
+        >
           {layer.content}
         </View>
       ))}

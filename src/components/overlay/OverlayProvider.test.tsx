@@ -1,5 +1,6 @@
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { useState, type ReactNode } from 'react';
+import { DeviceEventEmitter } from 'react-native';
 
 import { I18nProvider } from '../../i18n';
 import { TextField } from '../form/TextField';
@@ -95,4 +96,14 @@ test('a toast disappears after four seconds', () => {
   act(() => jest.advanceTimersByTime(4000));
 
   expect(screen.queryByText('Saved.')).toBeNull();
+});
+
+test('a toast moves above the keyboard', () => {
+  const { result } = renderHook(useToast, { wrapper: Providers });
+  act(() => result.current({ message: 'Not saved.' }));
+  const { bottom } = screen.getByTestId('toast').props.style;
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
+
+  expect(screen.getByTestId('toast')).toHaveStyle({ bottom: bottom + 300 });
 });

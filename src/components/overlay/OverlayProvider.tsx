@@ -33,7 +33,8 @@ export function OverlayProvider({ children, isSuspended = false }: OverlayProvid
       <ToastContext.Provider value={showToast}>
         <ChoiceContext.Provider value={requestChoice}>
           <View className="flex-1">
-            <View className="flex-1" aria-hidden={layers.length > 0}>
+            {/* A collapsable view would detach its native children whenever `aria-hidden` changes. */}
+            <View collapsable={false} className="flex-1" aria-hidden={layers.length > 0}>
               {children}
             </View>
             {request && <ChoiceDialog request={request} onAnswer={answerRequest} />}

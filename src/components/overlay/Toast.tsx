@@ -7,6 +7,7 @@ import { Button } from '../Button';
 import { IconTile } from '../IconTile';
 import { Text } from '../Text';
 import { SlideIn } from './SlideIn';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 const TONE_ICONS = {
   success: 'check-circle-outline',
@@ -63,12 +64,14 @@ export function Toast({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const shownAction = onUndo ? { label: t('common.actions.undo'), onPress: onUndo } : action;
   return (
     <View
+      testID="toast"
       pointerEvents={shownAction ? 'box-none' : 'none'}
       className="absolute inset-x-0 items-center px-4"
-      style={{ bottom: insets.bottom + BOTTOM_OFFSET }}
+      style={{ bottom: keyboardHeight + insets.bottom + BOTTOM_OFFSET }}
     >
       <SlideIn offset={16} style={styles.toast}>
         <View

@@ -24,6 +24,7 @@ export function SignedInApp({ session }: { session: Session }) {
     <StoreProvider store={runtime.store}>
       <SessionProvider value={session}>
         <View
+          collapsable={false}
           aria-hidden={isLocked}
           // In a browser, only an invisible subtree is out of the keyboard's reach.
           className={joinClasses('flex-1', isLocked && 'web:invisible')}
