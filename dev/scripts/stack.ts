@@ -77,7 +77,7 @@ export function listServerProcesses(stack: Stack): StackProcess[] {
   return [
     {
       name: 'api',
-      command: `${PYTHON} -m uvicorn caskline_dev.asgi:app --port ${stack.apiPort} --log-level warning`,
+      command: `${PYTHON} -m uvicorn caskline_dev.asgi:app --port ${stack.apiPort} --timeout-keep-alive 75 --log-level warning`,
     },
     {
       name: 'worker',
