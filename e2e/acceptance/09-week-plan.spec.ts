@@ -1,22 +1,6 @@
-import type { Page } from '@playwright/test';
-import { connectApi, expect, getButton, signIn, test } from '../support';
+import { connectApi, dragFirstRowToEnd, expect, getButton, signIn, test } from '../support';
 
 const TUESDAY = '2030-04-30';
-const DRAG_HOLD_MS = 500;
-
-/** Holds the handle until the row lifts, and releases it once the row has its new position. */
-async function dragFirstStopToEnd(page: Page) {
-  const handles = page.getByTestId('drag-handle');
-  await handles.first().hover();
-  const target = (await handles.last().boundingBox())!;
-  await page.mouse.down();
-  await page.waitForTimeout(DRAG_HOLD_MS);
-  await page.mouse.move(target.x + target.width / 2, target.y + target.height, { steps: 30 });
-  await expect
-    .poll(async () => (await handles.last().boundingBox())!.y)
-    .toBeLessThan(target.y - 20);
-  await page.mouse.up();
-}
 
 test('the order of three stops and a day note persist after a restart', async ({ page, org }) => {
   const accounts = [];
@@ -34,7 +18,7 @@ test('the order of three stops and a day note persist after a restart', async ({
   }
   await getButton(page, 'Add 3 accounts').click();
 
-  await dragFirstStopToEnd(page);
+  await dragFirstRowToEnd(page);
   await expect(stops).toHaveText(expectedOrder);
 
   await page.getByRole('button', { name: 'Add a note for the day' }).click();

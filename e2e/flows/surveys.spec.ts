@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { connectApi, expect, getButton, signIn, test } from '../support';
+import { connectApi, dragFirstRowToEnd, expect, getButton, signIn, test } from '../support';
 import { createSurvey, POSITION_QUESTION, PRICE_QUESTION } from '../support/execution';
 
 test('an admin builds, reorders, previews and saves a survey', async ({ page, org }) => {
@@ -39,16 +39,7 @@ test('dragging a question saves a new version', async ({ page, org }) => {
   const { id } = await createSurvey(org, [POSITION_QUESTION, PRICE_QUESTION]);
   await signIn(page, org.users.admin, `/admin/surveys/builder?surveyId=${id}`);
 
-  await page.getByTestId('drag-handle').first().hover();
-  await page.mouse.down();
-  const target = (await page.getByTestId('drag-handle').last().boundingBox())!;
-  await expect(async () => {
-    await page.mouse.move(target.x + 20, target.y + 40, { steps: 10 });
-    expect((await page.getByText(PRICE_QUESTION.text).boundingBox())!.y).toBeLessThan(
-      target.y - 40,
-    );
-  }).toPass();
-  await page.mouse.up();
+  await dragFirstRowToEnd(page);
   await expect(page.getByText(/Saving creates version 2/)).toBeVisible();
   await getButton(page, 'Save').click();
 

@@ -6,6 +6,7 @@ import { createTestOrg, type TestOrg } from './testOrg';
 export { expect };
 export * from './api';
 export * from './dialer';
+export * from './drag';
 export * from './server';
 export * from './steps';
 export * from './testOrg';

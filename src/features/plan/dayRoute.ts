@@ -18,9 +18,3 @@ export function shortenDay(stops: Stop[]) {
     savedM: measureStopsM(openStops, origin) - measureStopsM(sortedStops, origin),
   };
 }
-
-export function moveItem<Item>(items: Item[], fromIndex: number, toIndex: number): Item[] {
-  const result = [...items];
-  result.splice(toIndex, 0, ...result.splice(fromIndex, 1));
-  return result;
-}

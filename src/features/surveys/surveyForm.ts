@@ -67,9 +67,3 @@ export function getQuestionFormValues(question?: Question): z.input<typeof quest
     required: question?.required ?? true,
   };
 }
-
-export function moveItem<Item>(items: readonly Item[], fromIndex: number, toIndex: number): Item[] {
-  const movedItems = items.filter((_item, index) => index !== fromIndex);
-  movedItems.splice(toIndex, 0, items[fromIndex]);
-  return movedItems;
-}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components';
-import { moveItem } from '../../features/plan/dayRoute';
 import {
   buildAddStopWrite,
   buildMoveStopWrite,
@@ -12,6 +11,7 @@ import { getDayStops, type Plan, type Stop } from '../../features/plan/stops';
 import { useEnqueueWrite } from '../../hooks';
 import { useFormatters } from '../../i18n';
 import { usePlatform } from '../../platform';
+import { moveItem } from '../../utils/moveItem';
 import type { PlainDate } from '../../utils/plainDates';
 
 export function useStopActions(plan: Plan, stop: Stop) {

@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, EmptyState, ListRow, SectionTitle } from '../../../components';
+import { DragHandle } from '../../../components/SortableList';
 import { measureStopsM } from '../../../features/plan/dayRoute';
 import { MAX_STOPS_PER_DAY, type Stop } from '../../../features/plan/stops';
 import { capitalizeFirst, useFormatters } from '../../../i18n';
 import type { PlainDate } from '../../../utils/plainDates';
 import { StopTile, useStopSummary } from '../stopAppearance';
 import { DayNote } from './DayNote';
-import { DragHandle, SortableStops } from './SortableStops';
+import { SortableStops } from './SortableStops';
 
 export interface DayProps {
   date: PlainDate;

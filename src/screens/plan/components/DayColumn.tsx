@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { IconButton, joinClasses, Text } from '../../../components';
+import { DragHandle } from '../../../components/SortableList';
 import { measureStopsM } from '../../../features/plan/dayRoute';
 import type { Stop } from '../../../features/plan/stops';
 import { useFormatters } from '../../../i18n';
@@ -9,7 +10,7 @@ import { StopTile, useStopSummary } from '../stopAppearance';
 import type { DayProps } from './DayAgenda';
 import { DayNote } from './DayNote';
 import { ShortestRouteButton } from './ShortestRouteButton';
-import { DragHandle, SortableStops } from './SortableStops';
+import { SortableStops } from './SortableStops';
 
 /** One of the seven columns of the plan on a tablet or desktop. */
 export function DayColumn({

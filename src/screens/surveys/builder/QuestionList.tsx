@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Sortable from 'react-native-sortables';
 
 import { ActionMenu, Button, Card, ListRow, type MenuAction } from '../../../components';
-import { MAX_QUESTION_COUNT, moveItem } from '../../../features/surveys/surveyForm';
+import { DragHandle, SortableList } from '../../../components/SortableList';
+import { MAX_QUESTION_COUNT } from '../../../features/surveys/surveyForm';
 import type { Question } from '../../../features/surveys/surveys';
-import { DragHandle } from '../../plan/components/SortableStops';
+import { moveItem } from '../../../utils/moveItem';
 import { QUESTION_ICONS } from '../questionIcons';
 import { QuestionSheet } from './QuestionSheet';
 
@@ -48,13 +48,7 @@ export function QuestionList({ questions, onChange }: QuestionListProps) {
     ];
   }
 
-  function renderQuestion({
-    item: { text, type, required },
-    index,
-  }: {
-    item: Question;
-    index: number;
-  }) {
+  function renderQuestion({ text, type, required }: Question, index: number) {
     return (
       <Card isPadded={false}>
         <ListRow
@@ -80,15 +74,11 @@ export function QuestionList({ questions, onChange }: QuestionListProps) {
   return (
     <>
       {questions.length > 0 && (
-        <Sortable.Grid
-          customHandle
-          data={questions}
-          rowGap={ROW_GAP}
-          overDrag="vertical"
-          activeItemScale={1.02}
-          dragActivationDelay={0}
+        <SortableList
+          items={questions}
+          gap={ROW_GAP}
           renderItem={renderQuestion}
-          onDragEnd={({ data }) => onChange(data)}
+          onReorder={onChange}
         />
       )}
       {questions.length < MAX_QUESTION_COUNT && (
