@@ -49,9 +49,10 @@ def process_image(source: BinaryIO, formats: tuple[str, ...] = PHOTO_FORMATS) ->
 
 
 def _create_thumbnail(image: Image.Image) -> bytes:
-    thumbnail = image.copy()
-    thumbnail.thumbnail((THUMBNAIL_DIMENSION, THUMBNAIL_DIMENSION))
-    return encode_jpeg(thumbnail)
+    scale = min(1, THUMBNAIL_DIMENSION / max(image.size))
+    size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
+    # `Image.thumbnail` works in place, so it would need a full-size copy first.
+    return encode_jpeg(image.resize(size, reducing_gap=2.0))
 
 
 def _normalize_image(image: Image.Image) -> Image.Image:
@@ -69,7 +70,7 @@ def _normalize_image(image: Image.Image) -> Image.Image:
         image = image.convert("RGBA")
         result.paste(image, mask=image)
     else:
-        result.paste(image.convert("RGB"))
+        result.paste(image if image.mode == "RGB" else image.convert("RGB"))
     result.info["icc_profile"] = color_profile
     return result
 
