@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from io import BytesIO
-from threading import BoundedSemaphore
+from threading import Lock
 from typing import BinaryIO
 
 from PIL import Image, ImageOps, UnidentifiedImageError
@@ -15,8 +15,8 @@ MAX_STORED_DIMENSION = 3072
 THUMBNAIL_DIMENSION = 480
 PHOTO_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
 
-# A decoded image of MAX_PIXEL_COUNT pixels takes 256 MB, so few are decoded at once.
-DECODER_SLOTS = BoundedSemaphore(2)
+# A decoded image of MAX_PIXEL_COUNT pixels takes 256 MB, so one is processed at a time.
+DECODER_LOCK = Lock()
 
 register_heif_opener()
 
@@ -35,8 +35,9 @@ def process_image(source: BinaryIO, formats: tuple[str, ...] = PHOTO_FORMATS) ->
         with Image.open(source, formats=formats) as original:
             if original.width * original.height > MAX_PIXEL_COUNT:
                 raise Image.DecompressionBombError
-            with DECODER_SLOTS:
+            with DECODER_LOCK:
                 image = _normalize_image(original)
+                return ProcessedImage(encode_jpeg(image), _create_thumbnail(image), *image.size)
     except Image.DecompressionBombError as error:
         raise PayloadTooLargeError(
             f"Image exceeds {MAX_PIXEL_COUNT} pixels", code="image_too_large"
@@ -45,7 +46,6 @@ def process_image(source: BinaryIO, formats: tuple[str, ...] = PHOTO_FORMATS) ->
         raise UnsupportedMediaTypeError(f"File is not one of {', '.join(formats)}") from error
     except (OSError, ValueError, EOFError, SyntaxError, RuntimeError) as error:
         raise InvalidInputError("Image data is corrupt", code="corrupt_file") from error
-    return ProcessedImage(encode_jpeg(image), _create_thumbnail(image), *image.size)
 
 
 def _create_thumbnail(image: Image.Image) -> bytes:
