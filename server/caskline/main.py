@@ -1,5 +1,6 @@
 """The API process: `uvicorn caskline.main:app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -25,9 +26,11 @@ def build_operation_id(route: APIRoute) -> str:
 
 
 @asynccontextmanager
-async def apply_settings(_app: FastAPI) -> AsyncIterator[None]:
+async def prepare_process(_app: FastAPI) -> AsyncIterator[None]:
     if get_settings().log_format == "json":
         configure_logging()
+    # A full collection pauses every request. This exempts the modules and schemas from it.
+    gc.freeze()
     yield
 
 
@@ -36,7 +39,7 @@ def create_app() -> FastAPI:
     api = FastAPI(
         title="Caskline API",
         version=version("caskline"),
-        lifespan=apply_settings,
+        lifespan=prepare_process,
         generate_unique_id_function=build_operation_id,
         responses={"4XX": {"model": ErrorResponse, "description": "The request was rejected"}},
         docs=None,

@@ -84,7 +84,12 @@ class AccountRecord(OrgRecord):
 
 class Contact(ChangeTracked, AccountRecord):
     __tablename__ = "contacts"
-    __table_args__ = (Index(None, "account_id"), build_search_index(), build_change_index())
+    __table_args__ = (
+        Index(None, "account_id"),
+        Index(None, "org_id", "name", "id"),
+        build_search_index(),
+        build_change_index(),
+    )
 
     name: Mapped[str]
     title: Mapped[str] = mapped_column(default="", server_default="")

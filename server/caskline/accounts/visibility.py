@@ -31,10 +31,7 @@ def filter_assigned_markets(scope: Scope, model: type[AccountRecord]) -> ColumnE
 def filter_by_account(scope: Scope, model: type[AccountRecord]) -> ColumnElement[bool]:
     """Match rows of `model` whose account the user can see."""
     is_in_org = model.org_id == scope.org_id
-    if scope.is_manager:
-        return is_in_org
-    account_ids = select(ParentAccount.id).where(scope.filter_market(ParentAccount.market_id))
-    return and_(is_in_org, model.account_id.in_(account_ids))
+    return is_in_org if scope.is_manager else and_(is_in_org, filter_assigned_markets(scope, model))
 
 
 def filter_replicated_activity(

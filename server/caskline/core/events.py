@@ -1,10 +1,11 @@
 """Realtime events. PostgreSQL delivers them to every API process when the transaction commits."""
 
+from collections.abc import Iterable
 from enum import StrEnum
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import func, select
+from sqlalchemy import ARRAY, Text, func, literal, select
 from sqlalchemy.orm import Session
 
 EVENT_CHANNEL = "caskline_events"
@@ -44,4 +45,10 @@ def publish_event(
     event = Event(
         type=event_type, org_id=org_id, market_id=market_id, user_id=user_id, record_id=record_id
     )
-    session.execute(select(func.pg_notify(EVENT_CHANNEL, event.model_dump_json())))
+    publish_events(session, [event])
+
+
+def publish_events(session: Session, events: Iterable[Event]) -> None:
+    """Send `events` with one statement."""
+    payloads = literal([event.model_dump_json() for event in events], ARRAY(Text))
+    session.execute(select(func.pg_notify(EVENT_CHANNEL, func.unnest(payloads))))

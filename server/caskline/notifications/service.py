@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from caskline.core.clock import get_current_time
-from caskline.core.events import EventType, publish_event
+from caskline.core.events import Event, EventType, publish_events
 from caskline.core.pagination import Page, fetch_page
 from caskline.core.scope import Scope
 from caskline.notifications.models import Notification, NotificationType, SubjectType
@@ -43,10 +43,12 @@ def notify_users(
         .returning(Notification.id, Notification.user_id),
         [{"org_id": org_id, "user_id": user_id, **asdict(content)} for user_id in user_ids],
     ).all()
-    for record_id, user_id in created_rows:
-        publish_event(
-            session, EventType.NOTIFICATION_CREATED, org_id, user_id=user_id, record_id=record_id
-        )
+    event_type = EventType.NOTIFICATION_CREATED
+    events = [
+        Event(type=event_type, org_id=org_id, user_id=user_id, record_id=record_id)
+        for record_id, user_id in created_rows
+    ]
+    publish_events(session, events)
 
 
 def list_notifications(

@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session, aliased
 
 from caskline.accounts.models import Account
-from caskline.accounts.visibility import filter_by_account, filter_visible_accounts
+from caskline.accounts.visibility import filter_visible_accounts
 from caskline.core.pagination import Page, fetch_page
 from caskline.core.scope import Scope
 from caskline.objectives.models import ExecutionStatus, Objective, ObjectiveExecution
@@ -82,17 +82,14 @@ def list_account_progress(
     session: Session, scope: Scope, objective: Objective, query: AccountProgressQuery
 ) -> Page[AccountProgress]:
     latest = _alias_latest_executions(scope, [objective.id])
-    accounts = (
-        select(Account)
-        .outerjoin(latest, latest.account_id == Account.id)
-        .where(*_filter_eligible_accounts(scope, objective))
-    )
+    accounts = select(Account).where(*_filter_eligible_accounts(scope, objective))
     if query.owner_user_id is not None:
         accounts = accounts.where(Account.owner_user_id == query.owner_user_id)
-    if query.status == "open":
-        accounts = accounts.where(latest.id.is_(None))
-    elif query.status is not None:
-        accounts = accounts.where(latest.status == ExecutionStatus(query.status))
+    if query.status is not None:
+        status = None if query.status == "open" else ExecutionStatus(query.status)
+        accounts = accounts.outerjoin(latest, latest.account_id == Account.id).where(
+            latest.status == status
+        )
     order_by = [Account.sort_name, Account.id]
     page = fetch_page(session, accounts, query, AccountProgress, order_by=order_by)
 
@@ -122,8 +119,9 @@ def _alias_latest_executions(
     latest_executions = (
         select(ObjectiveExecution)
         .where(ObjectiveExecution.objective_id.in_(objective_ids))
-        .where(filter_by_account(scope, ObjectiveExecution))
         .ext(distinct_on(*pair))
         .order_by(*(column.desc() for column in sort_columns))
     )
+    if not scope.is_manager:
+        latest_executions = latest_executions.join(Account).where(filter_visible_accounts(scope))
     return aliased(ObjectiveExecution, latest_executions.subquery())

@@ -1,7 +1,7 @@
 """Creates committed records with valid defaults. Keyword arguments override columns."""
 
 import secrets
-from functools import cached_property
+from functools import cache, cached_property
 from typing import Any, TypeVar
 
 from sqlalchemy.orm import Session
@@ -23,6 +23,11 @@ DES_MOINES_LAT = 41.5868
 DES_MOINES_LNG = -93.625
 
 ModelT = TypeVar("ModelT", bound=Base)
+
+
+@cache
+def get_password_hash() -> str:
+    return hash_password(PASSWORD)
 
 
 def generate_name(prefix: str) -> str:
@@ -78,7 +83,7 @@ class Factory:
             "name": generate_name("User"),
             "role": Role.FIELD,
             "status": UserStatus.ACTIVE,
-            "password_hash": hash_password(PASSWORD),
+            "password_hash": get_password_hash(),
             "last_active_at": get_current_time(),
         }
         if "market_ids" not in values:
