@@ -49,10 +49,9 @@ def build_past_stops(demo: Demo, rep: User, accounts: list[Account]) -> list[Pla
 
 def build_upcoming_stops(demo: Demo, rep: User, accounts: list[Account]) -> list[PlannedVisit]:
     """Today always has stops, on a weekend too, so that Home is never empty."""
-    queue = sorted(
-        accounts,
-        key=lambda each: (each.name not in FIRST_STOP_NAMES, each.last_visit_at or demo.now),
-    )
+    featured = [each for name in FIRST_STOP_NAMES for each in accounts if each.name == name]
+    others = [each for each in accounts if each not in featured]
+    queue = featured + sorted(others, key=lambda each: each.last_visit_at or demo.now)
     later_days = [demo.today + timedelta(days=offset) for offset in range(1, PLANNED_DAY_COUNT)]
     days = [demo.today, *(day for day in later_days if day.weekday() < 5)]
     stops = []

@@ -72,7 +72,7 @@ export const accounts: typeof english = {
     overview: 'Resumen',
     activity: 'Actividad',
     objectives: 'Objetivos',
-    shelf: 'Anaquel',
+    shelf: 'Estante',
     insights: 'Ideas',
   },
   fields: {

@@ -122,7 +122,7 @@ export const admin: typeof english = {
     emptyTitle: 'Agrega tu primer proveedor',
     emptyMessage: 'Los proveedores son dueños de las marcas que vendes o con las que compites.',
     competitor: 'Competidor',
-    competitorHint: 'Sus productos cuentan en el anaquel, pero no en tu participación.',
+    competitorHint: 'Sus productos cuentan en el estante, pero no en tu participación.',
   },
   products: {
     title: 'Productos',

@@ -8,9 +8,9 @@ export const auth: typeof english = {
   backToSignIn: 'Volver a iniciar sesión',
   storageError: 'No se pudieron leer los datos de este dispositivo. No se cambió ni se borró nada.',
   brand: {
-    tagline: 'Cada cuenta, visita y anaquel en un solo lugar.',
+    tagline: 'Cada cuenta, visita y estante en un solo lugar.',
     offline: 'Planifica, visita y toma notas, con o sin señal',
-    shelf: 'Convierte una foto del anaquel en frentes y participación',
+    shelf: 'Convierte una foto del estante en frentes y participación',
     insights: 'Conoce la siguiente mejor acción en cada cuenta',
   },
   signIn: {

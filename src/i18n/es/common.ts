@@ -59,7 +59,7 @@ export const common: typeof english = {
       Dashboards: 'Paneles',
       Objectives: 'Objetivos',
       TeamVisits: 'Visitas del equipo',
-      SurveyReports: 'Informes de encuestas',
+      SurveyReports: 'Encuestas',
       Documents: 'Documentos',
       Admin: 'Administración',
       Profile: 'Perfil',

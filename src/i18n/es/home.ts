@@ -49,7 +49,7 @@ export const home: typeof english = {
     },
     sales: {
       title: 'Importa tus ventas',
-      message: 'El archivo de un distribuidor llena paneles y sugerencias.',
+      message: 'El archivo de un distribuidor llena paneles e ideas.',
     },
     team: { title: 'Invita a tu equipo', message: 'Cada persona recibe un rol y sus mercados.' },
   },

@@ -89,7 +89,7 @@ export const insights: typeof english = {
     },
   },
   actions: {
-    addToPlan: 'Añadir al plan',
+    addToPlan: 'Planificar',
     done: 'Hecho',
     dismiss: 'Descartar',
     reopen: 'Reabrir',

@@ -62,7 +62,7 @@ export const plan: typeof english = {
     dayFull_other: '{{count}} omitidas: el día está completo',
   },
   route: {
-    action: 'Ruta más corta',
+    action: 'Ruta corta',
     saved: 'El nuevo orden ahorra {{distance}} en línea recta.',
     alreadyShortest: 'Esta ya es la ruta más corta.',
   },

@@ -89,8 +89,8 @@ export const surveys: typeof english = {
   },
   report: {
     responses: 'Respuestas',
-    reps_one: 'vendedor',
-    reps_other: 'vendedores',
+    reps_one: 'vend.',
+    reps_other: 'vend.',
     latest: 'Última: {{date}}',
     accounts: 'Cuentas',
     eligible: 'de {{total}} en sus mercados',

@@ -57,7 +57,7 @@ export const sync: typeof english = {
     dayNotes: 'Nota del día',
     phoneCalls: 'Llamada',
     followUps: 'Seguimiento',
-    shelfPhotos: 'Foto del anaquel',
+    shelfPhotos: 'Foto del estante',
     objectiveExecutions: 'Objetivo',
     surveyResponses: 'Encuesta',
     presentationLogs: 'Presentación',
