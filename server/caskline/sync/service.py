@@ -11,7 +11,6 @@ from sqlalchemy import (
     Select,
     and_,
     bindparam,
-    exists,
     func,
     literal,
     or_,
@@ -69,10 +68,11 @@ def build_change_probe() -> Select[*tuple[Any, ...]]:
     for table_name in TABLE_NAMES:
         model = COLLECTIONS[table_name].model if table_name in COLLECTIONS else Tombstone
         partition_name = get_partition_column_name(model.__table__)
-        is_changed = exists().where(
-            getattr(model, partition_name) == bindparam(partition_name),
-            model.change_xid >= bindparam("since_xid"),
+        # Not EXISTS: its generic plan expects an early match and scans the whole table.
+        last_xid = select(func.max(model.change_xid)).where(
+            getattr(model, partition_name) == bindparam(partition_name)
         )
+        is_changed = last_xid.scalar_subquery() >= bindparam("since_xid")
         probes.append(is_changed.label(table_name))
     return select(*probes)
 
