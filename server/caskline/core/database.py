@@ -31,7 +31,8 @@ def get_engine() -> Engine:
         hide_parameters=True,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            "options": "-c timezone=UTC -c jit=off",
+            # Exports read their cursors to the end, so a plan that only starts quickly is no use.
+            "options": "-c timezone=UTC -c jit=off -c cursor_tuple_fraction=1",
         },
     )
 
