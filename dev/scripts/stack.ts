@@ -62,7 +62,7 @@ export function runStep(stack: Stack, command: string): void {
 
 export function requireServerEnvironment(): void {
   if (!existsSync(PYTHON)) {
-    console.error('server/.venv is missing. Run `poetry -C server install`, then try again.');
+    console.error('server/.venv is missing. Run `poetry install` in server/, then try again.');
     process.exit(1);
   }
 }
