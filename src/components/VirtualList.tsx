@@ -28,8 +28,11 @@ export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>) {
       <FlashList
         ref={listRef}
         initialScrollIndex={restoredIndex > 0 ? restoredIndex : undefined}
-        onScroll={() => {
-          firstVisibleIndexRef.current = listRef.current?.getFirstVisibleIndex() ?? 0;
+        onScroll={({ nativeEvent }) => {
+          // A last event follows 100 ms after scrolling ends, when the list may already be covered.
+          if (listRef.current && nativeEvent.layoutMeasurement.height > 0) {
+            firstVisibleIndexRef.current = listRef.current.getFirstVisibleIndex();
+          }
         }}
         {...props}
       />
