@@ -6,6 +6,8 @@ export default defineConfig({
   outputDir: 'out/playwright',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
+  // The report lists a test that passes only on its retry as flaky.
+  retries: process.env.CI ? 1 : 0,
   workers: 2,
   timeout: 90_000,
   expect: { timeout: 15_000 },
