@@ -1,5 +1,6 @@
 import { version } from '../../package.json';
 import { App } from '../../src/App';
+import { i18n } from '../../src/i18n/i18n';
 import type { Platform } from '../../src/platform';
 import { createWebConfig, createWebPlatform } from '../../src/platform/web';
 import { createLocalFile } from '../../src/platform/web/blobs';
@@ -31,5 +32,8 @@ const platform: Platform = {
   location: createChosenLocation(webPlatform.location, DEMO_POSITION),
   MapView: webPlatform.MapView ?? SchematicMapView,
 };
+
+// `npm run screenshots` switches the language of an open screen through this event.
+addEventListener('dev.language', event => i18n.changeLanguage((event as CustomEvent).detail));
 
 mountApp(<App platform={platform} config={createWebConfig()} signInAccessory={TestLogins} />);

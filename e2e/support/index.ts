@@ -1,6 +1,6 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 import type { Credentials } from './api';
-import { submitSignIn } from './steps';
+import { submitSignIn, waitForHeader } from './steps';
 import { createTestOrg, type TestOrg } from './testOrg';
 
 export { expect };
@@ -20,8 +20,7 @@ export const test = baseTest.extend<{ org: TestOrg }>({
 export async function signIn(page: Page, { email, password }: Credentials, path = '/') {
   await page.goto(path);
   await submitSignIn(page, email, password);
-  const headerButton = page.getByRole('button', { name: /^(Notifications|Back$)/ }).first();
-  await expect(headerButton).toBeVisible({ timeout: 45_000 });
+  await waitForHeader(page);
 }
 
 /** Returns the buttons whose whole accessible name is `name`. */

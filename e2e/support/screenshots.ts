@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, test as baseTest } from '@playwright/test';
+import { expect, test as baseTest, type Page, type Route } from '@playwright/test';
 import testLogins from '../../dev/testLogins.json';
+import { waitForHeader } from './steps';
 
 const VIEWPORTS = {
   small: { width: 360, height: 740 },
@@ -9,26 +10,56 @@ const VIEWPORTS = {
   desktop: { width: 1440, height: 900 },
 };
 
-type Variant = [keyof typeof VIEWPORTS, 'light' | 'dark'];
+interface Variant {
+  viewport: keyof typeof VIEWPORTS;
+  colorScheme: 'light' | 'dark';
+  language: 'en' | 'es';
+  runsAxe?: boolean;
+}
 
+/** The last variant is the configuration's default, in which the test continues. */
 const VARIANTS: Variant[] = [
-  ['small', 'light'],
-  ['phone', 'dark'],
-  ['tablet', 'dark'],
-  ['desktop', 'light'],
-  ['phone', 'light'],
+  { viewport: 'small', colorScheme: 'light', language: 'es' },
+  { viewport: 'phone', colorScheme: 'dark', language: 'en', runsAxe: true },
+  { viewport: 'tablet', colorScheme: 'dark', language: 'es' },
+  { viewport: 'desktop', colorScheme: 'light', language: 'en', runsAxe: true },
+  { viewport: 'phone', colorScheme: 'light', language: 'en' },
 ];
 
-const TRANSITION_MS = 500;
+const TRANSITION_MS = 400;
+const SERVER_ERROR = { code: 'internal_error', message: 'Internal server error' };
 
 const [field, inside, executive, admin, emptyOrgAdmin] = testLogins;
 export const DEMO_USERS = { field, inside, executive, admin, emptyOrgAdmin };
 
-export const test = baseTest.extend<{ capture: (name: string) => Promise<void> }>({
+async function applyVariant(page: Page, { viewport, colorScheme, language }: Variant) {
+  await page.setViewportSize(VIEWPORTS[viewport]);
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(`dispatchEvent(new CustomEvent('dev.language', { detail: '${language}' }))`);
+  await page.waitForTimeout(TRANSITION_MS);
+}
+
+async function listSeriousFindings(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+}
+
+interface ScreenshotFixtures {
   /**
    * Saves the current screen to `out/screenshots` in each variant, and fails the test on a
    * serious accessibility finding or a console warning.
    */
+  capture: (name: string) => Promise<void>;
+  /**
+   * Captures the signed-in user's screen at `path` as `<name>-loading`, `<name>-error` and
+   * `<name>-offline`. `requestPattern` matches the requests that the screen waits for.
+   */
+  captureRequestStates: (name: string, path: string, requestPattern: string) => Promise<void>;
+}
+
+export const test = baseTest.extend<ScreenshotFixtures>({
   capture: async ({ page }, provide) => {
     const consoleMessages: string[] = [];
     page.on('pageerror', error => consoleMessages.push(error.message));
@@ -40,18 +71,32 @@ export const test = baseTest.extend<{ capture: (name: string) => Promise<void> }
     });
 
     await provide(async name => {
-      for (const [viewport, colorScheme] of VARIANTS) {
-        await page.setViewportSize(VIEWPORTS[viewport]);
-        await page.emulateMedia({ colorScheme });
-        await page.waitForTimeout(TRANSITION_MS);
-        await page.screenshot({ path: `out/screenshots/${name}.${viewport}.${colorScheme}.png` });
+      for (const variant of VARIANTS) {
+        await applyVariant(page, variant);
+        const fileName = [name, variant.viewport, variant.colorScheme, variant.language].join('.');
+        await page.screenshot({ path: `out/screenshots/${fileName}.png` });
+        if (variant.runsAxe) {
+          expect.soft(await listSeriousFindings(page), `axe findings on ${fileName}`).toEqual([]);
+        }
       }
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      const seriousFindings = violations
-        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-        .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
-      expect.soft(seriousFindings, `axe findings on ${name}`).toEqual([]);
     });
     expect(consoleMessages).toEqual([]);
+  },
+
+  captureRequestStates: async ({ page, capture }, provide) => {
+    await provide(async (name, path, requestPattern) => {
+      const handlersByState: Record<string, [string, (route: Route) => unknown]> = {
+        loading: [requestPattern, () => {}],
+        error: [requestPattern, route => route.fulfill({ status: 500, json: SERVER_ERROR })],
+        offline: ['**/api/**', route => route.abort()],
+      };
+      for (const [state, [pattern, handleRoute]] of Object.entries(handlersByState)) {
+        await page.route(pattern, handleRoute);
+        await page.goto(path);
+        await waitForHeader(page);
+        await capture(`${name}-${state}`);
+        await page.unroute(pattern, handleRoute);
+      }
+    });
   },
 });

@@ -25,3 +25,9 @@ export async function unlock(page: Page, password: string) {
 export async function waitForServiceWorker(page: Page) {
   await page.waitForFunction('navigator.serviceWorker.controller !== null');
 }
+
+/** Waits until a screen of the signed-in app shows its header. */
+export async function waitForHeader(page: Page) {
+  const headerButton = page.getByRole('button', { name: /^(Notifications|Back$)/ }).first();
+  await expect(headerButton).toBeVisible({ timeout: 45_000 });
+}
