@@ -1,4 +1,7 @@
+from pathlib import Path
+
 from alembic import command
+from alembic.script import ScriptDirectory
 from sqlalchemy import text
 from sqlalchemy.orm import Session
 
@@ -10,6 +13,14 @@ from caskline_dev.database import get_alembic_config
 def test_migrations_match_the_models(session: Session) -> None:
     """`command.check` raises if autogenerate would produce a revision."""
     command.check(get_alembic_config())
+
+
+def test_migration_files_are_numbered_in_the_order_of_the_revisions() -> None:
+    newest_first = ScriptDirectory.from_config(get_alembic_config()).walk_revisions()
+
+    numbers = [Path(revision.path).name.split("_")[0] for revision in newest_first]
+
+    assert numbers == [f"{number:04}" for number in range(len(numbers), 0, -1)]
 
 
 def test_every_collection_has_the_change_tracking_trigger(session: Session) -> None:
