@@ -1,4 +1,5 @@
 import { generatedApi, type ListProductReferencesApiResponse } from '../../services/generatedApi';
+import { CURSOR_PAGING, type Cursor } from '../../services/paging';
 
 const PAGE_SIZE = 12;
 
@@ -8,12 +9,12 @@ export const { useReferencePagesInfiniteQuery } = generatedApi.injectEndpoints({
     referencePages: build.infiniteQuery<
       ListProductReferencesApiResponse,
       { productId?: string },
-      string | null
+      Cursor
     >({
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: page => page.nextCursor },
+      infiniteQueryOptions: CURSOR_PAGING,
       query: ({ queryArg, pageParam }) => ({
         url: '/product-references',
-        params: { ...queryArg, cursor: pageParam ?? undefined, limit: PAGE_SIZE },
+        params: { ...queryArg, cursor: pageParam, limit: PAGE_SIZE },
       }),
       providesTags: ['shelves'],
     }),

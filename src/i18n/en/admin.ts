@@ -64,7 +64,6 @@ export const admin = {
     adminHint: 'Can manage users, the catalog, imports and settings.',
     lastActive: 'Last active',
     never: 'Never',
-    allMarkets: 'All markets',
     noMarkets: 'No markets',
     repMarketsHint: 'They see only the accounts of these markets.',
     managerMarketsHint:

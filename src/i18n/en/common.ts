@@ -25,6 +25,7 @@ export const common = {
   yes: 'Yes',
   no: 'No',
   all: 'All',
+  allMarkets: 'All markets',
   none: 'None',
   noData: 'No data',
   optional: 'Optional',

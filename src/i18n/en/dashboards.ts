@@ -24,7 +24,6 @@ export const dashboards = {
     brand: 'Brand',
     section: 'Shelf section',
     caseUnit: 'Show beer in',
-    allMarkets: 'All markets',
     allSuppliers: 'All suppliers',
     allDistributors: 'All distributors',
     allReps: 'All reps',

@@ -5,7 +5,6 @@ export const documents = {
   supplier: 'Supplier',
   allSuppliers: 'All suppliers',
   market: 'Market',
-  allMarkets: 'All markets',
   image: 'Image',
   pageCount_one: '{{count}} page',
   pageCount_other: '{{count}} pages',

@@ -105,7 +105,6 @@ export const insights = {
   filters: {
     myAccounts: 'My accounts',
     market: 'Market',
-    allMarkets: 'All markets',
     statuses: { done: 'Done', dismissed: 'Dismissed' },
   },
   empty: {

@@ -4,7 +4,6 @@ export const profile = {
   email: 'E-mail',
   organization: 'Organization',
   markets: 'Markets',
-  allMarkets: 'All markets',
   admin: 'Admin',
   preferences: 'Preferences',
   language: 'Language',

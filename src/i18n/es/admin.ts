@@ -66,7 +66,6 @@ export const admin: typeof english = {
     adminHint: 'Puede gestionar usuarios, catálogo, importaciones y ajustes.',
     lastActive: 'Última actividad',
     never: 'Nunca',
-    allMarkets: 'Todos los mercados',
     noMarkets: 'Sin mercados',
     repMarketsHint: 'Solo verá las cuentas de estos mercados.',
     managerMarketsHint:

@@ -27,6 +27,7 @@ export const common: typeof english = {
   yes: 'Sí',
   no: 'No',
   all: 'Todo',
+  allMarkets: 'Todos los mercados',
   none: 'Ninguno',
   noData: 'Sin datos',
   optional: 'Opcional',

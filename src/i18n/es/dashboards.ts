@@ -31,7 +31,6 @@ export const dashboards: typeof english = {
     brand: 'Marca',
     section: 'Sección del estante',
     caseUnit: 'Mostrar la cerveza en',
-    allMarkets: 'Todos los mercados',
     allSuppliers: 'Todos los proveedores',
     allDistributors: 'Todos los distribuidores',
     allReps: 'Todos los vendedores',

@@ -7,7 +7,6 @@ export const documents: typeof english = {
   supplier: 'Proveedor',
   allSuppliers: 'Todos los proveedores',
   market: 'Mercado',
-  allMarkets: 'Todos los mercados',
   image: 'Imagen',
   pageCount_one: '{{count}} página',
   pageCount_other: '{{count}} páginas',

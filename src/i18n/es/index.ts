@@ -19,6 +19,7 @@ import { savedFilters } from './savedFilters';
 import { shelf } from './shelf';
 import { surveys } from './surveys';
 import { sync } from './sync';
+import { teamVisits } from './teamVisits';
 import { visits } from './visits';
 import { voice } from './voice';
 
@@ -44,6 +45,7 @@ export const es = {
   shelf,
   surveys,
   sync,
+  teamVisits,
   visits,
   voice,
 };

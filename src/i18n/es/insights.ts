@@ -108,7 +108,6 @@ export const insights: typeof english = {
   filters: {
     myAccounts: 'Mis cuentas',
     market: 'Mercado',
-    allMarkets: 'Todos los mercados',
     statuses: { done: 'Hechas', dismissed: 'Descartadas' },
   },
   empty: {

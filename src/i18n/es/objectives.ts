@@ -3,7 +3,6 @@ import type { objectives as english } from '../en/objectives';
 export const objectives: typeof english = {
   title: 'Objetivos',
   objective: 'Objetivo',
-  allMarkets: 'Todos los mercados',
   onThisCall: 'En esta llamada',
   backToVisit: 'Volver a la visita',
   backToCall: 'Volver a la llamada',
@@ -122,25 +121,6 @@ export const objectives: typeof english = {
     title: '¿Eliminar este objetivo?',
     message: 'Desaparecerá para todos. No se puede deshacer.',
     done: 'Objetivo eliminado',
-  },
-  teamVisits: {
-    flaggedOnly: 'Marcadas',
-    account: 'Cuenta',
-    rep: 'Vendedor',
-    allReps: 'Todos los vendedores',
-    market: 'Mercado',
-    anyStatus: 'Cualquier estado',
-    distance: 'Distancia de entrada',
-    flaggedDistance: 'Marcada · {{distance}}',
-    approximatePin: 'Ubicación aproximada',
-    noPosition: 'Sin ubicación',
-    emptyTitle: 'Ninguna visita coincide',
-    emptyMessage:
-      'Las visitas de tu equipo aparecen aquí al sincronizarse. Prueba con un periodo más largo.',
-    clearFilters: 'Quitar filtros',
-    export: 'Exportar visitas',
-    exportHint: 'Todas las visitas que coinciden con tus filtros, con sus notas.',
-    fileStem: 'visitas',
   },
   notifications: {
     objective_started: { title: 'Nuevo objetivo', body: '{{title}}, hasta el {{endDate}}.' },

@@ -6,7 +6,6 @@ export const profile: typeof english = {
   email: 'Correo',
   organization: 'Organización',
   markets: 'Mercados',
-  allMarkets: 'Todos los mercados',
   admin: 'Administración',
   preferences: 'Preferencias',
   language: 'Idioma',

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { MAX_PAGE_SIZE } from '../../features/accounts/activityApi';
 import { useMergedRecords, useRecords } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
 import { useListPhoneCallsQuery } from '../../services/generatedApi';
+import { MAX_PAGE_SIZE } from '../../services/paging';
 import type { ActivityItem } from '../accounts/detail/ActivityItem';
 import { OUTCOME_APPEARANCE } from './outcomeAppearance';
 

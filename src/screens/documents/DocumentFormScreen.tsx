@@ -146,7 +146,7 @@ export function DocumentFormScreen({ navigation, route }: ScreenProps<'DocumentF
           control={control}
           name="marketIds"
           label={t('documents.form.markets')}
-          placeholder={t('documents.allMarkets')}
+          placeholder={t('common.allMarkets')}
           hint={t('documents.form.marketsHint')}
           options={marketOptions}
         />

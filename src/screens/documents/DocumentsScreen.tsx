@@ -62,7 +62,7 @@ export function DocumentsScreen({ navigation, route }: ScreenProps<'Documents'>)
         />
         <SelectChip
           label={t('documents.market')}
-          emptyLabel={t('documents.allMarkets')}
+          emptyLabel={t('common.allMarkets')}
           options={marketOptions}
           value={filter.marketId}
           onChange={marketId => setFilter({ ...filter, marketId })}

@@ -55,7 +55,7 @@ export function InsightFilterChips({ filters, onChange }: InsightFilterChipsProp
         {markets.length > 1 && (
           <SelectChip
             label={t('insights.filters.market')}
-            emptyLabel={t('insights.filters.allMarkets')}
+            emptyLabel={t('common.allMarkets')}
             options={markets}
             value={filters.marketId}
             onChange={marketId => onChange({ marketId: marketId ?? undefined })}

@@ -8,6 +8,6 @@ export function useMarketNames(): (marketIds: string[]) => string {
   const marketsById = useRecordsById('markets');
   return marketIds =>
     marketIds.length === 0
-      ? t('objectives.allMarkets')
+      ? t('common.allMarkets')
       : marketIds.flatMap(id => marketsById[id]?.name ?? []).join(', ');
 }

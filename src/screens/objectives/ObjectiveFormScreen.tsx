@@ -136,7 +136,7 @@ function ObjectiveForm({ objective }: { objective: Objective | undefined }) {
           control={control}
           name="marketIds"
           label={t('objectives.form.markets')}
-          placeholder={t('objectives.allMarkets')}
+          placeholder={t('common.allMarkets')}
           options={marketOptions}
         />
         <View className="flex-row flex-wrap gap-3">

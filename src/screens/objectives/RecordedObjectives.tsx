@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup, SectionTitle } from '../../components';
-import { MAX_PAGE_SIZE } from '../../features/accounts/activityApi';
 import { belongsToInteraction, type Interaction } from '../../features/interactions/interactions';
 import { listLatestExecutions } from '../../features/objectives/objectives';
 import { useMergedRecords, useRecords, useRecordsById } from '../../hooks';
 import { useListObjectiveExecutionsQuery } from '../../services/generatedApi';
+import { MAX_PAGE_SIZE } from '../../services/paging';
 import { ExecutionRow } from './components/ExecutionRow';
 
 /** The objectives executed in a visit or a call, with their evidence. */

@@ -1,7 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 
-import { MAX_PAGE_SIZE } from '../../features/accounts/activityApi';
 import type { Account } from '../../features/accounts/types';
 import {
   compareByEndDate,
@@ -20,6 +19,7 @@ import {
   useListObjectiveExecutionsQuery,
   useListObjectiveProgressQuery,
 } from '../../services/generatedApi';
+import { MAX_PAGE_SIZE } from '../../services/paging';
 
 const CLOCK_INTERVAL_MS = 60_000;
 

@@ -88,7 +88,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
           {
             label: t('profile.markets'),
             value: hasAccess(user, 'managers')
-              ? t('profile.allMarkets')
+              ? t('common.allMarkets')
               : marketNames || t('common.none'),
           },
         ]}

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ListRow, RowGroup, SectionTitle, Text } from '../../components';
-import { MAX_PAGE_SIZE } from '../../features/accounts/activityApi';
 import { belongsToInteraction, type Interaction } from '../../features/interactions/interactions';
 import {
   getAnsweredQuestions,
@@ -12,6 +11,7 @@ import {
 import { useMergedRecords, useRecord, useRecords } from '../../hooks';
 import { useFormatters } from '../../i18n';
 import { useListSurveyResponsesQuery } from '../../services/generatedApi';
+import { MAX_PAGE_SIZE } from '../../services/paging';
 import { EvidenceThumbnail } from '../photos';
 
 function AnswerValue({ question, response }: { question: Question; response: SurveyResponse }) {

@@ -1,7 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { shallowEqual } from 'react-redux';
 
-import { MAX_PAGE_SIZE } from '../../features/accounts/activityApi';
 import type { Account } from '../../features/accounts/types';
 import {
   appliesToMarket,
@@ -24,6 +23,7 @@ import {
   useRecords,
 } from '../../hooks';
 import { useListSurveyResponsesQuery } from '../../services/generatedApi';
+import { MAX_PAGE_SIZE } from '../../services/paging';
 import { selectDraft } from '../../sync';
 
 const CLOCK_INTERVAL_MS = 60_000;

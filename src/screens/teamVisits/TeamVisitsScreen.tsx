@@ -15,7 +15,7 @@ import { resolveDates, type DashboardView } from '../../features/dashboards/view
 import {
   useTeamVisitPagesInfiniteQuery,
   type TeamVisitFilters,
-} from '../../features/objectives/reviewApi';
+} from '../../features/visits/teamVisitsApi';
 import { useRecordOptions, useToday } from '../../hooks';
 import { useBreakpoint } from '../../theme';
 import { addDays } from '../../utils/plainDates';
@@ -50,12 +50,12 @@ export function TeamVisitsScreen() {
   const emptyState = (
     <EmptyState
       icon="map-marker-check-outline"
-      title={t('objectives.teamVisits.emptyTitle')}
-      message={t('objectives.teamVisits.emptyMessage')}
+      title={t('teamVisits.emptyTitle')}
+      message={t('teamVisits.emptyMessage')}
       action={
         hasFilters
           ? {
-              label: t('objectives.teamVisits.clearFilters'),
+              label: t('accounts.filters.clear'),
               variant: 'secondary',
               onPress: () => setFilters({}),
             }
@@ -72,7 +72,7 @@ export function TeamVisitsScreen() {
         <IconButton
           variant="header"
           icon="tray-arrow-down"
-          accessibilityLabel={t('objectives.teamVisits.export')}
+          accessibilityLabel={t('teamVisits.export')}
           onPress={() => setIsExportOpen(true)}
         />
       }
@@ -80,28 +80,28 @@ export function TeamVisitsScreen() {
       <ChipRow>
         <Chip
           icon="flag-outline"
-          label={t('objectives.teamVisits.flaggedOnly')}
+          label={t('teamVisits.flaggedOnly')}
           isSelected={!!filters.flaggedOnly}
           onPress={() => changeFilters({ flaggedOnly: !filters.flaggedOnly })}
         />
         <DateRangeChip view={period} onChange={setPeriod} />
         <SelectChip
-          label={t('objectives.teamVisits.rep')}
-          emptyLabel={t('objectives.teamVisits.allReps')}
+          label={t('teamVisits.rep')}
+          emptyLabel={t('teamVisits.allReps')}
           options={userOptions}
           value={filters.userId}
           onChange={userId => changeFilters({ userId: userId ?? undefined })}
         />
         <SelectChip
-          label={t('objectives.teamVisits.market')}
-          emptyLabel={t('objectives.allMarkets')}
+          label={t('accounts.fields.market')}
+          emptyLabel={t('common.allMarkets')}
           options={marketOptions}
           value={filters.marketId}
           onChange={marketId => changeFilters({ marketId: marketId ?? undefined })}
         />
         <SelectChip
           label={t('visits.past.status')}
-          emptyLabel={t('objectives.teamVisits.anyStatus')}
+          emptyLabel={t('teamVisits.anyStatus')}
           options={STATUSES.map(value => ({ value, label: t(`visits.status.${value}`) }))}
           value={filters.status}
           onChange={status => changeFilters({ status: status ?? undefined })}
@@ -117,11 +117,11 @@ export function TeamVisitsScreen() {
       <ExportSheet
         isOpen={isExportOpen}
         onClose={() => setIsExportOpen(false)}
-        title={t('objectives.teamVisits.export')}
-        subtitle={t('objectives.teamVisits.exportHint')}
+        title={t('teamVisits.export')}
+        subtitle={t('teamVisits.exportHint')}
         url="/exports/visits"
         params={params}
-        fileStem={t('objectives.teamVisits.fileStem')}
+        fileStem={t('teamVisits.fileStem')}
       />
     </Screen>
   );

@@ -27,7 +27,7 @@ function DistanceTags({ visit: { accountId, distanceM, flagged } }: { visit: Vis
   const { formatDistance } = useFormatters();
   const account = useRecord('accounts', accountId);
   if (distanceM === null) {
-    return <Tag icon="map-marker-off-outline" label={t('objectives.teamVisits.noPosition')} />;
+    return <Tag icon="map-marker-off-outline" label={t('visits.noPosition')} />;
   }
   const distance = formatDistance(distanceM);
   if (!flagged) return <Tag icon="map-marker-check-outline" label={distance} />;
@@ -36,10 +36,10 @@ function DistanceTags({ visit: { accountId, distanceM, flagged } }: { visit: Vis
       <Tag
         tone="warning"
         icon="flag-outline"
-        label={t('objectives.teamVisits.flaggedDistance', { distance })}
+        label={t('teamVisits.flaggedDistance', { distance })}
       />
       {account && !PRECISE_LOCATIONS.includes(account.locationPrecision) && (
-        <Tag label={t('objectives.teamVisits.approximatePin')} />
+        <Tag label={t('accounts.overview.approximatePin')} />
       )}
     </View>
   );
@@ -70,11 +70,11 @@ export function VisitTable({ visits }: { visits: Visit[] }) {
   const { getAccountName, getRepName, getDuration, openVisit } = useVisitCells();
   const columns: TableColumn<Visit>[] = [
     {
-      title: t('objectives.teamVisits.account'),
+      title: t('accounts.detailTitle'),
       flex: 2,
       renderCell: visit => <Text variant="bodyStrong">{getAccountName(visit)}</Text>,
     },
-    { title: t('objectives.teamVisits.rep'), flex: 1.3, renderCell: getRepName },
+    { title: t('teamVisits.rep'), flex: 1.3, renderCell: getRepName },
     {
       title: t('visits.past.checkIn'),
       flex: 1.4,
@@ -82,7 +82,7 @@ export function VisitTable({ visits }: { visits: Visit[] }) {
     },
     { title: t('visits.past.duration'), flex: 0.8, renderCell: getDuration },
     {
-      title: t('objectives.teamVisits.distance'),
+      title: t('teamVisits.distance'),
       flex: 1.5,
       renderCell: visit => <DistanceTags visit={visit} />,
     },

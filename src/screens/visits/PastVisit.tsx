@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { DetailList, Hero, IconButton, Screen, SectionTitle } from '../../components';
-import { MAX_PAGE_SIZE } from '../../features/accounts/activityApi';
 import { useMergedRecords, useRecord, useRecords, useSyncRefresh } from '../../hooks';
 import { capitalizeFirst, useFormatters } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { useListNotesQuery } from '../../services/generatedApi';
+import { MAX_PAGE_SIZE } from '../../services/paging';
 import { PastVisitPitchbook } from '../documents/PastVisitPitchbook';
 import { RecordedObjectives } from '../objectives/RecordedObjectives';
 import { PastVisitShelf } from '../shelf/PastVisitShelf';

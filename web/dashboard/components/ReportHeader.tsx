@@ -59,7 +59,7 @@ function Breadcrumbs({ groups }: { groups: Group[] }) {
   const { view, changeView } = usePage();
   const getGroupName = useGroupName();
   const items = [
-    { dimension: null, label: t('dashboards.filters.allMarkets') },
+    { dimension: null, label: t('common.allMarkets') },
     ...groups.map(({ dimension, name }) => ({ dimension, label: getGroupName(dimension, name) })),
   ];
   return (

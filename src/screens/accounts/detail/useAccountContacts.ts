@@ -1,9 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
-import { MAX_PAGE_SIZE } from '../../../features/accounts/activityApi';
 import type { Account } from '../../../features/accounts/types';
 import { useCurrentUser, useMergedRecords, useRecords } from '../../../hooks';
 import { useListContactsQuery } from '../../../services/generatedApi';
+import { MAX_PAGE_SIZE } from '../../../services/paging';
 
 /** Returns the account's contacts by name. Those of an unassigned market are fetched. */
 export function useAccountContacts(account: Account) {

@@ -2,7 +2,6 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useDeferredValue, useMemo } from 'react';
 
 import { getAccountIndex } from '../../../features/accounts/accountIndex';
-import { MAX_PAGE_SIZE } from '../../../features/accounts/activityApi';
 import { searchAccounts } from '../../../features/accounts/searchAccounts';
 import {
   useAppSelector,
@@ -13,6 +12,7 @@ import {
 } from '../../../hooks';
 import type { Coordinates } from '../../../platform';
 import { useListAccountsQuery } from '../../../services/generatedApi';
+import { MAX_PAGE_SIZE } from '../../../services/paging';
 import { useVisitStatusContext } from '../useVisitStatusContext';
 
 const SERVER_SEARCH_DELAY_MS = 300;

@@ -39,7 +39,7 @@ export function UsersScreen() {
   const formatRole = (user: UserRead) => t(`common.roles.${user.role}`);
   const formatMarkets = (user: UserRead) =>
     hasAccess(user, 'managers')
-      ? t('admin.users.allMarkets')
+      ? t('common.allMarkets')
       : user.marketIds.map(id => marketsById[id]?.name).join(', ') || t('admin.users.noMarkets');
   const getActions = (user: UserRead): MenuAction[] => {
     const reassign: MenuAction = {

@@ -48,7 +48,7 @@ export function useFilterFields({
   return {
     marketId: {
       label: t('dashboards.dimensions.market'),
-      emptyLabel: t('dashboards.filters.allMarkets'),
+      emptyLabel: t('common.allMarkets'),
       options: listOptions(useRecords('markets')),
     },
     supplierId: {

@@ -116,7 +116,7 @@ function SurveyBuilder({ survey }: { survey: Survey | undefined }) {
           control={control}
           name="marketIds"
           label={t('objectives.form.markets')}
-          placeholder={t('objectives.allMarkets')}
+          placeholder={t('common.allMarkets')}
           options={marketOptions}
         />
         <FormTextField

@@ -57,8 +57,8 @@ export function SurveyReportScreen({ navigation, route }: ScreenProps<'SurveyRep
           onChange={surveyId => navigation.setParams({ surveyId: surveyId ?? undefined })}
         />
         <SelectChip
-          label={t('objectives.teamVisits.market')}
-          emptyLabel={t('objectives.allMarkets')}
+          label={t('accounts.fields.market')}
+          emptyLabel={t('common.allMarkets')}
           options={marketOptions}
           value={marketId}
           onChange={setMarketId}

@@ -1,0 +1,16 @@
+import type { teamVisits as english } from '../en/teamVisits';
+
+export const teamVisits: typeof english = {
+  flaggedOnly: 'Marcadas',
+  rep: 'Vendedor',
+  allReps: 'Todos los vendedores',
+  anyStatus: 'Cualquier estado',
+  distance: 'Distancia de entrada',
+  flaggedDistance: 'Marcada · {{distance}}',
+  emptyTitle: 'Ninguna visita coincide',
+  emptyMessage:
+    'Las visitas de tu equipo aparecen aquí al sincronizarse. Prueba con un periodo más largo.',
+  export: 'Exportar visitas',
+  exportHint: 'Todas las visitas que coinciden con tus filtros, con sus notas.',
+  fileStem: 'visitas',
+};
