@@ -18,6 +18,7 @@ export function defineBuilder<Name extends Collection>(
 export const buildOrg = defineBuilder('orgs', {
   id: ORG_ID,
   name: 'Heartland Brands',
+  currency: 'USD',
   sessionTimeoutMin: 30,
   suspendAfterDays: 90,
   minSupportedVersion: '1.0.0',

@@ -43,3 +43,7 @@ test('a relative day is worded in the language', () => {
 test('a duration of an hour or more has hours and minutes', () => {
   expect(american.formatDuration(95 * 60)).toBe('1 h 35 min');
 });
+
+test('an amount has the sign of its currency', () => {
+  expect(american.formatMoney(1240.5, 'GBP', 2)).toBe('£1,240.50');
+});

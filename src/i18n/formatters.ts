@@ -73,7 +73,7 @@ export function createFormatters(locale: string, t: TFunction) {
     });
   }
 
-  function formatMoney(amount: number, fractionDigits = 0, currency = 'USD'): string {
+  function formatMoney(amount: number, currency: string, fractionDigits = 0): string {
     return applyNumberFormat(amount, {
       style: 'currency',
       currency,

@@ -2744,9 +2744,35 @@ export type UserRead = {
   language: Language;
   lastActiveAt: string | null;
 };
+export type Currency =
+  | "ARS"
+  | "AUD"
+  | "BRL"
+  | "CAD"
+  | "CHF"
+  | "CLP"
+  | "COP"
+  | "DKK"
+  | "DOP"
+  | "EUR"
+  | "GBP"
+  | "HKD"
+  | "INR"
+  | "JPY"
+  | "MXN"
+  | "NOK"
+  | "NZD"
+  | "PEN"
+  | "PLN"
+  | "SEK"
+  | "SGD"
+  | "USD"
+  | "UYU"
+  | "ZAR";
 export type OrgRead = {
   id: string;
   name: string;
+  currency: Currency;
   sessionTimeoutMin: number;
   suspendAfterDays: number;
   minSupportedVersion: string;
@@ -2932,6 +2958,7 @@ export type DashboardEmbed = {
 };
 export type ReportToken = {
   reportToken: string;
+  currency: Currency;
 };
 export type ReportTokenRequest = {
   code: string;
@@ -3909,6 +3936,8 @@ export type MarketUpdate = {
 };
 export type OrgUpdate = {
   name?: string | null;
+  /** Converts no amount. */
+  currency?: Currency | null;
   sessionTimeoutMin?: number | null;
   /** 0 is off. */
   suspendAfterDays?: number | null;

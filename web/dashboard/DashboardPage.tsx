@@ -11,7 +11,7 @@ import {
 import { getDeviceLanguage } from '../../src/i18n/i18n';
 import { I18nProvider } from '../../src/i18n/I18nProvider';
 import { useFormatters } from '../../src/i18n/useFormatters';
-import { generatedApi } from '../../src/services/generatedApi';
+import { generatedApi, type Currency } from '../../src/services/generatedApi';
 import { applyColorScheme, getPalette, getSystemColorScheme } from './appearance';
 import type { Host } from './host';
 import { createMeasureFormats } from './measureFormats';
@@ -40,7 +40,7 @@ function createStandaloneState(): HostState {
 }
 
 /** The host owns the view. Without a host, the page shows the overview and drills down itself. */
-export function DashboardPage({ host }: { host: Host | null }) {
+export function DashboardPage({ host, currency }: { host: Host | null; currency: Currency }) {
   const [state, setState] = useState(host ? null : createStandaloneState);
 
   useEffect(() => {
@@ -56,6 +56,7 @@ export function DashboardPage({ host }: { host: Host | null }) {
     <I18nProvider language={state.language}>
       <CurrentReport
         state={state}
+        currency={currency}
         changeView={view =>
           host ? host.send({ type: 'changeView', view }) : setState({ ...state, view })
         }
@@ -67,12 +68,13 @@ export function DashboardPage({ host }: { host: Host | null }) {
 
 interface CurrentReportProps extends Pick<Page, 'changeView' | 'openAccount'> {
   state: HostState;
+  currency: Currency;
 }
 
-function CurrentReport({ state, ...actions }: CurrentReportProps) {
+function CurrentReport({ state, currency, ...actions }: CurrentReportProps) {
   const { view, colorScheme, language, dataVersion } = state;
   const dispatch = useDispatch();
-  const formats = createMeasureFormats(useFormatters());
+  const formats = createMeasureFormats(useFormatters(), currency);
   const [initialDataVersion] = useState(dataVersion);
 
   useLayoutEffect(() => {

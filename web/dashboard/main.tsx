@@ -12,7 +12,7 @@ import { applyColorScheme, getSystemColorScheme } from './appearance';
 import { ExpiredMessage } from './components/ExpiredMessage';
 import { DashboardPage } from './DashboardPage';
 import { findHost, forwardInput } from './host';
-import { createReportStore } from './store';
+import { createReportSession } from './store';
 
 async function startPage() {
   const code = new URLSearchParams(window.location.hash.slice(1)).get('code') ?? '';
@@ -35,14 +35,14 @@ async function startPage() {
     );
   }
 
-  const store = await createReportStore(code, handleExpiry);
-  if (store) {
+  const session = await createReportSession(code, handleExpiry);
+  if (session) {
     if (host) {
       forwardInput(host);
     }
     root.render(
-      <Provider store={store}>
-        <DashboardPage host={host} />
+      <Provider store={session.store}>
+        <DashboardPage host={host} currency={session.currency} />
       </Provider>,
     );
   }

@@ -1,4 +1,5 @@
 import type { Formatters } from '../../src/i18n/formatters';
+import type { Currency } from '../../src/services/generatedApi';
 
 /** Stands for a measure that has no value, which is different from zero. */
 export const NO_VALUE = '—';
@@ -12,10 +13,12 @@ export function calculateChange(value: number, previous: number): number | null 
 }
 
 /** Extends the app's formatters with the precision that each kind of measure is shown in. */
-export function createMeasureFormats(formatters: Formatters) {
-  const { formatNumber, formatCompact, formatMoney, formatPercent } = formatters;
+export function createMeasureFormats(formatters: Formatters, currency: Currency) {
+  const { formatNumber, formatCompact, formatPercent } = formatters;
+  const formatMoney = (amount: number) => formatters.formatMoney(amount, currency);
   return {
     ...formatters,
+    formatMoney,
     formatCount: (count: number) => formatNumber(count),
     formatCases: (cases: number) =>
       formatNumber(cases, Math.abs(cases) < WHOLE_CASES_THRESHOLD ? 1 : 0),

@@ -9,9 +9,10 @@ const API_URL = new URL('../..', window.location.href).href;
 
 /**
  * Exchanges the single-use `code` for a token that reads reports and stays in memory.
- * Returns a store that runs the generated endpoints with it, or null if the exchange fails.
+ * Returns a store that runs the generated endpoints with it and the org's currency, or null if the
+ * exchange fails.
  */
-export async function createReportStore(code: string, onUnauthorized: () => void) {
+export async function createReportSession(code: string, onUnauthorized: () => void) {
   const http = createHttpClient(API_URL, defaultNetwork);
   const apiClient = {
     async send({ body, ...config }: ApiRequest) {
@@ -39,5 +40,5 @@ export async function createReportStore(code: string, onUnauthorized: () => void
     return null;
   }
   http.defaults.headers.common.Authorization = `Bearer ${data.reportToken}`;
-  return store;
+  return { store, currency: data.currency };
 }

@@ -20,6 +20,7 @@ from caskline.core.settings import get_settings
 from caskline.dashboards.models import EmbedCode
 from caskline.dashboards.page import PAGE_PATH
 from caskline.dashboards.schemas import DashboardEmbed, ReportToken
+from caskline.orgs.service import get_org
 
 CODE_LIFETIME = timedelta(seconds=60)
 
@@ -58,8 +59,8 @@ def redeem_code(session: Session, code: str) -> ReportToken:
     if session_id is None:
         raise UnauthorizedError("The embed code is unknown, used or expired", code="invalid_code")
     claims = TokenClaims(session.get_one(AuthSession, session_id).user_id, session_id)
-    load_session_scope(session, claims)
-    return ReportToken(report_token=sign_token("report", claims))
+    org = get_org(session, load_session_scope(session, claims).org_id)
+    return ReportToken(report_token=sign_token("report", claims), currency=org.currency)
 
 
 def provide_report_scope(credentials: BearerCredentials, session: DatabaseSession) -> Scope:

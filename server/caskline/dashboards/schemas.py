@@ -10,6 +10,7 @@ from pydantic import AfterValidator, Field, computed_field, model_validator
 from caskline.accounts.models import Channel, Tier
 from caskline.catalog.models import Category
 from caskline.core.schemas import RequestSchema, ResponseSchema
+from caskline.orgs.currencies import Currency
 from caskline.shelves.models import ShelfSection
 
 MAX_RANGE_DAYS = 5 * 366
@@ -285,3 +286,4 @@ class ReportTokenRequest(RequestSchema):
 
 class ReportToken(ResponseSchema):
     report_token: str
+    currency: Currency

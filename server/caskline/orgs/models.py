@@ -4,6 +4,7 @@ from sqlalchemy import UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, synonym
 
 from caskline.core.models import Base, ChangeTracked, OrgRecord, Timestamped, build_change_index
+from caskline.orgs.currencies import Currency
 
 
 class Org(ChangeTracked, Timestamped, Base):
@@ -12,6 +13,7 @@ class Org(ChangeTracked, Timestamped, Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     org_id: Mapped[UUID] = synonym("id")
     name: Mapped[str]
+    currency: Mapped[Currency] = mapped_column(default=Currency.USD, server_default=Currency.USD)
     session_timeout_min: Mapped[int] = mapped_column(default=30)
     # 0 disables automatic suspension.
     suspend_after_days: Mapped[int] = mapped_column(default=90)

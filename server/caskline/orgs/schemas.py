@@ -12,6 +12,7 @@ from caskline.core.schemas import (
     RequestSchema,
     ResponseSchema,
 )
+from caskline.orgs.currencies import Currency
 from caskline.orgs.time_zones import validate_time_zone
 
 Version = Annotated[str, Field(pattern=VERSION_PATTERN)]
@@ -22,6 +23,7 @@ TimeZoneName = Annotated[str, AfterValidator(validate_time_zone)]
 class OrgRead(ResponseSchema):
     id: UUID
     name: str
+    currency: Currency
     session_timeout_min: int
     suspend_after_days: int
     min_supported_version: str
@@ -49,6 +51,7 @@ class AppConfigRead(ResponseSchema):
 
 class OrgUpdate(PatchSchema):
     name: RecordName | None = None
+    currency: Currency | None = Field(default=None, description="Converts no amount.")
     session_timeout_min: int | None = Field(default=None, ge=5, le=480)
     suspend_after_days: int | None = Field(default=None, ge=0, le=3650, description="0 is off.")
     min_supported_version: Version | None = None

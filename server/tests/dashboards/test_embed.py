@@ -106,3 +106,14 @@ def test_file_outside_the_page_directory_is_not_found(
     (page_directory.parent / "outside.txt").write_text("private")
 
     assert anonymous_client.get("/dashboards/page/%2e%2e/outside.txt").status_code == 404
+
+
+def test_the_page_receives_the_currency_of_the_org(
+    admin_client: TestClient, anonymous_client: TestClient
+) -> None:
+    admin_client.patch("/org", json={"currency": "EUR"})
+    code = request_code(admin_client)
+
+    response = anonymous_client.post("/dashboards/tokens", json={"code": code})
+
+    assert response.json()["currency"] == "EUR"

@@ -24,6 +24,7 @@ def test_settings_update_changes_only_the_given_fields(admin_client: TestClient)
         ("suspendAfterDays", -1),
         ("visitIntervalDaysB", 0),
         ("latestVersion", "next"),
+        ("currency", "dollars"),
     ],
 )
 def test_settings_reject_a_value_out_of_range(

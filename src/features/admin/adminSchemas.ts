@@ -1,9 +1,36 @@
 import { z } from 'zod';
 
+import type { Currency } from '../../services/generatedApi';
 import { compareVersions } from '../update/versions';
 
 export const ROLES = ['field', 'inside', 'executive'] as const;
 export const CATEGORIES = ['spirits', 'wine', 'beer', 'rtd', 'non_alc'] as const;
+export const CURRENCIES = [
+  'USD',
+  'EUR',
+  'GBP',
+  'ARS',
+  'AUD',
+  'BRL',
+  'CAD',
+  'CHF',
+  'CLP',
+  'COP',
+  'DKK',
+  'DOP',
+  'HKD',
+  'INR',
+  'JPY',
+  'MXN',
+  'NOK',
+  'NZD',
+  'PEN',
+  'PLN',
+  'SEK',
+  'SGD',
+  'UYU',
+  'ZAR',
+] as const satisfies Currency[];
 
 const REQUIRED = 'common.validation.required';
 
@@ -78,6 +105,7 @@ export function buildSettingsSchema(appVersion: string) {
   return z
     .object({
       name,
+      currency: z.enum(CURRENCIES),
       sessionTimeoutMin: buildInteger(5, 480, 'admin.validation.sessionTimeout'),
       suspendAfterDays: buildInteger(0, 3650, 'admin.validation.suspendAfterDays'),
       visitIntervalDaysA: visitInterval,

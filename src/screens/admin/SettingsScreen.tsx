@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import {
   Button,
   Card,
+  FormSelectField,
   FormTextField,
   Notice,
   Screen,
@@ -12,7 +13,7 @@ import {
   Text,
   useDiscardGuard,
 } from '../../components';
-import { buildSettingsSchema } from '../../features/admin/adminSchemas';
+import { buildSettingsSchema, CURRENCIES } from '../../features/admin/adminSchemas';
 import { pickChangedFields } from '../../features/admin/listRows';
 import { useOrg } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
@@ -32,6 +33,7 @@ export function SettingsScreen() {
     schema: buildSettingsSchema(appVersion),
     defaultValues: {
       name: org.name,
+      currency: org.currency,
       sessionTimeoutMin: String(org.sessionTimeoutMin),
       suspendAfterDays: String(org.suspendAfterDays),
       visitIntervalDaysA: String(org.visitIntervalDaysA),
@@ -71,6 +73,16 @@ export function SettingsScreen() {
       <ReadOnlyNotice />
       <Card>
         <FormTextField control={control} name="name" label={t('admin.settings.name')} />
+        <FormSelectField
+          control={control}
+          name="currency"
+          label={t('admin.settings.currency')}
+          hint={t('admin.settings.currencyHint')}
+          options={CURRENCIES.map(value => ({
+            value,
+            label: `${t(`admin.currencies.${value}`)} (${value})`,
+          }))}
+        />
       </Card>
       <SectionTitle title={t('admin.settings.security')} />
       <Card>

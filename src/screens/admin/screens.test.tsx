@@ -1,14 +1,13 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { createErrorReply } from '../../../dev/standIns/api/messages';
+import { pressButton } from '../../../testing/pressButton';
 import { buildProduct, buildSupplier, buildUser } from '../../../testing/records';
 import { renderScreen } from '../../../testing/renderScreen';
 import { DistributorsScreen, ProductsScreen, SettingsScreen, UsersScreen } from './screens';
 
 const user = { isAdmin: true };
 
-const pressButton = (name: string | RegExp) =>
-  userEvent.press(screen.getByRole('button', { name }));
 const enterText = (label: string, text: string) =>
   userEvent.paste(screen.getByLabelText(label), text);
 
@@ -94,6 +93,16 @@ test('a bulk brand edit applies to every product that matches the search', async
     brand: 'Solano',
     productIds: [products[0].id, products[1].id],
   });
+});
+
+test('a new currency is saved to the org', async () => {
+  const { api } = await renderScreen(<SettingsScreen />, { user });
+
+  await pressButton(/^Currency/);
+  await userEvent.press(screen.getByRole('radio', { name: 'Euro (EUR)' }));
+  await pressButton('Save');
+
+  expect(api.getRequests('PATCH /org')[0].body).toEqual({ currency: 'EUR' });
 });
 
 test.each([

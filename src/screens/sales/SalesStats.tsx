@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StatCard, type StatDetail } from '../../components';
 import { computeChange } from '../../features/sales/salesMeasures';
+import { useOrg } from '../../hooks';
 import { useFormatters } from '../../i18n';
 import type { PeriodSales } from '../../services/generatedApi';
 
@@ -36,11 +37,12 @@ export function CasesStat({ period, onPress }: { period: PeriodSales; onPress?: 
 export function AmountStat({ period }: { period: PeriodSales }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const { currency } = useOrg();
   const change = useChangeDetail(period.amount, period.lastYearAmount);
   return (
     <StatCard
       label={t('sales.recentAmount', { count: period.dayCount })}
-      value={formatMoney(period.amount)}
+      value={formatMoney(period.amount, currency)}
       icon="cash-multiple"
       tone="gold"
       details={[

@@ -6,7 +6,7 @@ import { ErrorState } from '../../../components';
 import { parsePageMessage, type HostState } from '../../../features/dashboards/messages';
 import { useDataVersion } from '../../../features/dashboards/useDataVersion';
 import type { DashboardView } from '../../../features/dashboards/view';
-import { useApiClient, useAppDispatch, useReportActivity } from '../../../hooks';
+import { useApiClient, useAppDispatch, useOrg, useReportActivity } from '../../../hooks';
 import { usePlatform, type WebViewHandle } from '../../../platform';
 import { generatedApi } from '../../../services/generatedApi';
 import { useTheme } from '../../../theme';
@@ -20,10 +20,20 @@ interface EmbeddedDashboardProps {
   onOpenAccount(accountId: string): void;
 }
 
-/** An embed URL works once, so every load of the page mounts a new `DashboardFrame`. */
+/**
+ * An embed URL works once, so every load of the page mounts a new `DashboardFrame`.
+ * The page learns the currency when it loads, so a new currency loads it again.
+ */
 export function EmbeddedDashboard(props: EmbeddedDashboardProps) {
+  const { currency } = useOrg();
   const [loadCount, setLoadCount] = useState(0);
-  return <DashboardFrame key={loadCount} {...props} onReload={() => setLoadCount(loadCount + 1)} />;
+  return (
+    <DashboardFrame
+      key={`${currency}/${loadCount}`}
+      {...props}
+      onReload={() => setLoadCount(loadCount + 1)}
+    />
+  );
 }
 
 function DashboardFrame({

@@ -10,6 +10,7 @@ import {
   StatCard,
   Text,
 } from '../../../components';
+import { useOrg } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
 import type {
   ImportJobRead,
@@ -33,6 +34,8 @@ export function SummaryDetails({ job, summary, isPreview = false }: SummaryDetai
   const { t } = useTranslation();
   const { formatNumber, formatMoney, formatDate } = useFormatters();
   const getCountText = useCountText();
+  const { currency } = useOrg();
+  const formatCents = (cents: number) => formatMoney(cents / 100, currency, 2);
   const { sales } = summary;
   const hasAmounts = job.settings?.columnFields.some(
     field => field === 'amount' || field === 'unitPrice',
@@ -67,7 +70,7 @@ export function SummaryDetails({ job, summary, isPreview = false }: SummaryDetai
       { label: t('imports.summary.units'), value: formatNumber(sales.unitCount) },
       {
         label: t('imports.summary.amount'),
-        value: hasAmounts ? formatMoney(sales.amountCents / 100, 2) : null,
+        value: hasAmounts ? formatCents(sales.amountCents) : null,
       },
     ];
 
@@ -86,9 +89,7 @@ export function SummaryDetails({ job, summary, isPreview = false }: SummaryDetai
       trailing={
         unitCount !== null && (
           <View className="items-end">
-            {amountCents !== null && (
-              <Text variant="bodyStrong">{formatMoney(amountCents / 100, 2)}</Text>
-            )}
+            {amountCents !== null && <Text variant="bodyStrong">{formatCents(amountCents)}</Text>}
             <Text variant="secondary">{getCountText('units', unitCount)}</Text>
           </View>
         )

@@ -1,0 +1,30 @@
+from enum import StrEnum
+
+
+class Currency(StrEnum):
+    """The ISO 4217 codes that an org can report its sales amounts in."""
+
+    ARS = "ARS"
+    AUD = "AUD"
+    BRL = "BRL"
+    CAD = "CAD"
+    CHF = "CHF"
+    CLP = "CLP"
+    COP = "COP"
+    DKK = "DKK"
+    DOP = "DOP"
+    EUR = "EUR"
+    GBP = "GBP"
+    HKD = "HKD"
+    INR = "INR"
+    JPY = "JPY"
+    MXN = "MXN"
+    NOK = "NOK"
+    NZD = "NZD"
+    PEN = "PEN"
+    PLN = "PLN"
+    SEK = "SEK"
+    SGD = "SGD"
+    USD = "USD"
+    UYU = "UYU"
+    ZAR = "ZAR"
