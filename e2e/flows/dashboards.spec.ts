@@ -60,6 +60,15 @@ test('exports the filtered breakdown', async ({ page, org }) => {
   ]);
 });
 
+test('a filter sheet stays open when the device rotates', async ({ page, org }) => {
+  await signIn(page, org.users.executive, '/dashboards');
+  await getButton(page, 'All markets').click();
+
+  await page.setViewportSize({ width: 1180, height: 820 });
+
+  await expect(page.getByRole('radio', { name: org.markets[0].name })).toBeVisible();
+});
+
 test('a visit from the field updates the open report', async ({ page, org }) => {
   const account = await org.createAccount();
   await signIn(page, org.users.executive, '/dashboards?report=team');

@@ -61,18 +61,18 @@ interface ChipRowProps {
   isWrapping?: boolean;
 }
 
+/** Both layouts have the same elements, so a chip's open sheet stays open when the device rotates. */
 export function ChipRow({ children, isWrapping }: ChipRowProps) {
   const { isMedium } = useBreakpoint();
-  if (isWrapping ?? isMedium) {
-    return <View className="-my-1 flex-row flex-wrap gap-x-2">{children}</View>;
-  }
+  const isScrolling = !(isWrapping ?? isMedium);
   return (
     <View className="-mx-4 -my-1">
       <ScrollView
         horizontal
+        scrollEnabled={isScrolling}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-4"
+        contentContainerClassName={joinClasses('gap-x-2 px-4', !isScrolling && 'w-full flex-wrap')}
       >
         {children}
       </ScrollView>

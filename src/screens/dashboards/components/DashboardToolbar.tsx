@@ -25,42 +25,24 @@ export function DashboardToolbar({ view, onChange }: ViewControlProps) {
     value: view.report ?? DEFAULT_REPORT,
     onChange: (report: ReportName) => onChange({ ...view, report, groupBy: undefined }),
   };
-  const reportControl = (
-    <SegmentedControl {...reportProps} accessibilityLabel={t('dashboards.report')} />
-  );
-  const chips = (
-    <>
-      <FilterChips view={view} onChange={onChange} />
-      <SavedFiltersChip
-        kind="dashboard"
-        criteria={omitUnsetFields(parseFilters(view))}
-        onApply={criteria => onChange({ ...parseFilters(criteria), report: view.report })}
-      />
-    </>
-  );
+  const isWrapping = isMedium && height >= MIN_HEIGHT_FOR_WRAPPING;
 
-  if (isMedium && height >= MIN_HEIGHT_FOR_WRAPPING) {
-    return (
-      <View
-        className={joinClasses(
-          'flex-row flex-wrap items-center justify-between gap-x-2 gap-y-3',
-          isWide ? 'px-6 pb-4 pt-5' : 'px-4 py-3',
-        )}
-      >
-        {reportControl}
-        <View className="shrink">
-          <ChipRow>{chips}</ChipRow>
-        </View>
-      </View>
-    );
-  }
   return (
     <>
       {!isMedium && <Tabs {...reportProps} />}
-      <View className="px-4 py-3">
-        <ChipRow isWrapping={false}>
-          {isMedium && reportControl}
-          {chips}
+      <View className={isWide ? 'px-6 pb-4 pt-5' : 'px-4 py-3'}>
+        <ChipRow isWrapping={isWrapping}>
+          {isMedium && (
+            <View className={joinClasses(isWrapping && (isWide ? 'mr-auto' : 'mb-1 w-full'))}>
+              <SegmentedControl {...reportProps} accessibilityLabel={t('dashboards.report')} />
+            </View>
+          )}
+          <FilterChips view={view} onChange={onChange} />
+          <SavedFiltersChip
+            kind="dashboard"
+            criteria={omitUnsetFields(parseFilters(view))}
+            onApply={criteria => onChange({ ...parseFilters(criteria), report: view.report })}
+          />
         </ChipRow>
       </View>
     </>
