@@ -1,5 +1,6 @@
 export * from './useAction';
 export * from './useActivity';
+export * from './useAndroidBack';
 export * from './useApiClient';
 export * from './useAppStore';
 export * from './useDebouncedValue';

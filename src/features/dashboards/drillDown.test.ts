@@ -1,4 +1,4 @@
-import { drillDown, drillUp } from './drillDown';
+import { drillDown, drillUp, getParentView } from './drillDown';
 import { resolveDimension, type DashboardView } from './view';
 
 const DEEPEST_VIEW: DashboardView = { marketId: 'm', distributorId: 'd', repId: 'r', tier: 'A' };
@@ -29,4 +29,12 @@ test('drilling up to a level removes only the levels below it', () => {
 
 test('drilling up to the top keeps the other filters', () => {
   expect(drillUp(DEEPEST_VIEW, null)).toEqual({ tier: 'A' });
+});
+
+test('the parent view lacks only the deepest level', () => {
+  expect(getParentView(DEEPEST_VIEW)).toEqual({ marketId: 'm', distributorId: 'd', tier: 'A' });
+});
+
+test('a view without a drill-down filter has no parent', () => {
+  expect(getParentView({ tier: 'A' })).toBeNull();
 });

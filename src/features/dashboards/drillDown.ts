@@ -24,3 +24,11 @@ export function drillUp(view: DashboardView, dimension: Dimension | null): Dashb
     { ...view, groupBy: undefined },
   );
 }
+
+/** Returns `view` one drill-down level up, or null if it is at the top. */
+export function getParentView(view: DashboardView): DashboardView | null {
+  const deepestLevel = DRILL_FILTERS.filter(({ filterName }) => view[filterName]).pop();
+  return deepestLevel
+    ? { ...view, [deepestLevel.filterName]: undefined, groupBy: undefined }
+    : null;
+}

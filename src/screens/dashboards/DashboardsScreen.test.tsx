@@ -1,4 +1,6 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressAndroidBack, testOnAndroid } from '../../../testing/pressAndroidBack';
+import { pressButton } from '../../../testing/pressButton';
 import { buildAccount, MARKET_ID } from '../../../testing/records';
 import { renderApp } from '../../../testing/renderApp';
 import type { TestSession, TestSetup } from '../../../testing/testSession';
@@ -45,6 +47,24 @@ test('a drill-down in the page becomes the view', async () => {
   await sendFromPage({ type: 'ready' });
 
   await sendFromPage({ type: 'changeView', view: { marketId: MARKET_ID } });
+
+  expect(getHostState(session).view).toEqual({ marketId: MARKET_ID });
+});
+
+test('Back in the header goes up one drill-down level', async () => {
+  const session = await renderDashboards({}, `?marketId=${MARKET_ID}&distributorId=none`);
+  await sendFromPage({ type: 'ready' });
+
+  await pressButton('Back');
+
+  expect(getHostState(session).view).toEqual({ marketId: MARKET_ID });
+});
+
+testOnAndroid("Android's back action goes up one drill-down level", async () => {
+  const session = await renderDashboards({}, `?marketId=${MARKET_ID}&distributorId=none`);
+  await sendFromPage({ type: 'ready' });
+
+  await pressAndroidBack();
 
   expect(getHostState(session).view).toEqual({ marketId: MARKET_ID });
 });

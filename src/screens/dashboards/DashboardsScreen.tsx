@@ -2,8 +2,9 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineState, Screen } from '../../components';
+import { getParentView } from '../../features/dashboards/drillDown';
 import { omitUnsetFields, parseView, type DashboardView } from '../../features/dashboards/view';
-import { useIsOnline, useSyncRefresh } from '../../hooks';
+import { useAndroidBack, useIsOnline, useSyncRefresh } from '../../hooks';
 import type { ScreenProps } from '../../navigation';
 import { usePlatform } from '../../platform';
 import { DashboardToolbar } from './components/DashboardToolbar';
@@ -17,6 +18,11 @@ export function DashboardsScreen({ route, navigation }: ScreenProps<'Dashboards'
   const isOnline = useIsOnline();
   const retryConnection = useSyncRefresh();
   const view = useMemo(() => parseView(route.params), [route.params]);
+  const changeView = (next: DashboardView) => navigation.replaceParams(omitUnsetFields(next));
+  const parentView = isOnline && getParentView(view);
+  const showParentView = parentView ? () => changeView(parentView) : undefined;
+
+  useAndroidBack(showParentView);
 
   useFocusEffect(
     useCallback(() => {
@@ -37,11 +43,11 @@ export function DashboardsScreen({ route, navigation }: ScreenProps<'Dashboards'
     );
   }
 
-  const changeView = (next: DashboardView) => navigation.replaceParams(omitUnsetFields(next));
   return (
     <Screen
       title={t('dashboards.title')}
       actions={<ExportAction view={view} />}
+      onBack={showParentView}
       isScrollable={false}
     >
       <DashboardToolbar view={view} onChange={changeView} />
