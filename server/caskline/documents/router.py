@@ -18,6 +18,7 @@ from caskline.documents.schemas import (
     PresentationLogQuery,
     PresentationLogRead,
 )
+from caskline.media.dependencies import UPLOAD_SLOT
 from caskline.media.files import (
     FILE_RESPONSES,
     MULTIPART_OVERHEAD_BYTES,
@@ -28,7 +29,9 @@ from caskline.media.files import (
 )
 
 router = APIRouter(tags=["documents"])
-upload_router = APIRouter(max_body_size=MAX_DOCUMENT_BYTES + MULTIPART_OVERHEAD_BYTES)
+upload_router = APIRouter(
+    max_body_size=MAX_DOCUMENT_BYTES + MULTIPART_OVERHEAD_BYTES, dependencies=[UPLOAD_SLOT]
+)
 
 
 @upload_router.post("/documents", status_code=201)

@@ -7,7 +7,6 @@ from sqlalchemy.orm import Session
 
 from caskline.accounts.visibility import filter_by_account
 from caskline.catalog.models import Supplier
-from caskline.core.jobs import enqueue_job
 from caskline.core.pagination import Page, fetch_page
 from caskline.core.scope import Scope, get_scoped_record, require_scoped_ids
 from caskline.documents.files import store_document
@@ -21,6 +20,7 @@ from caskline.documents.schemas import (
     PresentationLogQuery,
     PresentationLogRead,
 )
+from caskline.media.files import get_thumbnail_path, schedule_file_deletion
 from caskline.notifications.models import NotificationType, SubjectType
 from caskline.notifications.service import NotificationContent, notify_users
 from caskline.orgs.service import require_markets
@@ -78,7 +78,7 @@ def archive_document(session: Session, scope: Scope, document_id: UUID) -> None:
     """Delete the file. The row remains, so that past visits still name the document."""
     document = get_document(session, scope, document_id)
     document.archived = True
-    enqueue_job(session, "documents.delete_file", document.file_path)
+    schedule_file_deletion(session, document.file_path, get_thumbnail_path(document.file_path))
 
 
 def get_presentation_log(session: Session, scope: Scope, log_id: UUID) -> PresentationLog:

@@ -19,9 +19,8 @@ from caskline.imports.schemas import (
     ImportSettings,
     SheetSelection,
 )
+from caskline.media.files import MULTIPART_OVERHEAD_BYTES
 from caskline.spreadsheets.limits import MAX_FILE_BYTES
-
-MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
 router = APIRouter(tags=["imports"])
 upload_router = APIRouter(max_body_size=MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES)

@@ -30,6 +30,7 @@ from caskline.imports.schemas import (
     ImportJobListItem,
     ImportSettings,
 )
+from caskline.media.files import schedule_file_deletion
 from caskline.orgs.models import Market
 from caskline.spreadsheets.errors import FileError, FileErrorCode
 from caskline.spreadsheets.limits import check_limits
@@ -134,8 +135,7 @@ def delete_abandoned_jobs(session: Session, org_id: UUID) -> None:
 
 def _delete_job(session: Session, job: ImportJob) -> None:
     session.delete(job)
-    get_storage().delete(job.file_path)
-    get_storage().delete(job.report_path)
+    schedule_file_deletion(session, job.file_path, job.report_path)
 
 
 def _lock_job(session: Session, scope: Scope, job_id: UUID, *statuses: ImportStatus) -> ImportJob:

@@ -25,7 +25,8 @@ def get_interaction_account(
 
 
 def require_account_photo(session: Session, scope: Scope, photo_id: UUID, account_id: UUID) -> None:
-    if get_evidence_photo(session, scope, photo_id).account_id != account_id:
+    # The lock keeps `delete_unreferenced_photos` off the photo until the reference is committed.
+    if get_evidence_photo(session, scope, photo_id, for_update=True).account_id != account_id:
         raise InvalidInputError(
             f"Photo {photo_id} was not taken at account {account_id}",
             fields={"photoId": "wrong_account"},

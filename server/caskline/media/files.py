@@ -7,11 +7,21 @@ from uuid import UUID, uuid4
 
 from fastapi import UploadFile
 from fastapi.responses import StreamingResponse
+from sqlalchemy.orm import Session
 
-from caskline.core.errors import NotFoundError, PayloadTooLargeError, StorageUnavailableError
+from caskline.core.errors import (
+    ConflictError,
+    NotFoundError,
+    PayloadTooLargeError,
+    StorageUnavailableError,
+)
+from caskline.core.jobs import enqueue_job
+from caskline.core.models import OrgRecord
 from caskline.core.storage import get_storage
+from caskline.media.decoder import decoder_process
 from caskline.media.images import process_image
 
+DELETE_FILES_TASK = "media.delete_files"
 MAX_PHOTO_BYTES = 25 * 1024 * 1024
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 MAX_PHOTO_BODY_BYTES = MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES
@@ -42,6 +52,12 @@ def require_size_limit(upload: UploadFile, max_bytes: int) -> None:
         raise PayloadTooLargeError(f"File exceeds {max_bytes} bytes")
 
 
+def require_unused_id(session: Session, model: type[OrgRecord], record_id: UUID) -> None:
+    """Call before storing an upload, whose file a failed insert would leave behind."""
+    if session.get(model, record_id) is not None:
+        raise ConflictError(f"{model.__name__} id {record_id} is in use", code="id_conflict")
+
+
 def get_thumbnail_path(file_path: str) -> str:
     return f"{file_path.rpartition('.')[0]}.thumbnail.jpg"
 
@@ -59,18 +75,20 @@ def save_with_thumbnail(file_path: str, content: bytes | BinaryIO, thumbnail: by
 
 def store_photo(org_id: UUID, upload: UploadFile) -> StoredPhoto:
     require_size_limit(upload, MAX_PHOTO_BYTES)
-    image = process_image(upload.file)
+    image = decoder_process.run(process_image, upload.file)
     # The name is not the record's id, so that an upload with a used id overwrites nothing.
     image_path = f"{org_id}/photos/{uuid4()}.jpg"
     save_with_thumbnail(image_path, image.content, image.thumbnail)
     return StoredPhoto(image_path, image.width, image.height)
 
 
-def delete_stored_file(file_path: str) -> None:
-    """Delete a photo or a document, with its thumbnail."""
-    storage = get_storage()
-    storage.delete(file_path)
-    storage.delete(get_thumbnail_path(file_path))
+def schedule_file_deletion(session: Session, *file_paths: str) -> None:
+    """Delete the files after `session` commits, so that a rollback leaves no record without one."""
+    enqueue_job(session, DELETE_FILES_TASK, *file_paths)
+
+
+def schedule_photo_deletion(session: Session, image_path: str) -> None:
+    schedule_file_deletion(session, image_path, get_thumbnail_path(image_path))
 
 
 def build_file_response(

@@ -1,8 +1,7 @@
-"""Turns an uploaded photo into an upright JPEG without metadata, and its thumbnail."""
+"""Decodes and encodes photos. The API calls these functions through `decoder_process`."""
 
 from dataclasses import dataclass
 from io import BytesIO
-from threading import Lock
 from typing import BinaryIO
 
 from PIL import Image, ImageOps, UnidentifiedImageError
@@ -14,9 +13,6 @@ MAX_PIXEL_COUNT = 64_000_000
 MAX_STORED_DIMENSION = 3072
 THUMBNAIL_DIMENSION = 480
 PHOTO_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
-
-# A decoded image of MAX_PIXEL_COUNT pixels takes 256 MB, so one is processed at a time.
-DECODER_LOCK = Lock()
 
 register_heif_opener()
 
@@ -30,14 +26,13 @@ class ProcessedImage:
 
 
 def process_image(source: BinaryIO, formats: tuple[str, ...] = PHOTO_FORMATS) -> ProcessedImage:
-    """Decode `source` by its content, whatever its declared type, and encode it again."""
+    """Return `source`, whatever its declared type, as an upright JPEG without metadata."""
     try:
         with Image.open(source, formats=formats) as original:
             if original.width * original.height > MAX_PIXEL_COUNT:
                 raise Image.DecompressionBombError
-            with DECODER_LOCK:
-                image = _normalize_image(original)
-                return ProcessedImage(encode_jpeg(image), _create_thumbnail(image), *image.size)
+            image = _normalize_image(original)
+            return ProcessedImage(encode_jpeg(image), _create_thumbnail(image), *image.size)
     except Image.DecompressionBombError as error:
         raise PayloadTooLargeError(
             f"Image exceeds {MAX_PIXEL_COUNT} pixels", code="image_too_large"
@@ -46,6 +41,20 @@ def process_image(source: BinaryIO, formats: tuple[str, ...] = PHOTO_FORMATS) ->
         raise UnsupportedMediaTypeError(f"File is not one of {', '.join(formats)}") from error
     except (OSError, ValueError, EOFError, SyntaxError, RuntimeError) as error:
         raise InvalidInputError("Image data is corrupt", code="corrupt_file") from error
+
+
+def crop_image(source: BinaryIO, boxes: list[list[float]]) -> list[bytes]:
+    """Return a thumbnail of each box: x, y, width and height as fractions of the image."""
+    with Image.open(source) as image:
+        return [_create_thumbnail(image.crop(_convert_to_pixels(box, image.size))) for box in boxes]
+
+
+def _convert_to_pixels(box: list[float], size: tuple[int, int]) -> tuple[int, int, int, int]:
+    """Return left, top, right and bottom, at least one pixel apart."""
+    left, top, width, height = (
+        round(fraction * length) for fraction, length in zip(box, size * 2, strict=True)
+    )
+    return left, top, left + max(width, 1), top + max(height, 1)
 
 
 def _create_thumbnail(image: Image.Image) -> bytes:

@@ -1,25 +1,29 @@
 """The pictures that an org's recognition matches against: pack shots and confirmed crops."""
 
+from functools import partial
 from io import BytesIO
 from uuid import UUID, uuid4
 
-from PIL import Image
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from caskline.catalog.models import Product
-from caskline.core.errors import ConflictError
 from caskline.core.jobs import enqueue_job
 from caskline.core.pagination import Page, fetch_page
 from caskline.core.scope import Scope, get_scoped_record
 from caskline.core.storage import get_storage
-from caskline.media.files import ImageVariant, delete_stored_file, store_photo
-from caskline.media.images import encode_jpeg
+from caskline.media.decoder import decoder_process
+from caskline.media.files import (
+    ImageVariant,
+    require_unused_id,
+    schedule_photo_deletion,
+    store_photo,
+)
+from caskline.media.images import crop_image
 from caskline.shelves.models import Detection, ProductReference, ReferenceSource, ShelfPhoto
 from caskline.shelves.schemas import PackShotCreate, ProductReferenceQuery, ProductReferenceRead
 
 MAX_CROPS_PER_DETECTION = 4
-MAX_CROP_SIZE = (480, 480)
 
 
 def get_reference(session: Session, scope: Scope, reference_id: UUID) -> ProductReference:
@@ -50,8 +54,7 @@ def list_references(
 
 def create_pack_shot(session: Session, scope: Scope, form: PackShotCreate) -> ProductReference:
     product = get_scoped_record(session, scope, Product, form.product_id)
-    if session.get(ProductReference, form.id) is not None:
-        raise ConflictError(f"ProductReference id {form.id} is already in use")
+    require_unused_id(session, ProductReference, form.id)
     reference = ProductReference(
         id=form.id,
         org_id=scope.org_id,
@@ -66,8 +69,7 @@ def create_pack_shot(session: Session, scope: Scope, form: PackShotCreate) -> Pr
 
 def delete_reference(session: Session, reference: ProductReference) -> None:
     session.delete(reference)
-    session.flush()
-    delete_stored_file(reference.image_path)
+    schedule_photo_deletion(session, reference.image_path)
 
 
 def replace_confirmed_crops(
@@ -77,27 +79,24 @@ def replace_confirmed_crops(
     is_outdated = ProductReference.detection_id.in_([detection.id for detection in detections])
     for reference in session.scalars(select(ProductReference).where(is_outdated)).all():
         delete_reference(session, reference)
-    confirmed = [item for item in detections if item.is_confirmed and item.facing_boxes]
-    if not confirmed or not get_storage().exists(photo.image_path):
+    facings = [
+        (detection, box)
+        for detection in detections
+        if detection.is_confirmed
+        for box in detection.facing_boxes[:MAX_CROPS_PER_DETECTION]
+    ]
+    if not facings or not get_storage().exists(photo.image_path):
         return
-    with Image.open(BytesIO(get_storage().read(photo.image_path))) as image:
-        session.add_all(
-            _create_crop(image, detection, box)
-            for detection in confirmed
-            for box in detection.facing_boxes[:MAX_CROPS_PER_DETECTION]
-        )
+    crop_facings = partial(crop_image, boxes=[box for _, box in facings])
+    crops = decoder_process.run(crop_facings, BytesIO(get_storage().read(photo.image_path)))
+    for (detection, _), crop in zip(facings, crops, strict=True):
+        session.add(_store_crop(detection, crop))
     enqueue_job(session, "shelves.embed_references", photo.org_id)
 
 
-def _create_crop(image: Image.Image, detection: Detection, box: list[float]) -> ProductReference:
-    x, y, width, height = box
-    left, top = round(x * image.width), round(y * image.height)
-    right = left + max(round(width * image.width), 1)
-    bottom = top + max(round(height * image.height), 1)
-    crop = image.crop((left, top, right, bottom))
-    crop.thumbnail(MAX_CROP_SIZE)
+def _store_crop(detection: Detection, content: bytes) -> ProductReference:
     image_path = f"{detection.org_id}/references/{uuid4()}.jpg"
-    get_storage().save(image_path, encode_jpeg(crop))
+    get_storage().save(image_path, content)
     return ProductReference(
         org_id=detection.org_id,
         product_id=detection.product_id,

@@ -11,13 +11,12 @@ from caskline.accounts.models import Account
 from caskline.accounts.suppliers import refresh_supplier_ids
 from caskline.accounts.visibility import filter_by_account
 from caskline.core.clock import get_current_time
-from caskline.core.errors import ConflictError
 from caskline.core.events import EventType, publish_event
 from caskline.core.jobs import enqueue_job
 from caskline.core.pagination import Page, fetch_page
 from caskline.core.scope import Scope, get_scoped_record
 from caskline.insights.scheduling import schedule_account_insights
-from caskline.media.files import delete_stored_file, store_photo
+from caskline.media.files import require_unused_id, schedule_photo_deletion, store_photo
 from caskline.shelves.models import PhotoStatus, ShelfPhoto
 from caskline.shelves.schemas import ShelfPhotoCreate, ShelfPhotoQuery, ShelfPhotoRead
 from caskline.visits.service import get_own_visit
@@ -58,8 +57,7 @@ def list_photos(session: Session, scope: Scope, query: ShelfPhotoQuery) -> Page[
 
 def create_photo(session: Session, scope: Scope, form: ShelfPhotoCreate) -> ShelfPhoto:
     visit = get_own_visit(session, scope, form.visit_id)
-    if session.get(ShelfPhoto, form.id) is not None:
-        raise ConflictError(f"ShelfPhoto id {form.id} is already in use")
+    require_unused_id(session, ShelfPhoto, form.id)
     stored = store_photo(scope.org_id, form.file)
     photo = ShelfPhoto(
         id=form.id,
@@ -90,7 +88,7 @@ def delete_photo(session: Session, scope: Scope, photo_id: UUID) -> None:
     photo = lock_own_photo(session, scope, photo_id)
     session.delete(photo)
     _refresh_account(session, photo)
-    delete_stored_file(photo.image_path)
+    schedule_photo_deletion(session, photo.image_path)
 
 
 def requeue_stuck_photos(session: Session) -> None:

@@ -210,12 +210,14 @@ def test_a_repeated_delivery_does_nothing(importer: Importer) -> None:
 
 
 def test_an_abandoned_draft_is_deleted_with_its_file(
-    importer: Importer, factory: Factory, session: Session
+    importer: Importer, factory: Factory, session: Session, jobs: JobQueue
 ) -> None:
     job = session.get_one(ImportJob, importer.read("accounts", ACCOUNTS)["id"])
     factory.update(job, queued_at=get_current_time() - timedelta(days=8))
 
     delete_abandoned_jobs(session, factory.org.id)
+    session.commit()
+    jobs.run_all()
 
     assert session.scalars(select(ImportJob)).all() == []
     assert not get_storage().exists(job.file_path)

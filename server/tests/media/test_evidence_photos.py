@@ -6,7 +6,7 @@ from fastapi.testclient import TestClient
 from caskline.media.files import MAX_PHOTO_BYTES
 from tests.support.clients import create_client
 from tests.support.factory import Factory
-from tests.support.images import create_image, decode_image
+from tests.support.images import create_image, decode_image, list_stored_photos
 
 FILES = {"file": create_image((1200, 900))}
 
@@ -66,6 +66,16 @@ def test_an_upload_with_a_used_id_leaves_the_image_unchanged(
 
     assert response.status_code == 409
     assert decode_image(rep_client.get(image_url).content).size == (1200, 900)
+
+
+def test_an_upload_with_a_used_id_stores_no_file(
+    factory: Factory, rep_client: TestClient, fields: dict[str, str], image_url: str
+) -> None:
+    stored_paths = list_stored_photos(factory)
+
+    rep_client.post("/evidence-photos", data=fields, files=FILES)
+
+    assert list_stored_photos(factory) == stored_paths
 
 
 def test_a_file_over_25_mb_is_refused(rep_client: TestClient, fields: dict[str, str]) -> None:

@@ -1,7 +1,6 @@
 import errno
 import os
 from collections.abc import Callable
-from pathlib import Path
 from typing import NoReturn
 
 import pytest
@@ -10,7 +9,7 @@ from httpx2 import Response
 from starlette.datastructures import UploadFile
 
 from tests.support.factory import Factory
-from tests.support.images import build_jpeg_upload
+from tests.support.images import build_jpeg_upload, list_stored_photos
 
 
 def raise_disk_full(*_arguments: object) -> NoReturn:
@@ -41,8 +40,7 @@ def test_photo_is_removed_when_its_thumbnail_does_not_fit(
 
     upload_photo(rep_client, factory)
 
-    photo_directory = Path(os.environ["MEDIA_DIRECTORY"], str(factory.org.id), "photos")
-    assert list(photo_directory.iterdir()) == []
+    assert list_stored_photos(factory) == []
 
 
 def test_full_temporary_disk_is_retryable(

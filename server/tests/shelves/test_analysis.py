@@ -182,10 +182,13 @@ def test_photo_that_keeps_crashing_its_worker_fails(
     assert rep_client.get(f"/photos/{photo.id}").json()["status"] == "failed"
 
 
-def test_deleting_a_photo_deletes_its_file(factory: Factory, rep_client: TestClient) -> None:
+def test_deleting_a_photo_deletes_its_file(
+    factory: Factory, rep_client: TestClient, jobs: JobQueue
+) -> None:
     photo = upload_stored_photo(factory)
 
     rep_client.delete(f"/photos/{photo.id}")
+    jobs.run_all()
 
     assert rep_client.get(f"/photos/{photo.id}").status_code == 404
     assert not get_storage().exists(photo.image_path)

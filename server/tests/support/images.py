@@ -1,9 +1,14 @@
+import os
 from io import BytesIO
+from pathlib import Path
 from typing import Any
 
 from PIL import Image
+from pillow_heif import register_heif_opener
 
-import caskline.media.images  # noqa: F401 (registers the HEIF codec)
+from tests.support.factory import Factory
+
+register_heif_opener()
 
 
 def encode_image(image: Image.Image, image_format: str = "JPEG", **options: Any) -> bytes:
@@ -24,3 +29,7 @@ def decode_image(content: bytes) -> Image.Image:
 
 def build_jpeg_upload() -> tuple[str, bytes, str]:
     return "photo.jpg", create_image(), "image/jpeg"
+
+
+def list_stored_photos(factory: Factory) -> list[Path]:
+    return sorted(Path(os.environ["MEDIA_DIRECTORY"], str(factory.org.id), "photos").iterdir())
