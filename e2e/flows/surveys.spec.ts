@@ -21,7 +21,7 @@ test('an admin builds, reorders, previews and saves a survey', async ({ page, or
 
   await getButton(page, 'Preview').click();
   await expect(page.getByRole('heading', { name: 'What does it cost?' })).toBeVisible();
-  await getButton(page, 'Close').click();
+  await getButton(page, 'Back').click();
   await getButton(page, 'Save').click();
 
   await expect(getButton(page, /^Price check 2 questions/)).toBeVisible();

@@ -4227,6 +4227,8 @@ export type SurveyResponseCreate = {
   surveyId: string;
   /** The version that was answered. */
   surveyVersion: number;
+  /** A draft may lack required answers, and only its author reads it. */
+  status?: ResponseStatus;
   /** By question id. A blank answer is dropped. */
   answers: {
     [key: string]: string | number | string[];

@@ -10,13 +10,15 @@ MAX_TEXT_LENGTH = 2000
 MAX_NUMBER = 1e10
 
 
-def validate_answers(questions: list[Question], answers: dict[str, Answer]) -> dict[str, Answer]:
+def validate_answers(
+    questions: list[Question], answers: dict[str, Answer], *, is_draft: bool
+) -> dict[str, Answer]:
     """Return `answers` without blank ones, or raise an error that names each bad question."""
     given_answers = {key: answer for key, answer in answers.items() if answer not in ("", [])}
     errors = dict.fromkeys(given_answers.keys() - {each.id for each in questions}, "unknown")
     for question in questions:
         if question.id not in given_answers:
-            if question.required:
+            if question.required and not is_draft:
                 errors[question.id] = "missing"
         elif not _is_valid_answer(question, given_answers[question.id]):
             errors[question.id] = "invalid"

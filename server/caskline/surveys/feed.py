@@ -1,11 +1,11 @@
-from sqlalchemy import ColumnElement, DateTime, and_, exists, or_, type_coerce
+from sqlalchemy import ColumnElement, and_, exists, or_
 from sqlalchemy.orm import aliased, selectinload
 
 from caskline.accounts.visibility import filter_assigned_markets, filter_replicated_activity
 from caskline.core.collection import Collection
 from caskline.core.scope import Scope
-from caskline.surveys.models import Survey, SurveyResponse
-from caskline.surveys.responses import IS_SUBMITTED
+from caskline.surveys.models import ResponseStatus, Survey, SurveyResponse
+from caskline.surveys.responses import IS_SUBMITTED, filter_submitted_or_own
 from caskline.surveys.schemas import SurveyRead, SurveyResponseRead
 from caskline.surveys.service import filter_visible_surveys
 
@@ -16,17 +16,19 @@ def filter_replicated_responses(scope: Scope) -> ColumnElement[bool]:
     has_later_response = exists().where(
         later.account_id == SurveyResponse.account_id,
         later.survey_id == SurveyResponse.survey_id,
+        later.status == ResponseStatus.SUBMITTED,
         later.submitted_at > SurveyResponse.submitted_at,
     )
-    is_latest = and_(filter_assigned_markets(scope, SurveyResponse), ~has_later_response)
+    is_latest = and_(
+        IS_SUBMITTED, filter_assigned_markets(scope, SurveyResponse), ~has_later_response
+    )
     is_recent = filter_replicated_activity(
         scope,
         SurveyResponse,
         user_id=SurveyResponse.user_id,
-        # Never null in a submitted response.
-        occurred_at=type_coerce(SurveyResponse.submitted_at, DateTime(timezone=True)),
+        occurred_at=SurveyResponse.submitted_at,
     )
-    return and_(IS_SUBMITTED, or_(is_recent, is_latest))
+    return and_(filter_submitted_or_own(scope), or_(is_recent, is_latest))
 
 
 collections = [

@@ -82,4 +82,5 @@ class SurveyResponse(ChangeTracked, AccountRecord):
     status: Mapped[ResponseStatus]
     # Maps a question id to its answer.
     answers: Mapped[JsonObject] = mapped_column(default=dict)
-    submitted_at: Mapped[datetime | None]
+    # The capture time: when the rep submitted the response or saved the draft.
+    submitted_at: Mapped[datetime]

@@ -1,8 +1,8 @@
-"""Submitted responses. A draft stays on the device until it is submitted."""
+"""Responses are append-only, except that a new one deletes the drafts that it supersedes."""
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, delete, or_, select
 from sqlalchemy.orm import Session
 
 from caskline.accounts.visibility import filter_by_account
@@ -22,9 +22,13 @@ from caskline.surveys.schemas import (
 IS_SUBMITTED = SurveyResponse.status == ResponseStatus.SUBMITTED
 
 
+def filter_submitted_or_own(scope: Scope) -> ColumnElement[bool]:
+    return or_(IS_SUBMITTED, SurveyResponse.user_id == scope.user_id)
+
+
 def get_response(session: Session, scope: Scope, response_id: UUID) -> SurveyResponse:
-    is_visible = filter_by_account(scope, SurveyResponse)
-    return get_scoped_record(session, scope, SurveyResponse, response_id, is_visible, IS_SUBMITTED)
+    conditions = filter_by_account(scope, SurveyResponse), filter_submitted_or_own(scope)
+    return get_scoped_record(session, scope, SurveyResponse, response_id, *conditions)
 
 
 def list_responses(
@@ -52,15 +56,25 @@ def create_response(session: Session, scope: Scope, body: SurveyResponseCreate) 
             fields={"surveyVersion": "unknown"},
         )
     questions = SurveyVersionRead.model_validate(version).questions
-    answers = validate_answers(questions, body.answers)
+    is_draft = body.status is ResponseStatus.DRAFT
+    answers = validate_answers(questions, body.answers, is_draft=is_draft)
     for photo_id in list_photo_ids(questions, answers):
         require_account_photo(session, scope, photo_id, account.id)
+    _delete_superseded_drafts(session, body)
     response = SurveyResponse(
         org_id=scope.org_id,
         user_id=scope.user_id,
-        status=ResponseStatus.SUBMITTED,
         answers=answers,
         **body.model_dump(exclude={"answers"}),
     )
     session.add(response)
     return response
+
+
+def _delete_superseded_drafts(session: Session, body: SurveyResponseCreate) -> None:
+    """Compares capture times, because a draft that waits for a photo can arrive out of order."""
+    session.execute(
+        delete(SurveyResponse)
+        .filter_by(survey_id=body.survey_id, visit_id=body.visit_id, call_id=body.call_id)
+        .where(~IS_SUBMITTED, SurveyResponse.submitted_at <= body.submitted_at)
+    )

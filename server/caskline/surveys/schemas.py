@@ -113,6 +113,10 @@ class SurveyRead(ResponseSchema):
 class SurveyResponseCreate(InteractionRecordCreate):
     survey_id: UUID
     survey_version: int = Field(ge=1, le=1_000_000, description="The version that was answered.")
+    status: ResponseStatus = Field(
+        default=ResponseStatus.SUBMITTED,
+        description="A draft may lack required answers, and only its author reads it.",
+    )
     answers: dict[str, Answer] = Field(
         max_length=MAX_QUESTION_COUNT, description="By question id. A blank answer is dropped."
     )

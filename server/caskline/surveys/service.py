@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, select
+from sqlalchemy import ColumnElement, and_, delete, exists, select
 from sqlalchemy.orm import Session, selectinload
 
 from caskline.core.errors import ConflictError, InvalidInputError
@@ -8,7 +8,7 @@ from caskline.core.models import JsonObject
 from caskline.core.pagination import Page, PageQuery, fetch_page
 from caskline.core.scope import Scope, get_scoped_record
 from caskline.orgs.service import require_markets
-from caskline.surveys.models import Survey, SurveyResponse, SurveyVersion
+from caskline.surveys.models import ResponseStatus, Survey, SurveyResponse, SurveyVersion
 from caskline.surveys.schemas import Question, QuestionInput, SurveyCreate, SurveyRead, SurveyUpdate
 
 
@@ -63,6 +63,9 @@ def update_survey(session: Session, scope: Scope, survey_id: UUID, body: SurveyU
 
 def delete_survey(session: Session, scope: Scope, survey_id: UUID) -> None:
     survey = get_survey(session, scope, survey_id, for_update=True)
+    session.execute(
+        delete(SurveyResponse).filter_by(survey_id=survey_id, status=ResponseStatus.DRAFT)
+    )
     if session.scalar(select(exists().where(SurveyResponse.survey_id == survey_id))):
         raise ConflictError(f"Survey {survey_id} has responses", code="survey_has_responses")
     session.delete(survey)

@@ -1400,7 +1400,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("answers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
             "change_xid",
             TransactionId(),

@@ -1,8 +1,10 @@
 from datetime import timedelta
+from uuid import UUID
 
 import pytest
 
 from caskline.core.clock import get_current_time
+from tests.support.clients import create_client
 from tests.support.objectives import add_photo
 from tests.support.replica import Replica
 from tests.support.surveys import add_response, add_survey, build_question
@@ -17,7 +19,7 @@ def account(factory):
 def post_response(factory, rep_client, account):
     visit = factory.create_visit(account)
 
-    def post(survey, answers, version=1):
+    def post(survey, answers, version=1, **fields):
         body = {
             "surveyId": str(survey.id),
             "surveyVersion": version,
@@ -25,14 +27,20 @@ def post_response(factory, rep_client, account):
             "visitId": str(visit.id),
             "answers": answers,
         }
-        return rep_client.post("/survey-responses", json=body)
+        return rep_client.post("/survey-responses", json=body | fields)
 
     return post
 
 
 @pytest.mark.parametrize(
     ("question_type", "answer"),
-    [("single_choice", "Top"), ("multi_choice", ["Top", "Bottom"]), ("number", 0), ("text", "12")],
+    [
+        ("single_choice", "Top"),
+        ("multi_choice", ["Top", "Bottom"]),
+        ("number", 0),
+        ("number", -2.5),
+        ("text", "12"),
+    ],
 )
 def test_a_valid_answer_is_stored_as_sent(factory, post_response, question_type, answer):
     question = build_question(question_type, required=True)
@@ -114,3 +122,71 @@ def test_the_latest_response_replicates_whatever_its_age(factory, rep_client, ac
     replica.pull()
 
     assert replica.get_ids("surveyResponses") == {latest.id}
+
+
+def pull_statuses(client) -> list[str]:
+    replica = Replica(client)
+    replica.pull()
+    return sorted(record["status"] for record in replica.records["surveyResponses"].values())
+
+
+def test_a_draft_may_lack_a_required_answer(factory, post_response):
+    survey = add_survey(factory, build_question(required=True))
+
+    assert post_response(survey, {}, status="draft").json()["status"] == "draft"
+
+
+def test_a_draft_replicates_only_to_its_author(factory, rep_client, post_response):
+    colleague_client = create_client(factory.create_user())
+    survey = add_survey(factory)
+    add_response(factory, survey)
+
+    post_response(survey, {}, status="draft")
+
+    assert pull_statuses(rep_client) == ["draft", "submitted"]
+    assert pull_statuses(colleague_client) == ["submitted"]
+
+
+@pytest.mark.parametrize("status", ["draft", "submitted"])
+def test_a_later_response_replaces_the_draft(factory, rep_client, post_response, status):
+    survey = add_survey(factory)
+    post_response(survey, {}, status="draft")
+
+    post_response(survey, {}, status=status)
+
+    assert pull_statuses(rep_client) == [status]
+
+
+def test_a_draft_that_arrives_late_keeps_the_newer_one(factory, rep_client, post_response):
+    survey, earlier_time = add_survey(factory), get_current_time() - timedelta(minutes=5)
+    newer_id = post_response(survey, {}, status="draft").json()["id"]
+    replica = Replica(rep_client)
+
+    post_response(survey, {}, status="draft", submittedAt=earlier_time.isoformat())
+
+    replica.pull()
+    assert UUID(newer_id) in replica.get_ids("surveyResponses")
+
+
+def test_a_draft_of_another_visit_is_kept(factory, rep_client, account, post_response):
+    survey = add_survey(factory)
+    add_response(factory, survey, account, status="draft")
+
+    post_response(survey, {})
+
+    assert pull_statuses(rep_client) == ["draft", "submitted"]
+
+
+def test_a_draft_is_not_in_the_report(factory, rep_client, post_response):
+    survey = add_survey(factory)
+
+    post_response(survey, {}, status="draft")
+
+    assert rep_client.get(f"/surveys/{survey.id}/report").json()["responseCount"] == 0
+
+
+def test_a_survey_with_only_drafts_can_be_deleted(factory, admin_client, post_response):
+    survey = add_survey(factory)
+    post_response(survey, {}, status="draft")
+
+    assert admin_client.delete(f"/surveys/{survey.id}").status_code == 204

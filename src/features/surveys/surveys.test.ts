@@ -1,7 +1,7 @@
 import { buildQuestion, buildResponse, buildSurvey } from '../../../testing/execution';
-import { findAnswerProblem, serializeAnswers } from './answers';
+import { findAnswerProblem, restoreDraft, serializeAnswers } from './answers';
 import { getQuestionFormValues, questionFormSchema } from './surveyForm';
-import { isSurveyDue } from './surveys';
+import { findSavedDraft, isSurveyDue } from './surveys';
 
 const TIME_ZONE = 'America/Chicago';
 
@@ -22,6 +22,22 @@ describe('isSurveyDue', () => {
   });
 });
 
+describe('findSavedDraft', () => {
+  const survey = buildSurvey({ id: 'survey' });
+
+  test('the draft that was saved last counts, whatever the order of arrival', () => {
+    const latest = buildResponse({ status: 'draft', submittedAt: '2024-05-02T15:00:00Z' });
+
+    expect(findSavedDraft([latest, buildResponse({ status: 'draft' })], survey)).toBe(latest);
+  });
+
+  test('a draft of an earlier version is not reopened', () => {
+    const draft = buildResponse({ status: 'draft' });
+
+    expect(findSavedDraft([draft], { ...survey, version: 2 })).toBeUndefined();
+  });
+});
+
 describe('answers', () => {
   test.each([[undefined], ['  '], [[]]])('%j does not answer a required question', price => {
     expect(findAnswerProblem(buildQuestion(), { price })).toBe('missing');
@@ -29,6 +45,27 @@ describe('answers', () => {
 
   test('text in an optional number question blocks submission', () => {
     expect(findAnswerProblem(buildQuestion({ required: false }), { price: 'x' })).toBe('notNumber');
+  });
+
+  test.each([
+    ['-2.5', -2.5],
+    ['-0,5', -0.5],
+    ['-0', 0],
+  ])('%j is sent as %d', (price, expected) => {
+    expect(serializeAnswers([buildQuestion()], { price })).toEqual({ price: expected });
+  });
+
+  test.each(['-', '--2', '2-'])('%j is not a number', price => {
+    expect(findAnswerProblem(buildQuestion(), { price })).toBe('notNumber');
+  });
+
+  test('a restored draft opens at its first unanswered question', () => {
+    const questions = ['price', 'facings', 'cases'].map(id => buildQuestion({ id }));
+
+    expect(restoreDraft(questions, { price: 0, cases: 3 })).toEqual({
+      answers: { price: '0', cases: '3' },
+      questionIndex: 1,
+    });
   });
 
   test('zero is sent as a number, digits in a text as text, and a blank not at all', () => {

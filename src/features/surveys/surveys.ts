@@ -26,11 +26,26 @@ export function isSurveyDue(
   return dueDate <= toZonedDate(nowMs, timeZone);
 }
 
-export function findLatestResponse(responses: readonly SurveyResponse[], surveyId: string) {
+export function isSubmitted(response: SurveyResponse): boolean {
+  return response.status === 'submitted';
+}
+
+function findLatestResponse(responses: readonly SurveyResponse[], surveyId: string) {
   return responses
     .filter(response => response.surveyId === surveyId)
     .sort((first, second) => Date.parse(first.submittedAt) - Date.parse(second.submittedAt))
     .pop();
+}
+
+export function findLatestSubmission(responses: readonly SurveyResponse[], surveyId: string) {
+  return findLatestResponse(responses.filter(isSubmitted), surveyId);
+}
+
+/** Returns the latest draft among one interaction's `responses`, if it is of this version. */
+export function findSavedDraft(responses: readonly SurveyResponse[], { id, version }: Survey) {
+  const drafts = responses.filter(response => !isSubmitted(response));
+  const draft = findLatestResponse(drafts, id);
+  return draft?.surveyVersion === version ? draft : undefined;
 }
 
 /** Returns the questions as they were when `response` was given. */
@@ -44,13 +59,12 @@ export function getSurveyDraftKey(interaction: Interaction, { id, version }: Sur
 }
 
 export function buildResponseWrite(
-  surveyResponseCreate: Omit<SurveyResponse, 'userId' | 'status'>,
+  surveyResponseCreate: Omit<SurveyResponse, 'userId'>,
   userId: string,
 ): Write {
-  const response = { ...surveyResponseCreate, userId, status: 'submitted' } as const;
   return {
     endpoint: 'createSurveyResponse',
     args: { surveyResponseCreate },
-    changes: [createRecord('surveyResponses', response)],
+    changes: [createRecord('surveyResponses', { ...surveyResponseCreate, userId })],
   };
 }

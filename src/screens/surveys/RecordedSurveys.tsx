@@ -2,17 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ListRow, RowGroup, SectionTitle, Text } from '../../components';
-import { belongsToInteraction, type Interaction } from '../../features/interactions/interactions';
+import type { Interaction } from '../../features/interactions/interactions';
 import {
   getAnsweredQuestions,
+  isSubmitted,
   type Question,
   type SurveyResponse,
 } from '../../features/surveys/surveys';
-import { useMergedRecords, useRecord, useRecords } from '../../hooks';
+import { useMergedRecords, useRecord } from '../../hooks';
 import { useFormatters } from '../../i18n';
 import { useListSurveyResponsesQuery } from '../../services/generatedApi';
 import { MAX_PAGE_SIZE } from '../../services/paging';
 import { EvidenceThumbnail } from '../photos';
+import { useInteractionResponses } from './useInteractionResponses';
 
 function AnswerValue({ question, response }: { question: Question; response: SurveyResponse }) {
   const { t } = useTranslation();
@@ -60,7 +62,7 @@ export function RecordedSurveys({ interaction }: { interaction: Interaction }) {
   const { t } = useTranslation();
   const responses = useMergedRecords(
     'surveyResponses',
-    useRecords('surveyResponses').filter(each => belongsToInteraction(each, interaction)),
+    useInteractionResponses(interaction).filter(isSubmitted),
     useListSurveyResponsesQuery({ ...interaction, limit: MAX_PAGE_SIZE }).currentData?.items,
   );
   if (responses.length === 0) return null;

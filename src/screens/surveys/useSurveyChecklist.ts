@@ -9,7 +9,8 @@ import {
 } from '../../features/interactions/interactions';
 import { isAnswered, type SurveyDraft } from '../../features/surveys/answers';
 import {
-  findLatestResponse,
+  findLatestSubmission,
+  findSavedDraft,
   getSurveyDraftKey,
   isSurveyDue,
   type Survey,
@@ -25,6 +26,7 @@ import {
 import { useListSurveyResponsesQuery } from '../../services/generatedApi';
 import { MAX_PAGE_SIZE } from '../../services/paging';
 import { selectDraft } from '../../sync';
+import { useInteractionResponses } from './useInteractionResponses';
 
 const CLOCK_INTERVAL_MS = 60_000;
 
@@ -39,14 +41,17 @@ export interface SurveyChecklistItem {
   status: keyof typeof SURVEY_STATUS_TONES;
 }
 
-/** Returns the surveys that have an answer in a draft of `interaction`. */
+/** Returns the surveys that `interaction` has an answer for and has not submitted. */
 export function useDraftSurveys(interaction: Interaction): Survey[] {
-  const surveys = useRecords('surveys');
+  const responses = useInteractionResponses(interaction);
+  const surveys = useRecords('surveys').filter(({ id }) => !findLatestSubmission(responses, id));
   return useAppSelector(
     state =>
       surveys.filter(survey => {
         const draft = selectDraft<SurveyDraft>(state, getSurveyDraftKey(interaction, survey));
-        return Object.values(draft?.answers ?? {}).some(isAnswered);
+        return draft
+          ? Object.values(draft.answers).some(isAnswered)
+          : Object.keys(findSavedDraft(responses, survey)?.answers ?? {}).length > 0;
       }),
     shallowEqual,
   );
@@ -69,10 +74,10 @@ export function useSurveyChecklist(interaction: Interaction, account: Account) {
   const ownResponses = responses.filter(response => belongsToInteraction(response, interaction));
 
   function getStatus(survey: Survey): SurveyChecklistItem['status'] | null {
-    if (findLatestResponse(ownResponses, survey.id)) return 'submitted';
+    if (findLatestSubmission(ownResponses, survey.id)) return 'submitted';
     if (draftSurveys.includes(survey)) return 'draft';
     const isOffered = survey.active && appliesToMarket(survey, account.marketId);
-    const latestResponse = findLatestResponse(responses, survey.id);
+    const latestResponse = findLatestSubmission(responses, survey.id);
     return isOffered && isSurveyDue(survey, latestResponse, timeZone, nowMs) ? 'due' : null;
   }
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenu, Button, Card, ListRow, type MenuAction } from '../../../components';
+import { ActionMenu, Button, Card, ListRow, useToast, type MenuAction } from '../../../components';
 import { DragHandle, SortableList } from '../../../components/SortableList';
 import { MAX_QUESTION_COUNT } from '../../../features/surveys/surveyForm';
 import type { Question } from '../../../features/surveys/surveys';
@@ -19,12 +19,18 @@ interface QuestionListProps {
 /** Questions reorder by dragging, or through their menu for keyboards and screen readers. */
 export function QuestionList({ questions, onChange }: QuestionListProps) {
   const { t } = useTranslation();
+  const showToast = useToast();
   // `questions.length` stands for a new question.
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
 
   function saveQuestion(index: number, question: Question) {
     onChange([...questions.slice(0, index), question, ...questions.slice(index + 1)]);
     setEditedIndex(null);
+  }
+
+  function removeQuestion(index: number) {
+    onChange(questions.filter(question => question !== questions[index]));
+    showToast({ message: t('surveys.builder.questionRemoved'), onUndo: () => onChange(questions) });
   }
 
   function listActions(index: number): MenuAction[] {
@@ -43,7 +49,7 @@ export function QuestionList({ questions, onChange }: QuestionListProps) {
         label: t('common.actions.remove'),
         icon: 'trash-can-outline',
         isDestructive: true,
-        onPress: () => onChange(questions.filter(question => question !== questions[index])),
+        onPress: () => removeQuestion(index),
       },
     ];
   }

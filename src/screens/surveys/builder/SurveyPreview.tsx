@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, useToast } from '../../../components';
+import { useToast } from '../../../components';
 import type { SurveyDraft } from '../../../features/surveys/answers';
 import type { Question } from '../../../features/surveys/surveys';
+import { useAndroidBack } from '../../../hooks';
 import { SurveyRunner } from '../runner/SurveyRunner';
 
 /** The preview takes no photos, so a photo question counts as answered. */
@@ -20,6 +21,7 @@ export function SurveyPreview({ questions, onClose }: { questions: Question[]; o
   const { t } = useTranslation();
   const showToast = useToast();
   const [draft, setDraft] = useState(() => createPreviewDraft(questions));
+  useAndroidBack(onClose);
   return (
     <SurveyRunner
       title={t('surveys.builder.preview')}
@@ -31,9 +33,6 @@ export function SurveyPreview({ questions, onClose }: { questions: Question[]; o
         onClose();
         showToast({ tone: 'primary', message: t('surveys.builder.previewEnded') });
       }}
-      headerActions={
-        <Button variant="header" label={t('common.actions.close')} onPress={onClose} />
-      }
     />
   );
 }

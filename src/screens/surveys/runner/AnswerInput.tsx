@@ -1,8 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ChoiceRow, EmptyState, InputBox, toggleValue } from '../../../components';
-import { MAX_TEXT_ANSWER_LENGTH, type DraftAnswer } from '../../../features/surveys/answers';
+import { ChoiceRow, EmptyState, IconButton, InputBox, toggleValue } from '../../../components';
+import {
+  MAX_TEXT_ANSWER_LENGTH,
+  toggleSign,
+  type DraftAnswer,
+} from '../../../features/surveys/answers';
 import type { Question } from '../../../features/surveys/surveys';
 import { EvidencePhotoField } from '../../photos';
 
@@ -13,6 +17,7 @@ interface AnswerInputProps {
   accountId: string | undefined;
   hasError: boolean;
   onChange: (answer: DraftAnswer) => void;
+  onSubmitEditing: () => void;
 }
 
 function ChoiceInput({ question, answer = [], hasError, onChange }: AnswerInputProps) {
@@ -56,7 +61,18 @@ export function AnswerInput(props: AnswerInputProps) {
         <InputBox
           {...textProps}
           inputMode="decimal"
+          returnKeyType="done"
+          autoFocus={value === ''}
           placeholder={t('surveys.runner.enterNumber')}
+          onSubmitEditing={props.onSubmitEditing}
+          trailing={
+            // The decimal keypad has no minus key.
+            <IconButton
+              icon="plus-minus-variant"
+              accessibilityLabel={t('surveys.runner.toggleSign')}
+              onPress={() => onChange(toggleSign(value))}
+            />
+          }
         />
       );
     case 'text':

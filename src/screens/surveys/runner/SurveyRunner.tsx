@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,28 +13,38 @@ interface SurveyRunnerProps {
   draft: SurveyDraft;
   /** Undefined in the builder's preview. */
   accountId?: string;
-  headerActions?: ReactNode;
   isSubmitting?: boolean;
   onDraftChange: (draft: SurveyDraft) => void;
   /** Called only when every answer is valid. */
   onSubmit: () => void;
+  /** Called only when every number parses. Undefined in the builder's preview. */
+  onSaveDraft?: () => void;
   onBack?: () => void;
 }
 
 /** Shows one question at a time. Any can be skipped; submitting returns to a required one. */
 export function SurveyRunner(props: SurveyRunnerProps) {
-  const { questions, draft, onDraftChange } = props;
+  const { questions, draft, onDraftChange, onSaveDraft } = props;
   const { answers, questionIndex } = draft;
   const { t } = useTranslation();
   const [wasBlocked, setWasBlocked] = useState(false);
+  const [isFormatChecked, setIsFormatChecked] = useState(false);
   const question = questions[questionIndex];
   const problems = questions.map(each => findAnswerProblem(each, answers));
   const firstProblemIndex = problems.findIndex(Boolean);
-  const visibleProblem = wasBlocked ? problems[questionIndex] : null;
+  const problem = problems[questionIndex];
+  const isProblemVisible = problem === 'notNumber' ? isFormatChecked : wasBlocked;
+  const visibleProblem = isProblemVisible ? problem : null;
   // Once a blocked submission is repaired, the rep need not page to the end again.
   const showsSubmit =
     questionIndex === questions.length - 1 || (wasBlocked && firstProblemIndex === -1);
   const showQuestion = (index: number) => onDraftChange({ answers, questionIndex: index });
+
+  /** A malformed number keeps the rep on its question, where the error is in view. */
+  function leaveQuestion(action: () => void) {
+    setIsFormatChecked(problem === 'notNumber');
+    if (problem !== 'notNumber') action();
+  }
 
   function submitAnswers() {
     if (firstProblemIndex === -1) return props.onSubmit();
@@ -48,11 +58,21 @@ export function SurveyRunner(props: SurveyRunnerProps) {
     return index === questionIndex ? 'bg-primary/40' : 'bg-muted/15';
   }
 
+  const goForward = () =>
+    leaveQuestion(showsSubmit ? submitAnswers : () => showQuestion(questionIndex + 1));
   const requiredTone = visibleProblem === 'missing' ? 'danger' : 'primary';
   return (
     <Screen
       title={props.title}
-      actions={props.headerActions}
+      actions={
+        onSaveDraft && (
+          <Button
+            variant="header"
+            label={t('surveys.runner.saveDraft')}
+            onPress={() => leaveQuestion(onSaveDraft)}
+          />
+        )
+      }
       onBack={props.onBack}
       footer={
         <>
@@ -60,14 +80,14 @@ export function SurveyRunner(props: SurveyRunnerProps) {
             <Button
               variant="secondary"
               label={t('surveys.runner.previous')}
-              onPress={() => showQuestion(questionIndex - 1)}
+              onPress={() => leaveQuestion(() => showQuestion(questionIndex - 1))}
             />
           )}
           <Button
             icon={showsSubmit ? 'check' : undefined}
             label={t(showsSubmit ? 'surveys.runner.submit' : 'common.actions.next')}
             isLoading={props.isSubmitting}
-            onPress={showsSubmit ? submitAnswers : () => showQuestion(questionIndex + 1)}
+            onPress={goForward}
             className="flex-1"
           />
         </>
@@ -106,6 +126,7 @@ export function SurveyRunner(props: SurveyRunnerProps) {
         onChange={answer =>
           onDraftChange({ questionIndex, answers: { ...answers, [question.id]: answer } })
         }
+        onSubmitEditing={goForward}
       />
     </Screen>
   );
