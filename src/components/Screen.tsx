@@ -21,6 +21,7 @@ export function Screen({
   children,
   width,
   onRefresh,
+  scrollRef,
   isScrollable = true,
   subheader,
   footer,
@@ -48,6 +49,7 @@ export function Screen({
           <ScreenBody
             width={width}
             onRefresh={onRefresh}
+            scrollRef={scrollRef}
             bottomInset={fab ? FAB_CLEARANCE - 28 : 0}
           >
             {children}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useBreakpoint, useTheme } from '../theme';
 import { joinClasses } from './joinClasses';
@@ -42,6 +42,8 @@ export interface ScreenBodyProps {
   onRefresh?: () => unknown;
   /** Extra space in dp below the content. */
   bottomInset?: number;
+  /** For a `SortableList` in `children`, which scrolls the body during a drag. */
+  scrollRef?: Ref<ScrollView>;
 }
 
 /** A scrolling column with the screen margin and a 12 dp gap between children. */
@@ -50,11 +52,13 @@ export function ScreenBody({
   width = 'narrow',
   onRefresh,
   bottomInset = 0,
+  scrollRef,
 }: ScreenBodyProps) {
   const { isWide } = useBreakpoint();
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <ScrollView
+      ref={scrollRef}
       className="flex-1"
       contentContainerClassName="grow"
       keyboardShouldPersistTaps="handled"

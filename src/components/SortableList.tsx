@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
+import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
 import { Icon } from './Icon';
 
-interface SortableListProps<Item> {
+export interface SortableListProps<Item> {
   items: Item[];
   gap: number;
   /** The result must contain a `DragHandle`. */
   renderItem: (item: Item, index: number) => ReactElement;
   onReorder: (items: Item[]) => void;
+  /** The `scrollRef` of the enclosing screen, which scrolls while a row is held near its edge. */
+  scrollRef?: AnimatedRef<ScrollView>;
 }
 
 /** Hidden from screen readers, so each row also needs buttons that move it. */
@@ -28,12 +31,14 @@ export function SortableList<Item extends { id: string }>({
   gap,
   renderItem,
   onReorder,
+  scrollRef,
 }: SortableListProps<Item>) {
   return (
     <Sortable.Grid
       customHandle
       data={items}
       rowGap={gap}
+      scrollableRef={scrollRef}
       overDrag="vertical"
       activeItemScale={1.02}
       dragActivationDelay={0}

@@ -28,6 +28,20 @@ export function countFreeSlots(stops: Stop[]): number {
   return Math.max(0, MAX_STOPS_PER_DAY - stops.length);
 }
 
+/** A stop is missed once its date has passed without a completed visit. */
+export function getStopStatus({ date, completedVisit }: Stop, today: PlainDate) {
+  if (completedVisit) return 'visited';
+  return date < today ? 'missed' : 'upcoming';
+}
+
+/** Returns the account's stops from `today` on that are not visited yet, earliest first. */
+export function listUpcomingStops(plan: Plan, accountId: string, today: PlainDate): Stop[] {
+  return Object.keys(plan)
+    .sort()
+    .flatMap(date => getDayStops(plan, date))
+    .filter(stop => stop.accountId === accountId && getStopStatus(stop, today) === 'upcoming');
+}
+
 function findCompletedVisit(stop: RecordOf<'plannedVisits'>, visits: RecordOf<'visits'>[] = []) {
   return visits.find(
     visit => visit.userId === stop.userId && toPlainDate(visit.checkInAt) === stop.date,

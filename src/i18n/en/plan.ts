@@ -4,7 +4,17 @@ export const plan = {
   stopCount_other: '{{count}} stops',
   shortStopCount_one: '{{count}} stop',
   shortStopCount_other: '{{count}} stops',
-  week: { previous: 'Previous week', next: 'Next week', today: 'Today' },
+  week: {
+    previous: 'Previous week',
+    next: 'Next week',
+    today: 'Today',
+    visited_one: '{{count}} visited',
+    visited_other: '{{count}} visited',
+    missed_one: '{{count}} missed',
+    missed_other: '{{count}} missed',
+    upcoming_one: '{{count}} to go',
+    upcoming_other: '{{count}} to go',
+  },
   emptyWeek: {
     title: 'Add accounts to your week',
     message: 'Start with the ones that are due, or copy last week.',
@@ -20,6 +30,7 @@ export const plan = {
   dayNote: { title: 'Day note', add: 'Add a note for the day', addShort: 'Note' },
   stop: {
     visited: 'Visited {{time}}',
+    missed: 'Missed',
     position: 'Stop {{number}} of {{total}}',
     earlier: 'Move earlier',
     later: 'Move later',

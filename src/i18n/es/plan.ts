@@ -6,7 +6,17 @@ export const plan: typeof english = {
   stopCount_other: '{{count}} paradas',
   shortStopCount_one: '{{count}} vis.',
   shortStopCount_other: '{{count}} vis.',
-  week: { previous: 'Semana anterior', next: 'Semana siguiente', today: 'Hoy' },
+  week: {
+    previous: 'Semana anterior',
+    next: 'Semana siguiente',
+    today: 'Hoy',
+    visited_one: '{{count}} visitada',
+    visited_other: '{{count}} visitadas',
+    missed_one: '{{count}} sin visitar',
+    missed_other: '{{count}} sin visitar',
+    upcoming_one: '{{count}} por hacer',
+    upcoming_other: '{{count}} por hacer',
+  },
   emptyWeek: {
     title: 'Añade cuentas a tu semana',
     message: 'Empieza por las que toca visitar, o copia la semana pasada.',
@@ -22,6 +32,7 @@ export const plan: typeof english = {
   dayNote: { title: 'Nota del día', add: 'Añadir una nota para el día', addShort: 'Nota' },
   stop: {
     visited: 'Visitada: {{time}}',
+    missed: 'Sin visitar',
     position: 'Parada {{number}} de {{total}}',
     earlier: 'Adelantar',
     later: 'Retrasar',
@@ -50,7 +61,7 @@ export const plan: typeof english = {
     submit_other: 'Añadir {{count}} cuentas',
   },
   copy: {
-    action: 'Copiar la anterior',
+    action: 'Repetir semana',
     nothing: 'La semana anterior no tiene paradas para copiar.',
     copied_one: '{{count}} parada copiada',
     copied_other: '{{count}} paradas copiadas',

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Sheet } from '../../components';
-import { addStops } from '../../features/plan/addStops';
+import { addStops } from '../../features/plan/editStops';
 import { countFreeSlots, getDayStops, selectPlan } from '../../features/plan/stops';
 import { useAction, useAppDispatch, useAppSelector } from '../../hooks';
 import { capitalizeFirst, useFormatters } from '../../i18n';

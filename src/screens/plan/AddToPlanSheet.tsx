@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components';
-import { addStops } from '../../features/plan/addStops';
-import { useAction, useAppDispatch, useRecord, useToday } from '../../hooks';
+import { addStops } from '../../features/plan/editStops';
+import { useAction, useAppDispatch, useRecord } from '../../hooks';
 import { useFormatters } from '../../i18n';
-import { listSevenDays, type PlainDate } from '../../utils/plainDates';
+import type { PlainDate } from '../../utils/plainDates';
 import { DayPickerSheet } from './components/DayPickerSheet';
 
 interface AddToPlanSheetProps {
@@ -22,7 +22,6 @@ export function AddToPlanSheet({ accountId, note, isOpen, onClose }: AddToPlanSh
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const { runAction } = useAction();
-  const today = useToday();
   const account = useRecord('accounts', accountId);
   if (!isOpen) return null;
 
@@ -36,7 +35,6 @@ export function AddToPlanSheet({ accountId, note, isOpen, onClose }: AddToPlanSh
       title={t('plan.add.toPlan')}
       subtitle={account?.name}
       accountId={accountId}
-      dates={listSevenDays(today)}
       onSelect={date => runAction(() => addStop(date))}
       onClose={onClose}
     />

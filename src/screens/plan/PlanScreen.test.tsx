@@ -1,17 +1,18 @@
 import { fireEventAsync, screen, within } from '@testing-library/react-native';
 
+import type { SeedRecords } from '../../../dev/standIns/api/FeedStandIn';
 import { buildDayRecords } from '../../../testing/plan';
+import { pressButton } from '../../../testing/pressButton';
 import { buildAccount, buildVisit } from '../../../testing/records';
 import { renderApp } from '../../../testing/renderApp';
 import { getDayStops, selectPlan } from '../../features/plan/stops';
+import { toPlainDate } from '../../utils/plainDates';
 
 const DATE = '2030-05-01';
+const PAST_DATE = '2020-05-01';
 
-const pressButton = async (name: string | RegExp) =>
-  fireEventAsync.press(await screen.findByRole('button', { name }));
-
-async function renderPlan(records: object) {
-  const { store } = await renderApp({ path: `plan?date=${DATE}`, records });
+async function renderPlan(records: SeedRecords, selectedDate = DATE) {
+  const { store } = await renderApp({ path: `plan?date=${selectedDate}`, records });
   await screen.findByRole('button', { name: 'Copy last week' });
   const listNames = (date = DATE) =>
     getDayStops(selectPlan(store.getState()), date).map(stop => stop.account.name);
@@ -96,4 +97,34 @@ test('copying last week names the archived account that it skipped', async () =>
 
   expect(await screen.findByText('1 skipped: the account is archived')).toBeOnTheScreen();
   expect(screen.getByText('Closed Bar')).toBeOnTheScreen();
+});
+
+test('undo removes the copied stops and keeps the others', async () => {
+  const lastWeek = buildDayRecords('2030-04-24', ['Copied']);
+  const thisWeek = buildDayRecords(DATE, ['Planned']);
+  const { listNames } = await renderPlan({
+    accounts: [...lastWeek.accounts, ...thisWeek.accounts],
+    plannedVisits: [...lastWeek.plannedVisits, ...thisWeek.plannedVisits],
+  });
+  await pressButton('Copy last week');
+
+  await pressButton('Undo');
+
+  expect(listNames()).toEqual(['Planned']);
+});
+
+test('a past stop without a visit is marked as missed', async () => {
+  await renderPlan(buildDayRecords(PAST_DATE, ['Alpha']), PAST_DATE);
+
+  expect(within(screen.getByTestId('plan-stop')).getByText('Missed')).toBeOnTheScreen();
+});
+
+test('the first day offered for a missed stop is today', async () => {
+  const { listNames } = await renderPlan(buildDayRecords(PAST_DATE, ['Alpha']), PAST_DATE);
+  await pressButton(/Alpha/);
+  await pressButton(/Move to another day/);
+
+  await fireEventAsync.press(screen.getAllByRole('radio')[0]);
+
+  expect(listNames(toPlainDate(Date.now()))).toEqual(['Alpha']);
 });

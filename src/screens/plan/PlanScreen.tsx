@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
 
 import { EmptyState, Fab, Screen } from '../../components';
 import { getDayStops, selectPlan } from '../../features/plan/stops';
@@ -12,9 +13,11 @@ import { AddStopsSheet } from './AddStopsSheet';
 import { CopyWeekButton } from './components/CopyWeekButton';
 import { DayAgenda } from './components/DayAgenda';
 import { DayColumn } from './components/DayColumn';
+import { DayNote } from './components/DayNote';
 import { DayStrip } from './components/DayStrip';
 import { ShortestRouteButton } from './components/ShortestRouteButton';
 import { WeekHeader } from './components/WeekHeader';
+import { WeekProgress } from './components/WeekProgress';
 import { StopSheet } from './StopSheet';
 
 export function PlanScreen({ navigation, route }: ScreenProps<'Plan'>) {
@@ -23,6 +26,7 @@ export function PlanScreen({ navigation, route }: ScreenProps<'Plan'>) {
   const refreshRecords = useSyncRefresh();
   const today = useToday();
   const plan = useAppSelector(selectPlan);
+  const scrollRef = useAnimatedRef<ScrollView>();
   const [addingDate, setAddingDate] = useState<PlainDate | null>(null);
   const [openStopId, setOpenStopId] = useState<string | null>(null);
 
@@ -30,9 +34,17 @@ export function PlanScreen({ navigation, route }: ScreenProps<'Plan'>) {
   const selectDate = (date: PlainDate) => navigation.setParams({ date });
   const weekDates = listWeekDates(selectedDate);
   const weekStops = weekDates.flatMap(date => getDayStops(plan, date));
-  const selectedStops = getDayStops(plan, selectedDate);
   const openStop = weekStops.find(stop => stop.id === openStopId);
   const addToSelectedDay = () => setAddingDate(selectedDate);
+
+  const getDayProps = (date: PlainDate) => ({
+    date,
+    today,
+    scrollRef,
+    stops: getDayStops(plan, date),
+    onAdd: () => setAddingDate(date),
+    onOpenStop: setOpenStopId,
+  });
 
   const weekHeader = <WeekHeader selectedDate={selectedDate} today={today} onSelect={selectDate} />;
   const emptyWeek = weekStops.length === 0 && (
@@ -49,6 +61,7 @@ export function PlanScreen({ navigation, route }: ScreenProps<'Plan'>) {
       title={t('plan.title')}
       width={hasColumns ? 'full' : 'narrow'}
       onRefresh={refreshRecords}
+      scrollRef={scrollRef}
       fab={
         !hasColumns &&
         !emptyWeek && <Fab accessibilityLabel={t('plan.add.title')} onPress={addToSelectedDay} />
@@ -58,18 +71,12 @@ export function PlanScreen({ navigation, route }: ScreenProps<'Plan'>) {
         <>
           <View className="flex-row items-center justify-between gap-3">
             {weekHeader}
+            <WeekProgress stops={weekStops} today={today} />
             <CopyWeekButton plan={plan} weekDates={weekDates} />
           </View>
           <View className={emptyWeek ? 'flex-row gap-1.5' : 'grow flex-row gap-1.5'}>
             {weekDates.map(date => (
-              <DayColumn
-                key={date}
-                date={date}
-                isToday={date === today}
-                stops={getDayStops(plan, date)}
-                onAdd={() => setAddingDate(date)}
-                onOpenStop={setOpenStopId}
-              />
+              <DayColumn key={date} {...getDayProps(date)} />
             ))}
           </View>
         </>
@@ -79,15 +86,10 @@ export function PlanScreen({ navigation, route }: ScreenProps<'Plan'>) {
           <DayStrip plan={plan} selectedDate={selectedDate} today={today} onSelect={selectDate} />
           <View className="flex-row gap-2">
             <CopyWeekButton plan={plan} weekDates={weekDates} className="grow" />
-            <ShortestRouteButton stops={selectedStops} />
+            <ShortestRouteButton stops={getDayStops(plan, selectedDate)} />
           </View>
-          <DayAgenda
-            date={selectedDate}
-            stops={selectedStops}
-            hasStopList={!emptyWeek}
-            onAdd={addToSelectedDay}
-            onOpenStop={setOpenStopId}
-          />
+          <DayNote date={selectedDate} />
+          {!emptyWeek && <DayAgenda {...getDayProps(selectedDate)} />}
         </>
       )}
       {emptyWeek}

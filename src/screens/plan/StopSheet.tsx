@@ -8,7 +8,6 @@ import { MAX_PLAN_NOTE_LENGTH, selectPlan, type Stop } from '../../features/plan
 import { useAppSelector, useEnqueueWrite, useExternalApps } from '../../hooks';
 import { capitalizeFirst, useFormatters } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
-import { listWeekDates } from '../../utils/plainDates';
 import { TextEditSheet } from '../notes/TextEditSheet';
 import { useStartVisit } from '../visits/useStartVisit';
 import { DayPickerSheet } from './components/DayPickerSheet';
@@ -67,7 +66,7 @@ export function StopSheet({ stop, onClose }: StopSheetProps) {
         isOpen
         onClose={onClose}
         title={account.name}
-        subtitle={`${capitalizeFirst(formatDate(stop.date, 'weekday'))} · ${position}`}
+        subtitle={`${capitalizeFirst(formatDate(stop.date, 'long'))} · ${position}`}
         footer={<VisitButton stop={stop} onClose={onClose} />}
       >
         <View className="flex-row gap-2">
@@ -145,7 +144,7 @@ export function StopSheet({ stop, onClose }: StopSheetProps) {
           title={t('plan.stop.move')}
           subtitle={account.name}
           accountId={account.id}
-          dates={listWeekDates(stop.date)}
+          weekDate={stop.date}
           onSelect={date => {
             onClose();
             moveToDate(date);

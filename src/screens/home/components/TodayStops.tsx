@@ -57,7 +57,7 @@ function NextStop({ stop, index, onOpen }: NextStopProps) {
   const { position } = usePosition();
   const { openAddress } = useExternalApps();
   const { startVisit, startingAccountId } = useStartVisit();
-  const getSummary = useStopSummary();
+  const getSummary = useStopSummary(stop.date);
   const { account } = stop;
   const distance = position && formatDistance(computeDistanceM(position, account));
   return (
@@ -93,7 +93,7 @@ function NextStop({ stop, index, onOpen }: NextStopProps) {
 export function TodayStops({ stops, today }: { stops: Stop[]; today: PlainDate }) {
   const { t } = useTranslation();
   const openSection = useOpenSection();
-  const getSummary = useStopSummary();
+  const getSummary = useStopSummary(today);
   const openVisit = useAppSelector(selectOpenVisit);
   const [isAdding, setIsAdding] = useState(false);
   const [openStopId, setOpenStopId] = useState<string | null>(null);
@@ -110,7 +110,7 @@ export function TodayStops({ stops, today }: { stops: Stop[]; today: PlainDate }
     ) : (
       <ListRow
         key={stop.id}
-        leading={<StopTile stop={stop} index={index} size="medium" />}
+        leading={<StopTile stop={stop} index={index} today={today} size="medium" />}
         title={stop.account.name}
         subtitle={getSummary(stop)}
         onPress={showStop}

@@ -6,30 +6,15 @@ import { DragHandle } from '../../../components/SortableList';
 import { measureStopsM } from '../../../features/plan/dayRoute';
 import { MAX_STOPS_PER_DAY, type Stop } from '../../../features/plan/stops';
 import { capitalizeFirst, useFormatters } from '../../../i18n';
-import type { PlainDate } from '../../../utils/plainDates';
 import { StopTile, useStopSummary } from '../stopAppearance';
-import { DayNote } from './DayNote';
+import type { DayProps } from './DayProps';
 import { SortableStops } from './SortableStops';
 
-export interface DayProps {
-  date: PlainDate;
-  stops: Stop[];
-  onAdd: () => void;
-  onOpenStop: (stopId: string) => void;
-}
-
 /** One day of the plan at phone width. */
-export function DayAgenda({
-  date,
-  stops,
-  hasStopList,
-  onAdd,
-  onOpenStop,
-}: DayProps & { hasStopList: boolean }) {
+export function DayAgenda({ date, today, stops, scrollRef, onAdd, onOpenStop }: DayProps) {
   const { t } = useTranslation();
   const { formatDate, formatDistance } = useFormatters();
-  const getSummary = useStopSummary();
-  if (!hasStopList) return <DayNote date={date} />;
+  const getSummary = useStopSummary(today);
 
   const capacity = t('plan.day.capacity', { count: stops.length, max: MAX_STOPS_PER_DAY });
   const distance = t('plan.day.distance', { distance: formatDistance(measureStopsM(stops)) });
@@ -38,7 +23,7 @@ export function DayAgenda({
       <ListRow
         title={stop.account.name}
         subtitle={getSummary(stop)}
-        leading={<StopTile stop={stop} index={index} />}
+        leading={<StopTile stop={stop} index={index} today={today} />}
         actions={<DragHandle />}
         onPress={() => onOpenStop(stop.id)}
       />
@@ -46,7 +31,6 @@ export function DayAgenda({
   );
   return (
     <>
-      <DayNote date={date} />
       <SectionTitle
         title={capitalizeFirst(formatDate(date, 'weekday'))}
         caption={stops.length > 1 ? `${capacity} · ${distance}` : capacity}
@@ -55,7 +39,13 @@ export function DayAgenda({
         <Card isPadded={false}>
           {/* The negative margin hides the first row's top border. */}
           <View className="-mt-px">
-            <SortableStops key={date} stops={stops} gap={0} renderStop={renderStop} />
+            <SortableStops
+              key={date}
+              items={stops}
+              gap={0}
+              renderItem={renderStop}
+              scrollRef={scrollRef}
+            />
           </View>
         </Card>
       ) : (

@@ -7,28 +7,23 @@ import { measureStopsM } from '../../../features/plan/dayRoute';
 import type { Stop } from '../../../features/plan/stops';
 import { useFormatters } from '../../../i18n';
 import { StopTile, useStopSummary } from '../stopAppearance';
-import type { DayProps } from './DayAgenda';
 import { DayNote } from './DayNote';
+import type { DayProps } from './DayProps';
 import { ShortestRouteButton } from './ShortestRouteButton';
 import { SortableStops } from './SortableStops';
 
 /** One of the seven columns of the plan on a tablet or desktop. */
-export function DayColumn({
-  date,
-  isToday,
-  stops,
-  onAdd,
-  onOpenStop,
-}: DayProps & { isToday: boolean }) {
+export function DayColumn({ date, today, stops, scrollRef, onAdd, onOpenStop }: DayProps) {
   const { t } = useTranslation();
   const { formatDate, formatDistance } = useFormatters();
-  const getSummary = useStopSummary();
+  const getSummary = useStopSummary(today);
+  const isToday = date === today;
   const dayName = formatDate(date, 'long');
 
   const renderStop = (stop: Stop, index: number) => (
     <View testID="plan-stop" className="rounded-field border border-border bg-card">
       <View className="flex-row items-center justify-between pl-2">
-        <StopTile stop={stop} index={index} />
+        <StopTile stop={stop} index={index} today={today} />
         <DragHandle />
       </View>
       <Pressable
@@ -74,7 +69,9 @@ export function DayColumn({
         <ShortestRouteButton stops={stops} isCompact />
       </View>
       <DayNote date={date} isCompact />
-      {stops.length > 0 && <SortableStops stops={stops} gap={6} renderStop={renderStop} />}
+      {stops.length > 0 && (
+        <SortableStops items={stops} gap={6} renderItem={renderStop} scrollRef={scrollRef} />
+      )}
     </View>
   );
 }

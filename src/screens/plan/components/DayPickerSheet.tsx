@@ -3,25 +3,34 @@ import { View } from 'react-native';
 
 import { ChoiceRow, DateField, Sheet, useToast } from '../../../components';
 import { countFreeSlots, getDayStops, hasStopAt, selectPlan } from '../../../features/plan/stops';
-import { useAppSelector } from '../../../hooks';
+import { useAppSelector, useToday } from '../../../hooks';
 import { capitalizeFirst, useFormatters } from '../../../i18n';
-import type { PlainDate } from '../../../utils/plainDates';
+import { listSevenDays, listWeekDates, type PlainDate } from '../../../utils/plainDates';
 
 interface DayPickerSheetProps {
   title: string;
   subtitle?: string;
   accountId: string;
-  dates: PlainDate[];
+  /** A date in the week to list. The list has seven days, and starts no earlier than today. */
+  weekDate?: PlainDate;
   /** Called only with a day that has room and no stop at `accountId`. */
   onSelect: (date: PlainDate) => void;
   onClose: () => void;
 }
 
-export function DayPickerSheet({ accountId, dates, onSelect, ...sheetProps }: DayPickerSheetProps) {
+export function DayPickerSheet({
+  accountId,
+  weekDate,
+  onSelect,
+  ...sheetProps
+}: DayPickerSheetProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const showToast = useToast();
   const plan = useAppSelector(selectPlan);
+  const today = useToday();
+  const [monday] = listWeekDates(weekDate ?? today);
+  const dates = listSevenDays(monday > today ? monday : today);
 
   function findConflict(date: PlainDate): string | undefined {
     const stops = getDayStops(plan, date);
@@ -56,7 +65,7 @@ export function DayPickerSheet({ accountId, dates, onSelect, ...sheetProps }: Da
       <DateField
         label={t('plan.day.another')}
         value={null}
-        minimumDate={dates[0]}
+        minimumDate={today}
         onChange={selectDate}
       />
     </Sheet>

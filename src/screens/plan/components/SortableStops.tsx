@@ -1,24 +1,9 @@
-import type { ReactElement } from 'react';
-
-import { SortableList } from '../../../components/SortableList';
+import { SortableList, type SortableListProps } from '../../../components/SortableList';
 import { buildReorderWrite } from '../../../features/plan/planWrites';
 import type { Stop } from '../../../features/plan/stops';
 import { useEnqueueWrite } from '../../../hooks';
 
-interface SortableStopsProps {
-  stops: Stop[];
-  gap: number;
-  renderStop: (stop: Stop, index: number) => ReactElement;
-}
-
-export function SortableStops({ stops, gap, renderStop }: SortableStopsProps) {
+export function SortableStops(props: Omit<SortableListProps<Stop>, 'onReorder'>) {
   const enqueueWrite = useEnqueueWrite();
-  return (
-    <SortableList
-      items={stops}
-      gap={gap}
-      renderItem={renderStop}
-      onReorder={sortedStops => enqueueWrite(buildReorderWrite(sortedStops))}
-    />
-  );
+  return <SortableList {...props} onReorder={stops => enqueueWrite(buildReorderWrite(stops))} />;
 }

@@ -16,12 +16,18 @@ export function WeekHeader({ selectedDate, today, onSelect }: DateSelectionProps
   const { formatDateRange } = useFormatters();
   const weekDates = listWeekDates(selectedDate);
   const [monday] = weekDates;
+
+  function changeWeek(weekOffset: number) {
+    const dates = listWeekDates(addDays(monday, weekOffset * DAYS_PER_WEEK));
+    onSelect(dates.includes(today) ? today : dates[0]);
+  }
+
   return (
     <View className="-mx-2 -my-1.5 flex-row items-center justify-between gap-1">
       <IconButton
         icon="chevron-left"
         accessibilityLabel={t('plan.week.previous')}
-        onPress={() => onSelect(addDays(monday, -DAYS_PER_WEEK))}
+        onPress={() => changeWeek(-1)}
       />
       <View className="shrink flex-row flex-wrap items-center justify-center gap-x-3">
         <Text role="heading" variant="section">
@@ -34,7 +40,7 @@ export function WeekHeader({ selectedDate, today, onSelect }: DateSelectionProps
       <IconButton
         icon="chevron-right"
         accessibilityLabel={t('plan.week.next')}
-        onPress={() => onSelect(addDays(monday, DAYS_PER_WEEK))}
+        onPress={() => changeWeek(1)}
       />
     </View>
   );

@@ -2,7 +2,7 @@ import type { AppThunk } from '../../store';
 import { enqueueWrite } from '../../sync';
 import type { PlainDate } from '../../utils/plainDates';
 import { selectCurrentUser } from '../auth/identitySlice';
-import { buildAddStopWrite, getNextOrder } from './planWrites';
+import { buildAddStopWrite, buildRemoveStopWrite, getNextOrder } from './planWrites';
 import { getDayStops, MAX_PLAN_NOTE_LENGTH, selectPlan } from './stops';
 
 /** Appends a stop to `date` for each of `accountIds`, in order. */
@@ -25,4 +25,14 @@ export function addStops(
     );
     return Promise.all(writes.map(write => dispatch(enqueueWrite(write))));
   };
+}
+
+/** Removes the stops of `date` at `accountIds`. An account without a stop is ignored. */
+export function removeStops(date: PlainDate, accountIds: string[]): AppThunk<Promise<unknown>> {
+  return (dispatch, getState) =>
+    Promise.all(
+      getDayStops(selectPlan(getState()), date)
+        .filter(stop => accountIds.includes(stop.accountId))
+        .map(stop => dispatch(enqueueWrite(buildRemoveStopWrite(stop)))),
+    );
 }
