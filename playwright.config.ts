@@ -2,6 +2,9 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from './e2e/support/chromium';
 import { stack } from './e2e/support/stack';
 
+// A closing sheet would otherwise match locators for the length of its exit animation.
+const REDUCED_MOTION = { contextOptions: { reducedMotion: 'reduce' } } as const;
+
 export default defineConfig({
   outputDir: 'out/playwright',
   forbidOnly: Boolean(process.env.CI),
@@ -22,8 +25,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 600_000 },
+    { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**', use: REDUCED_MOTION },
+    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 600_000, use: REDUCED_MOTION },
   ],
   webServer: {
     command: 'npm run --silent e2e:stack',

@@ -10,6 +10,7 @@ import type {
   Position,
   Tabs,
 } from '../src/platform';
+import { Dialog } from '../src/platform/native/Dialog';
 import { createFakeFileStore, type FakeFileStore } from './platform/fakeFiles';
 import { createFakeStorage, createFakeTabGroup, type FakeStorage } from './platform/fakeStorage';
 import {
@@ -187,6 +188,7 @@ export function createFakePlatform(clientKind: Platform['clientKind'] = 'phone')
     documentPicker: { pickDocument: async () => state.pickedDocument },
     MapView: FakeMapView,
     PdfView: FakePdfView,
+    Dialog,
     WebView: createFakeWebView(state.webViewMessages),
     DatePicker: FakeDatePicker,
   };

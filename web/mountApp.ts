@@ -4,6 +4,7 @@ import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import '../global.css';
 import { i18n } from '../src/i18n';
+import { enableKeyboardActivation } from './keyboardActivation';
 import './web.css';
 
 /** Renders `app` into `#root` with the web client's fonts and styles. */
@@ -13,6 +14,7 @@ export function mountApp(app: ReactNode): void {
 
   // Gives inactive tabs `display: none`, which removes their controls from the focus order.
   enableScreens();
+  enableKeyboardActivation();
   document.documentElement.lang = i18n.language;
   i18n.on('languageChanged', language => {
     document.documentElement.lang = language;

@@ -26,6 +26,8 @@ const VARIANTS: Variant[] = [
   { viewport: 'phone', colorScheme: 'light', language: 'en' },
 ];
 
+/** Failed requests, and Reanimated's note in a development build. */
+const EXPECTED_MESSAGE = /Failed to load resource|WebSocket connection|Reduced motion setting/;
 const TRANSITION_MS = 400;
 const SERVER_ERROR = { code: 'internal_error', message: 'Internal server error' };
 
@@ -64,8 +66,7 @@ export const test = baseTest.extend<ScreenshotFixtures>({
     const consoleMessages: string[] = [];
     page.on('pageerror', error => consoleMessages.push(error.message));
     page.on('console', message => {
-      const isNetworkFailure = /Failed to load resource|WebSocket connection/.test(message.text());
-      if (['error', 'warning'].includes(message.type()) && !isNetworkFailure) {
+      if (['error', 'warning'].includes(message.type()) && !EXPECTED_MESSAGE.test(message.text())) {
         consoleMessages.push(message.text());
       }
     });
@@ -85,6 +86,10 @@ export const test = baseTest.extend<ScreenshotFixtures>({
 
   captureRequestStates: async ({ page, capture }, provide) => {
     await provide(async (name, path, requestPattern) => {
+      // On a slow machine, the request's timeout would end the loading state between two variants.
+      await page.addInitScript(
+        "Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} })",
+      );
       const handlersByState: Record<string, [string, (route: Route) => unknown]> = {
         loading: [requestPattern, () => {}],
         error: [requestPattern, route => route.fulfill({ status: 500, json: SERVER_ERROR })],

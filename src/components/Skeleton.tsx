@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Platform, View } from 'react-native';
+import { useIsMotionEnabled } from '../theme';
 import { joinClasses } from './joinClasses';
 import { RowGroup } from './RowGroup';
 
@@ -9,17 +10,20 @@ const PULSE_DURATION_MS = 700;
 /** A pulsing placeholder; `className` gives its size and radius. */
 export function Skeleton({ className }: { className: string }) {
   const [opacity] = useState(() => new Animated.Value(1));
+  const isMotionEnabled = useIsMotionEnabled();
   useEffect(() => {
+    if (!isMotionEnabled) return undefined;
     const createFade = (toValue: number) =>
       Animated.timing(opacity, {
         toValue,
         duration: PULSE_DURATION_MS,
+        isInteraction: false,
         useNativeDriver: Platform.OS !== 'web',
       });
     const pulse = Animated.loop(Animated.sequence([createFade(0.45), createFade(1)]));
     pulse.start();
     return () => pulse.stop();
-  }, [opacity]);
+  }, [isMotionEnabled, opacity]);
   return (
     <View className={joinClasses('overflow-hidden', className)}>
       <Animated.View style={{ opacity }}>

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type RefObject } from 'react';
-import { Platform } from 'react-native';
+import { createContext, useContext, useRef, type Ref, type RefObject } from 'react';
+import { Platform, View, type ViewProps } from 'react-native';
+import { useRowTransition } from './useRowTransition';
 
 export type VirtualListRef<Item> = FlashListRef<Item>;
 
@@ -9,33 +10,50 @@ interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'onScroll'> 
   ref?: RefObject<VirtualListRef<Item> | null>;
 }
 
+const IsAnimatingContext = createContext(false);
+
+/** A browser has no `LayoutAnimation`, so its cells move by a CSS transition. */
+function WebCell(props: ViewProps & { ref?: Ref<View> }) {
+  const isAnimating = useContext(IsAnimatingContext);
+  return (
+    <View {...props} className={isAnimating ? 'transition-[top] duration-200 ease-out' : ''} />
+  );
+}
+
 /**
- * A `FlashList` for use in a screen. On the web a covered screen has `display: none`, where every
+ * A `FlashList` for use in a screen, which animates a single added or removed row.
+ *
+ * On the web a covered screen has `display: none`, where every
  * row measures 0 and the list would render all of them. It unmounts there, and returns at the same row.
  */
-export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>) {
+export function VirtualList<Item>({ ref, data, ...props }: VirtualListProps<Item>) {
   const isFocused = useIsFocused();
   const ownRef = useRef<VirtualListRef<Item>>(null);
   const listRef = ref ?? ownRef;
   const firstVisibleIndexRef = useRef(0);
+  const { shownRows, isAnimating } = useRowTransition(data, listRef);
 
   if (Platform.OS !== 'web') {
-    return <FlashList ref={listRef} {...props} />;
+    return <FlashList ref={listRef} data={shownRows} {...props} />;
   }
-  const restoredIndex = Math.min(firstVisibleIndexRef.current, (props.data?.length ?? 0) - 1);
+  const restoredIndex = Math.min(firstVisibleIndexRef.current, (shownRows?.length ?? 0) - 1);
   return (
     isFocused && (
-      <FlashList
-        ref={listRef}
-        initialScrollIndex={restoredIndex > 0 ? restoredIndex : undefined}
-        onScroll={({ nativeEvent }) => {
-          // A last event follows 100 ms after scrolling ends, when the list may already be covered.
-          if (listRef.current && nativeEvent.layoutMeasurement.height > 0) {
-            firstVisibleIndexRef.current = listRef.current.getFirstVisibleIndex();
-          }
-        }}
-        {...props}
-      />
+      <IsAnimatingContext.Provider value={isAnimating}>
+        <FlashList
+          ref={listRef}
+          data={shownRows}
+          CellRendererComponent={WebCell}
+          initialScrollIndex={restoredIndex > 0 ? restoredIndex : undefined}
+          onScroll={({ nativeEvent }) => {
+            // A last event follows 100 ms after scrolling ends, when the list may already be covered.
+            if (listRef.current && nativeEvent.layoutMeasurement.height > 0) {
+              firstVisibleIndexRef.current = listRef.current.getFirstVisibleIndex();
+            }
+          }}
+          {...props}
+        />
+      </IsAnimatingContext.Provider>
     )
   );
 }

@@ -7,7 +7,7 @@ import type { SessionController } from '../features/auth/SessionController';
 import { usePreferences } from '../hooks/usePreferences';
 import { I18nProvider } from '../i18n';
 import { PlatformProvider, type Platform } from '../platform';
-import { ThemeProvider } from '../theme';
+import { MotionProvider, ThemeProvider } from '../theme';
 import { PreferencesProvider } from './PreferencesContext';
 import { SessionControllerProvider } from './SessionContext';
 
@@ -35,9 +35,11 @@ export function AppProviders({ platform, sessionController, children }: AppProvi
       <SafeAreaProvider>
         <PlatformProvider value={platform}>
           <SessionControllerProvider value={sessionController}>
-            <PreferencesProvider>
-              <AppearanceProviders>{children}</AppearanceProviders>
-            </PreferencesProvider>
+            <MotionProvider>
+              <PreferencesProvider>
+                <AppearanceProviders>{children}</AppearanceProviders>
+              </PreferencesProvider>
+            </MotionProvider>
           </SessionControllerProvider>
         </PlatformProvider>
       </SafeAreaProvider>

@@ -1,10 +1,15 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { createDrawerNavigator, type DrawerContentComponentProps } from '@react-navigation/drawer';
+import {
+  createDrawerNavigator,
+  useDrawerStatus,
+  type DrawerContentComponentProps,
+} from '@react-navigation/drawer';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentProps, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StatusBar } from 'react-native';
+import { InertView } from '../components';
 import { useBreakpoint, useTheme } from '../theme';
 import { DrawerContent } from './DrawerContent';
 import { createLinking } from './linking';
@@ -43,18 +48,22 @@ function SectionStack({ section }: { section: SectionName }) {
 }
 
 function SectionTabs() {
+  const { isWide } = useBreakpoint();
+  const isCoveredByDrawer = useDrawerStatus() === 'open' && !isWide;
   return (
-    <Tabs.Navigator
-      screenOptions={NO_HEADER}
-      tabBar={renderTabBar}
-      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
-    >
-      {SECTION_NAMES.map(section => (
-        <Tabs.Screen key={section} name={getTabName(section)}>
-          {() => <SectionStack section={section} />}
-        </Tabs.Screen>
-      ))}
-    </Tabs.Navigator>
+    <InertView isInert={isCoveredByDrawer} className="flex-1">
+      <Tabs.Navigator
+        screenOptions={NO_HEADER}
+        tabBar={renderTabBar}
+        backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
+      >
+        {SECTION_NAMES.map(section => (
+          <Tabs.Screen key={section} name={getTabName(section)}>
+            {() => <SectionStack section={section} />}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+    </InertView>
   );
 }
 

@@ -3,8 +3,9 @@ import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Avatar, Button, Icon, joinClasses, Logo, Text } from '../components';
+import { Avatar, Button, Icon, InertView, joinClasses, Logo, Text } from '../components';
 import { useCurrentUser, useOrg } from '../hooks';
+import { usePlatform } from '../platform';
 import { useSignOut } from '../screens/auth/useSignOut';
 import { useBreakpoint } from '../theme';
 import { useOpenSection } from './hooks';
@@ -51,6 +52,7 @@ function DrawerItem({ section, isFocused, onPress }: DrawerItemProps) {
   return (
     <Pressable
       role="link"
+      aria-current={isFocused ? 'page' : undefined}
       onPress={onPress}
       className={joinClasses(
         'min-h-12 flex-row items-center gap-3 rounded-2xl px-3.5 active:opacity-60',
@@ -65,30 +67,19 @@ function DrawerItem({ section, isFocused, onPress }: DrawerItemProps) {
   );
 }
 
-export function DrawerContent({ state, navigation }: DrawerContentComponentProps) {
+function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
   const { t } = useTranslation();
   const { isWide } = useBreakpoint();
   const insets = useSafeAreaInsets();
   const user = useCurrentUser();
   const signOut = useSignOut();
   const openSection = useOpenSection();
-  const isHidden = useDrawerStatus() === 'closed' && !isWide;
   const focusedSection =
     findSectionByTabName(getFocusedRouteNameFromRoute(state.routes[0])) ?? 'Home';
   const sections = listSections(user);
 
   return (
-    <View
-      role="navigation"
-      collapsable={false}
-      aria-hidden={isHidden}
-      // In a browser, only `visibility` takes the closed drawer out of the focus order.
-      className={joinClasses(
-        'flex-1 web:transition-[visibility] web:duration-300',
-        isHidden && 'web:invisible',
-      )}
-      style={{ paddingBottom: insets.bottom }}
-    >
+    <View role="navigation" className="flex-1" style={{ paddingBottom: insets.bottom }}>
       <ScrollView bounces={false}>
         {isWide ? <BrandHeader /> : <ProfileHeader />}
         <View className="p-3.5">
@@ -114,5 +105,23 @@ export function DrawerContent({ state, navigation }: DrawerContentComponentProps
         />
       </View>
     </View>
+  );
+}
+
+export function DrawerContent(props: DrawerContentComponentProps) {
+  const { t } = useTranslation();
+  const { Dialog } = usePlatform();
+  const { isWide: isPermanent } = useBreakpoint();
+  const isOpen = useDrawerStatus() === 'open';
+  return (
+    <InertView isInert={!isOpen && !isPermanent} className="flex-1">
+      <Dialog
+        isOpen={isOpen && !isPermanent}
+        accessibilityLabel={t('common.navigation.menu')}
+        onRequestClose={() => props.navigation.closeDrawer()}
+      >
+        <DrawerMenu {...props} />
+      </Dialog>
+    </InertView>
   );
 }

@@ -1,3 +1,4 @@
+export * from './motion';
 export * from './ThemeProvider';
 export * from './tokens';
 export * from './typography';

@@ -30,7 +30,7 @@ export function FullScreenLayer(props: FullScreenLayerProps) {
   };
 
   return (
-    <Portal onRequestClose={onClose}>
+    <Portal title={title} isSheet={false} onRequestClose={onClose}>
       <View className="flex-1 bg-scrim" style={padding}>
         <View className="flex-1">
           {!isBarHidden && (
@@ -46,7 +46,6 @@ export function FullScreenLayer(props: FullScreenLayerProps) {
                 onPress={onClose}
               />
               <Text
-                id="sheet-title"
                 role="heading"
                 variant="bodyStrong"
                 color="onBrand"

@@ -1,8 +1,18 @@
-import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  renderAsync,
+  renderHook,
+  screen,
+} from '@testing-library/react-native';
 import { useState, type ReactNode } from 'react';
-import { DeviceEventEmitter } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter } from 'react-native';
 
+import { createFakePlatform } from '../../../testing/fakePlatform';
 import { I18nProvider } from '../../i18n';
+import { PlatformProvider } from '../../platform';
+import { MOTION_DURATION_MS, MotionProvider } from '../../theme';
 import { TextField } from '../form/TextField';
 import { Text } from '../Text';
 import { useConfirm } from './ChoiceDialog';
@@ -15,12 +25,22 @@ const CONFIRM_REQUEST = { title: 'Delete?', message: 'It is final.', confirmLabe
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-function Providers({ children }: { children: ReactNode }) {
+const HIDDEN = { includeHiddenElements: true };
+const platform = createFakePlatform();
+
+function Providers({ children, isSuspended }: { children?: ReactNode; isSuspended?: boolean }) {
   return (
-    <I18nProvider>
-      <OverlayProvider>{children}</OverlayProvider>
-    </I18nProvider>
+    <PlatformProvider value={platform}>
+      <I18nProvider>
+        <OverlayProvider isSuspended={isSuspended}>{children}</OverlayProvider>
+      </I18nProvider>
+    </PlatformProvider>
   );
+}
+
+function NameField() {
+  const [name, setName] = useState('');
+  return <TextField label="Name" value={name} onChangeText={setName} />;
 }
 
 function NameSheet() {
@@ -34,10 +54,10 @@ function NameSheet() {
 
 test('an open sheet hides the screen from screen readers', () => {
   render(
-    <OverlayProvider>
+    <Providers>
       <Text>Behind</Text>
       <NameSheet />
-    </OverlayProvider>,
+    </Providers>,
   );
 
   expect(screen.getByText('Rename')).toBeOnTheScreen();
@@ -52,14 +72,58 @@ test("a field in a sheet shows the opener's value after a keystroke", () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('RYE');
 });
 
-test('a suspended provider renders no sheet', () => {
+test('a suspended provider hides its sheet', () => {
   render(
-    <OverlayProvider isSuspended>
+    <Providers isSuspended>
       <NameSheet />
-    </OverlayProvider>,
+    </Providers>,
   );
 
-  expect(screen.queryByText('Rename', { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByText('Rename')).toBeNull();
+});
+
+test('a sheet keeps its own state while the provider is suspended', () => {
+  const sheet = (
+    <Sheet isOpen title="Rename" onClose={jest.fn()}>
+      <NameField />
+    </Sheet>
+  );
+  render(<Providers>{sheet}</Providers>);
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Rye');
+
+  screen.rerender(<Providers isSuspended>{sheet}</Providers>);
+  screen.rerender(<Providers>{sheet}</Providers>);
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Rye');
+});
+
+test('a closed sheet stays mounted until its exit animation ends', async () => {
+  jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValueOnce(false);
+  await renderAsync(
+    <Providers>
+      <NameSheet />
+    </Providers>,
+    { wrapper: MotionProvider },
+  );
+
+  await screen.rerenderAsync(<Providers />);
+  expect(screen.getByText('Rename', HIDDEN)).toBeOnTheScreen();
+
+  act(() => jest.advanceTimersByTime(MOTION_DURATION_MS));
+  expect(screen.queryByText('Rename', HIDDEN)).toBeNull();
+});
+
+test('with reduced motion, a closed sheet unmounts at once', async () => {
+  await renderAsync(
+    <Providers>
+      <NameSheet />
+    </Providers>,
+    { wrapper: MotionProvider },
+  );
+
+  await screen.rerenderAsync(<Providers />);
+
+  expect(screen.queryByText('Rename', HIDDEN)).toBeNull();
 });
 
 test.each([

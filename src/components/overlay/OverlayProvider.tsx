@@ -1,48 +1,46 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { InertView } from '../InertView';
 import { ChoiceContext, ChoiceDialog, useChoiceState } from './ChoiceDialog';
-import { LayerStack } from './LayerStack';
-import { LayerContext, type Layer } from './Portal';
+import { LayerView } from './LayerView';
+import { LayerContext } from './Portal';
 import { Toast, ToastContext, useToastState } from './Toast';
+import { useLayers } from './useLayers';
 
 interface OverlayProviderProps {
   children: ReactNode;
-  /** Hides open sheets and the toast, for example while the lock screen covers the app. */
+  /** Hides the layers and the toast, while the lock screen covers the app. Sheets keep their state. */
   isSuspended?: boolean;
 }
 
 /** Hosts the sheets, confirm dialogs and toasts of `children`. */
 export function OverlayProvider({ children, isSuspended = false }: OverlayProviderProps) {
-  const [layersById, setLayersById] = useState<ReadonlyMap<string, Layer>>(new Map());
-  const { toast, showToast, hideToast } = useToastState();
+  const { entries, layerActions, removeLayer } = useLayers();
+  const { toast, showToast, removeToast } = useToastState();
   const { request, requestChoice, answerRequest } = useChoiceState();
 
-  const setLayer = useCallback((id: string, layer: Layer | null) => {
-    setLayersById(current => {
-      const next = new Map(current);
-      if (layer) next.set(id, layer);
-      else next.delete(id);
-      return next;
-    });
-  }, []);
-
-  const layers = isSuspended ? [] : [...layersById];
-  const toastElement = toast && !isSuspended && <Toast {...toast} onHide={hideToast} />;
+  // Unmounting a full-screen layer releases the camera.
+  const mountedEntries = isSuspended ? entries.filter(({ layer }) => layer.isSheet) : entries;
+  const topmostEntry = entries.filter(entry => !entry.isClosing).pop();
   return (
-    <LayerContext.Provider value={setLayer}>
+    <LayerContext.Provider value={layerActions}>
       <ToastContext.Provider value={showToast}>
         <ChoiceContext.Provider value={requestChoice}>
-          <View className="flex-1">
-            {/* A collapsable view would detach its native children whenever `aria-hidden` changes. */}
-            <View collapsable={false} className="flex-1" aria-hidden={layers.length > 0}>
+          <View className="flex-1 overflow-hidden">
+            <InertView isInert={topmostEntry !== undefined} className="z-0 flex-1">
               {children}
-            </View>
+            </InertView>
             {request && <ChoiceDialog request={request} onAnswer={answerRequest} />}
-            {layers.length > 0 ? (
-              <LayerStack layers={layers}>{toastElement}</LayerStack>
-            ) : (
-              toastElement
-            )}
+            {mountedEntries.map(entry => (
+              <LayerView
+                key={entry.id}
+                {...entry}
+                isTopmost={entry === topmostEntry && !isSuspended}
+                isHidden={isSuspended}
+                onClosed={removeLayer}
+              />
+            ))}
+            {toast && !isSuspended && <Toast key={toast.id} {...toast} onHidden={removeToast} />}
           </View>
         </ChoiceContext.Provider>
       </ToastContext.Provider>

@@ -3,27 +3,34 @@ import { createContext, useContext, useId, useLayoutEffect, type ReactNode } fro
 
 export interface Layer {
   content: ReactNode;
+  title: string;
+  /** A sheet has an exit animation, and stays mounted below the lock screen. */
+  isSheet: boolean;
   onRequestClose: () => void;
 }
 
-/** Adds, updates or (with `null`) removes the layer with the given id. */
-export const LayerContext = createContext<((id: string, layer: Layer | null) => void) | null>(null);
+export interface LayerActions {
+  /** Adds the layer `id` at the top, or updates it in place. */
+  showLayer: (id: string, layer: Layer) => void;
+  closeLayer: (id: string) => void;
+}
 
-interface PortalProps {
+export const LayerContext = createContext<LayerActions | null>(null);
+
+interface PortalProps extends Omit<Layer, 'content'> {
   children: ReactNode;
-  onRequestClose: () => void;
 }
 
 /**
  * Renders `children` in the nearest `OverlayProvider`. They see the contexts above that provider
  * and the caller's navigation contexts, but no other context in between.
  */
-export function Portal({ children, onRequestClose }: PortalProps) {
+export function Portal({ children, title, isSheet, onRequestClose }: PortalProps) {
   const id = useId();
-  const setLayer = useContext(LayerContext);
+  const layerActions = useContext(LayerContext);
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
-  if (!setLayer) throw new Error('Portal requires an OverlayProvider ancestor.');
+  if (!layerActions) throw new Error('Portal requires an OverlayProvider ancestor.');
 
   useLayoutEffect(() => {
     const content = (
@@ -31,8 +38,8 @@ export function Portal({ children, onRequestClose }: PortalProps) {
         <NavigationRouteContext.Provider value={route}>{children}</NavigationRouteContext.Provider>
       </NavigationContext.Provider>
     );
-    setLayer(id, { content, onRequestClose });
-  }, [children, id, navigation, onRequestClose, route, setLayer]);
-  useLayoutEffect(() => () => setLayer(id, null), [id, setLayer]);
+    layerActions.showLayer(id, { content, title, isSheet, onRequestClose });
+  }, [children, id, isSheet, layerActions, navigation, onRequestClose, route, title]);
+  useLayoutEffect(() => () => layerActions.closeLayer(id), [id, layerActions]);
   return null;
 }

@@ -10,11 +10,12 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBreakpoint } from '../../theme';
+import { Fade } from '../Fade';
 import { IconButton } from '../IconButton';
 import { joinClasses } from '../joinClasses';
 import { Text } from '../Text';
+import { useIsLayerOpen } from './LayerView';
 import { Portal } from './Portal';
-import { SlideIn } from './SlideIn';
 
 export interface SheetProps {
   isOpen: boolean;
@@ -46,17 +47,18 @@ function SheetPanel({
 }: SheetProps) {
   const { t } = useTranslation();
   const { isMedium: isDialog } = useBreakpoint();
+  const isOpen = useIsLayerOpen();
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1">
-      <SlideIn offset={0} style={StyleSheet.absoluteFill}>
+      <Fade isVisible={isOpen} style={StyleSheet.absoluteFill}>
         <Pressable
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
           className="flex-1 web:cursor-default bg-scrim/60"
         />
-      </SlideIn>
+      </Fade>
       <View
         pointerEvents="box-none"
         className={joinClasses(
@@ -65,7 +67,11 @@ function SheetPanel({
         )}
         style={{ paddingTop: insets.top + 24 }}
       >
-        <SlideIn offset={isDialog ? 12 : 80} style={isDialog ? styles.dialog : styles.sheet}>
+        <Fade
+          isVisible={isOpen}
+          offset={isDialog ? 12 : 80}
+          style={isDialog ? styles.dialog : styles.sheet}
+        >
           <View
             className={joinClasses(
               'shrink overflow-hidden bg-card',
@@ -75,7 +81,7 @@ function SheetPanel({
           >
             <View className="flex-row items-start gap-2 pb-1 pl-5 pr-3 pt-4">
               <View className="min-h-11 flex-1 justify-center">
-                <Text id="sheet-title" role="heading" variant="section">
+                <Text role="heading" variant="section">
                   {title}
                 </Text>
                 {!!subtitle && <Text variant="secondary">{subtitle}</Text>}
@@ -102,7 +108,7 @@ function SheetPanel({
               <View className="flex-row gap-2 border-t border-border px-5 py-3">{footer}</View>
             )}
           </View>
-        </SlideIn>
+        </Fade>
       </View>
     </KeyboardAvoidingView>
   );
@@ -110,13 +116,13 @@ function SheetPanel({
 
 /** A bottom sheet on a phone and a centered dialog on wider windows. Sheets can stack. */
 export function Sheet(props: SheetProps) {
-  const { isOpen, onClose } = props;
+  const { isOpen, onClose, title } = props;
   useEffect(() => {
     if (isOpen && Keyboard.isVisible()) Keyboard.dismiss();
   }, [isOpen]);
   if (!isOpen) return null;
   return (
-    <Portal onRequestClose={onClose}>
+    <Portal title={title} isSheet onRequestClose={onClose}>
       <SheetPanel {...props} />
     </Portal>
   );

@@ -2,11 +2,11 @@ import { createContext, useCallback, useContext, useEffect, useState } from 'rea
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SHADOWS, useTheme } from '../../theme';
+import { MOTION_DURATION_MS, SHADOWS, useIsMotionEnabled, useTheme } from '../../theme';
 import { Button } from '../Button';
+import { Fade } from '../Fade';
 import { IconTile } from '../IconTile';
 import { Text } from '../Text';
-import { SlideIn } from './SlideIn';
 import { useKeyboardHeight } from './useKeyboardHeight';
 
 const TONE_ICONS = {
@@ -40,18 +40,27 @@ export function useToast() {
 }
 
 export function useToastState() {
-  const [toast, setToast] = useState<ToastOptions | null>(null);
-  const hideToast = useCallback(() => setToast(null), []);
+  const [toast, setToast] = useState<(ToastOptions & { id: number }) | null>(null);
+  const showToast = useCallback(
+    (options: ToastOptions) => setToast(current => ({ ...options, id: (current?.id ?? 0) + 1 })),
+    [],
+  );
+  const removeToast = useCallback(() => setToast(null), []);
+  return { toast, showToast, removeToast };
+}
+
+/** Returns true for `durationMs`, then false until the exit animation ends with `onHidden`. */
+function useTimedVisibility(durationMs: number, onHidden: () => void): boolean {
+  const exitMs = useIsMotionEnabled() ? MOTION_DURATION_MS : 0;
+  const [isVisible, setIsVisible] = useState(true);
   useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(
-      hideToast,
-      toast.onUndo || toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [toast, hideToast]);
-  return { toast, showToast: setToast, hideToast };
+    const timers = [
+      setTimeout(() => setIsVisible(false), durationMs),
+      setTimeout(onHidden, durationMs + exitMs),
+    ];
+    return () => timers.forEach(clearTimeout);
+  }, [durationMs, exitMs, onHidden]);
+  return isVisible;
 }
 
 export function Toast({
@@ -59,13 +68,19 @@ export function Toast({
   tone = 'success',
   onUndo,
   action,
-  onHide,
-}: ToastOptions & { onHide: () => void }) {
+  onHidden,
+}: ToastOptions & { onHidden: () => void }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const shownAction = onUndo ? { label: t('common.actions.undo'), onPress: onUndo } : action;
+  const isVisible = useTimedVisibility(
+    shownAction ? DURATION_WITH_ACTION_MS : DURATION_MS,
+    onHidden,
+  );
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+
   return (
     <View
       testID="toast"
@@ -73,7 +88,7 @@ export function Toast({
       className="absolute inset-x-0 items-center px-4"
       style={{ bottom: keyboardHeight + insets.bottom + BOTTOM_OFFSET }}
     >
-      <SlideIn offset={16} style={styles.toast}>
+      <Fade isVisible={isVisible} offset={16} style={styles.toast}>
         <View
           role="status"
           className="min-h-[60px] flex-row items-center gap-3 rounded-2xl border border-l-[5px] border-border bg-card px-4 py-2"
@@ -86,13 +101,13 @@ export function Toast({
               variant="text"
               label={shownAction.label}
               onPress={() => {
-                onHide();
+                onHidden();
                 shownAction.onPress();
               }}
             />
           )}
         </View>
-      </SlideIn>
+      </Fade>
     </View>
   );
 }

@@ -44,6 +44,7 @@ export const common = {
   },
   navigation: {
     goHome: 'Go to Home',
+    menu: 'Menu',
     openMenu: 'Open menu',
     signOut: 'Sign out',
     notifications: 'Notifications',

@@ -46,6 +46,7 @@ export const common: typeof english = {
   },
   navigation: {
     goHome: 'Ir a Inicio',
+    menu: 'Menú',
     openMenu: 'Abrir menú',
     signOut: 'Cerrar sesión',
     notifications: 'Notificaciones',

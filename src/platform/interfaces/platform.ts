@@ -3,7 +3,7 @@ import type { Location, MapView } from './location';
 import type { Camera, Microphone, PhotoLibrary } from './media';
 import type { KeyValueStorage, PasswordHasher, SecureStorage } from './storage';
 import type { Connectivity, CrashReporter, Device, Display, Random, Tabs } from './system';
-import type { DatePicker, PdfView, WebView } from './views';
+import type { DatePicker, Dialog, PdfView, WebView } from './views';
 
 /** Every device capability that the app uses. An entry point passes one to `<App>`. */
 export interface Platform {
@@ -31,6 +31,7 @@ export interface Platform {
   PdfView: PdfView;
   WebView: WebView;
   DatePicker: DatePicker;
+  Dialog: Dialog;
 }
 
 export interface AppConfig {

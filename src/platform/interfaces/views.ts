@@ -43,6 +43,16 @@ export interface DatePickerProps {
   children: ReactNode;
 }
 
+/** Fills its parent. On the web, it takes the keyboard focus on opening and returns it on closing. */
+export interface DialogProps {
+  isOpen: boolean;
+  accessibilityLabel: string;
+  /** Called for Android's back button, VoiceOver's escape gesture and the Escape key. */
+  onRequestClose(): void;
+  children: ReactNode;
+}
+
 export type PdfView = ComponentType<PdfViewProps>;
 export type WebView = ComponentType<WebViewProps>;
 export type DatePicker = ComponentType<DatePickerProps>;
+export type Dialog = ComponentType<DialogProps>;

@@ -7,6 +7,7 @@ import { createRandom } from '../random';
 import { photoLibrary, Viewfinder } from './camera';
 import { createCrashReporter } from './crashReporter';
 import { DatePicker } from './DatePicker';
+import { Dialog } from './Dialog';
 import { dictation } from './dictation';
 import { documentPicker } from './documentPicker';
 import { fileStore } from './files';
@@ -57,5 +58,6 @@ export function createNativePlatform({ hasGoogleMapsKey }: NativePlatformOptions
     PdfView,
     WebView,
     DatePicker,
+    Dialog,
   };
 }

@@ -4,6 +4,7 @@ import type { AppConfig, Platform } from '../interfaces/platform';
 import { createRandom } from '../random';
 import { createCamera, photoLibrary } from './camera';
 import { DatePicker } from './DatePicker';
+import { createDialog } from './Dialog';
 import { createFileStore, documentPicker } from './files';
 import { createGoogleMapView } from './GoogleMapView';
 import { createLocation } from './location';
@@ -41,6 +42,7 @@ export function createWebPlatform(options: WebPlatformOptions): Platform {
     PdfView,
     WebView,
     DatePicker,
+    Dialog: createDialog(),
   };
 }
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Provider as StoreProvider } from 'react-redux';
 
-import { joinClasses, OverlayProvider } from '../../components';
+import { InertView, joinClasses, OverlayProvider } from '../../components';
 import { SessionProvider, useSessionController } from '../../context/SessionContext';
 import type { Session } from '../../features/auth/SessionController';
 import { useOfflineFiles } from '../../features/downloads/useOfflineFiles';
@@ -23,17 +23,15 @@ export function SignedInApp({ session }: { session: Session }) {
   return (
     <StoreProvider store={runtime.store}>
       <SessionProvider value={session}>
-        <View
-          collapsable={false}
-          aria-hidden={isLocked}
-          // In a browser, only an invisible subtree is out of the keyboard's reach.
+        <InertView
+          isInert={isLocked}
           className={joinClasses('flex-1', isLocked && 'web:invisible')}
           onTouchStart={() => sessionController.recordActivity()}
         >
           <OverlayProvider isSuspended={isLocked}>
             <Workspace />
           </OverlayProvider>
-        </View>
+        </InertView>
         {isLocked && (
           <View style={StyleSheet.absoluteFill}>
             <OverlayProvider>
