@@ -30,9 +30,9 @@ from caskline.accounts.models import Account
 from caskline.catalog.models import Distributor
 from caskline.core.clock import get_current_time
 from caskline.core.scope import Scope
-from caskline.dashboards.counts import CountStatement
 from caskline.dashboards.periods import ONE_DAY, Period
 from caskline.dashboards.products import ProductIndex, load_product_index
+from caskline.dashboards.queries import CountStatement
 from caskline.dashboards.schemas import UNASSIGNED, Dimension, Interval, ReportQuery
 from caskline.orgs.models import Market
 from caskline.sales.measures import get_sales_through_date

@@ -1,5 +1,6 @@
 """Assembles the five reports from their measures."""
 
+from dataclasses import replace
 from typing import Any
 from uuid import UUID
 
@@ -10,11 +11,11 @@ from caskline.core.errors import NotFoundError
 from caskline.core.schemas import ResponseSchema
 from caskline.core.scope import Scope, require_scoped_ids
 from caskline.dashboards.context import ReportContext
-from caskline.dashboards.counts import PLANNER_SETTINGS
 from caskline.dashboards.measures import activity, objectives, sales_rankings
 from caskline.dashboards.measures.sales import SalesScan
 from caskline.dashboards.measures.shelves import ShelfScan
 from caskline.dashboards.measures.visits import VisitScan
+from caskline.dashboards.queries import PLANNER_SETTINGS, start_query
 from caskline.dashboards.rollups import refresh_rollups
 from caskline.dashboards.schemas import (
     UNASSIGNED,
@@ -77,17 +78,22 @@ class ReportBuilder:
         self.breadcrumbs = load_breadcrumbs(self.context)
         if query.supplier_id:
             require_scoped_ids(session, scope, Supplier, [query.supplier_id])
-        session.execute(PLANNER_SETTINGS)
         refresh_rollups(session, scope.org_id)
+        # The scans on other connections must see the rebuilt rollups.
+        session.commit()
+        session.execute(PLANNER_SETTINGS)
 
     def build_overview(self) -> OverviewReport:
+        shelf_scan = start_query(lambda session: ShelfScan(replace(self.context, session=session)))
+        visit_scan = start_query(lambda session: VisitScan(replace(self.context, session=session)))
         counts = [
             objectives.count_done_pairs(self.context),
             objectives.count_eligible_pairs(self.context),
             activity.count_open_actions(self.context),
         ]
-        sales, shelves = SalesScan(self.context), ShelfScan(self.context)
-        sources: list[MeasureSource] = [sales, shelves, VisitScan(self.context), *counts]
+        sales = SalesScan(self.context)
+        shelves = shelf_scan.result()
+        sources: list[MeasureSource] = [sales, shelves, visit_scan.result(), *counts]
         return OverviewReport(
             **self._build_common_fields(OverviewFigures, "cases", *sources),
             sales_trend=sales.build_trend(),

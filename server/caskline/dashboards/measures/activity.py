@@ -5,7 +5,7 @@ from sqlalchemy import Date, case, cast, func, select
 from caskline.accounts.models import Account, Tier
 from caskline.calls.models import PhoneCall
 from caskline.dashboards.context import ReportContext
-from caskline.dashboards.counts import CountQuery
+from caskline.dashboards.queries import CountQuery
 from caskline.dashboards.schemas import RANKING_LENGTH, UsageCount
 from caskline.documents.models import Document, PresentationLog
 from caskline.insights.models import Insight, InsightStatus

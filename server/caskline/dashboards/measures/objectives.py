@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import distinct_on
 
 from caskline.accounts.models import Account
 from caskline.dashboards.context import ReportContext
-from caskline.dashboards.counts import CountQuery
+from caskline.dashboards.queries import CountQuery
 from caskline.dashboards.schemas import RANKING_LENGTH, ObjectiveRank
 from caskline.objectives.models import ExecutionStatus, Objective, ObjectiveExecution
 

@@ -29,7 +29,7 @@ from caskline.dashboards.schemas import CaseUnit, Dimension, SalesPoint
 from caskline.dashboards.sums import ColumnBatches, Columns, GroupedSums
 from caskline.sales.measures import ML_PER_CASE
 
-BATCH_SIZE = 250
+BATCH_SIZE = 750
 CASE_SIZES_ML = {CaseUnit.NINE_LITRE: ML_PER_CASE, CaseUnit.BEER_EQUIVALENT: 8517.2}
 
 

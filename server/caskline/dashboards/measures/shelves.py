@@ -36,7 +36,7 @@ from caskline.dashboards.schemas import (
 )
 from caskline.dashboards.sums import ColumnBatches, GroupedSums
 
-BATCH_SIZE = 500
+BATCH_SIZE = 2000
 # One for each of the chart colours; the last colour is for the remainder.
 SUPPLIER_COUNT = 4
 NO_BUCKET = -1

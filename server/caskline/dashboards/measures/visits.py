@@ -19,7 +19,7 @@ from caskline.dashboards.records import (
 from caskline.dashboards.schemas import VisitPoint
 from caskline.dashboards.sums import ColumnBatches, GroupedSums
 
-BATCH_SIZE = 2000
+BATCH_SIZE = 4000
 
 
 class VisitScan:

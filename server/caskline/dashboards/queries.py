@@ -1,20 +1,22 @@
-"""Runs a report's SQL counts on their own connections, while the request's thread scans rollups."""
+"""Runs a report's independent queries at the same time, each on its own connection."""
 
-from collections.abc import Sequence
-from concurrent.futures import ThreadPoolExecutor
-from typing import Any
+from collections.abc import Callable
+from concurrent.futures import Future, ThreadPoolExecutor
+from typing import Any, TypeVar
 from uuid import UUID
 
 import numpy as np
-from sqlalchemy import Row, Select, text
+from sqlalchemy import Select, text
+from sqlalchemy.orm import Session
 
 from caskline.core.database import begin_transaction
 from caskline.dashboards.sums import GroupedSums
 
+ResultT = TypeVar("ResultT")
 CountStatement = Select[*tuple[Any, ...]]
 
 # Fewer than the pool's overflow, so these connections never keep a request from getting one.
-MAX_CONCURRENT_QUERIES = 4
+MAX_CONCURRENT_QUERIES = 5
 # PostgreSQL's defaults assume spinning disks, spill a hash of 50,000 accounts to a temporary file,
 # and start parallel workers that cost more than one market's query. These last one transaction.
 PLANNER_SETTINGS = text("""
@@ -22,13 +24,16 @@ PLANNER_SETTINGS = text("""
         set_config('max_parallel_workers_per_gather', '0', true)
 """)
 
-executor = ThreadPoolExecutor(MAX_CONCURRENT_QUERIES, thread_name_prefix="report-count")
+executor = ThreadPoolExecutor(MAX_CONCURRENT_QUERIES, thread_name_prefix="report-query")
 
 
-def fetch_rows(statement: CountStatement) -> Sequence[Row[*tuple[Any, ...]]]:
-    with begin_transaction() as session:
-        session.execute(PLANNER_SETTINGS)
-        return session.execute(statement).all()
+def start_query(query: Callable[[Session], ResultT]) -> Future[ResultT]:
+    def run_query() -> ResultT:
+        with begin_transaction() as session:
+            session.execute(PLANNER_SETTINGS)
+            return query(session)
+
+    return executor.submit(run_query)
 
 
 class CountQuery:
@@ -40,7 +45,7 @@ class CountQuery:
 
     def __init__(self, statement: CountStatement) -> None:
         self._measure_names = statement.selected_columns.keys()[2:]
-        self._rows = executor.submit(fetch_rows, statement)
+        self._rows = start_query(lambda session: session.execute(statement).all())
 
     def add_to(self, sums: GroupedSums) -> None:
         rows = [row for row in self._rows.result() if row[1] is None]
