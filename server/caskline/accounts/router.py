@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from caskline.accounts import contacts, search, service, visibility
 from caskline.accounts.schemas import (
@@ -14,19 +14,21 @@ from caskline.accounts.schemas import (
     ContactRead,
     ContactUpdate,
 )
-from caskline.auth.dependencies import CurrentScope, Idempotency
-from caskline.core.database import DatabaseSession
+from caskline.auth.dependencies import AccessClaims, CurrentScope, Idempotency
+from caskline.auth.sessions import load_session_scope
+from caskline.core.database import CONNECTION_SLOT, DatabaseSession, open_read_session
 from caskline.core.pagination import Page
 
 router = APIRouter(tags=["accounts"])
 
 
-@router.get("/accounts")
-def list_accounts(
-    query: Annotated[AccountQuery, Query()], session: DatabaseSession, scope: CurrentScope
-) -> Page[AccountRead]:
+@router.get("/accounts", response_model=Page[AccountRead], dependencies=[CONNECTION_SLOT])
+def list_accounts(query: Annotated[AccountQuery, Query()], claims: AccessClaims) -> Response:
     """Sort by name, by distance from `lat` and `lng`, or by last visit with the oldest first."""
-    return search.list_accounts(session, scope, query)
+    # DatabaseSession and CurrentScope would add three thread switches to each keystroke's request.
+    with open_read_session() as session:
+        page_json = search.list_accounts(session, load_session_scope(session, claims), query)
+    return Response(page_json, media_type="application/json")
 
 
 @router.get("/accounts/{account_id}")

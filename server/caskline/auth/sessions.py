@@ -21,7 +21,15 @@ HEARTBEAT_INTERVAL = timedelta(minutes=1)
 
 # Built once, because every request runs it.
 SELECT_SESSION_STATE = (
-    select(User, Org.session_timeout_min, AuthSession.last_input_at)
+    select(
+        User.status,
+        User.org_id,
+        User.role,
+        User.is_admin,
+        User.market_ids,
+        Org.session_timeout_min,
+        AuthSession.last_input_at,
+    )
     .join(Org, Org.id == User.org_id)
     .outerjoin(
         AuthSession, and_(AuthSession.user_id == User.id, AuthSession.id == bindparam("session_id"))
@@ -64,17 +72,17 @@ def issue_tokens(session: Session, auth_session: AuthSession, generation: int) -
 def load_session_scope(session: Session, claims: TokenClaims) -> Scope:
     """Return the user's current scope, or raise UnauthorizedError if the session has ended."""
     parameters = {"user_id": claims.user_id, "session_id": claims.session_id}
-    row = session.execute(SELECT_SESSION_STATE, parameters).one_or_none()
-    if row is not None and row.User.status is UserStatus.SUSPENDED:
+    row = session.connection().execute(SELECT_SESSION_STATE, parameters).one_or_none()
+    if row is not None and row.status is UserStatus.SUSPENDED:
         raise UnauthorizedError("The user is suspended", code="suspended")
     if row is None or row.last_input_at is None:
         raise UnauthorizedError("The session was revoked", code="session_revoked")
-    user, timeout_min, last_input_at = row
-    if get_current_time() - last_input_at > timedelta(minutes=timeout_min) + HEARTBEAT_INTERVAL:
+    timeout_min = row.session_timeout_min
+    if get_current_time() - row.last_input_at > timedelta(minutes=timeout_min) + HEARTBEAT_INTERVAL:
         raise UnauthorizedError(
             f"The session was idle for more than {timeout_min} minutes", code="session_expired"
         )
-    return user.build_scope()
+    return Scope(row.org_id, claims.user_id, row.role, row.is_admin, frozenset(row.market_ids))
 
 
 def refresh_session(session: Session, refresh_token: str, expected_user_id: UUID) -> IssuedTokens:

@@ -4,10 +4,11 @@ import hashlib
 import secrets
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import lru_cache
 from typing import Literal
 from uuid import UUID
 
-from jose import ExpiredSignatureError, JWTError, jwt
+from jose import JWTError, jwt
 
 from caskline.core.clock import get_current_time
 from caskline.core.errors import UnauthorizedError
@@ -16,6 +17,7 @@ from caskline.core.settings import get_settings
 TokenKind = Literal["access", "refresh", "report"]
 
 ALGORITHM = "HS256"
+DECODED_TOKEN_CACHE_SIZE = 1024
 LIFETIMES: dict[TokenKind, timedelta] = {
     "access": timedelta(minutes=15),
     "refresh": timedelta(days=7),
@@ -40,21 +42,24 @@ def sign_token(kind: TokenKind, claims: TokenClaims) -> str:
     return jwt.encode(payload, get_settings().secret_key.get_secret_value(), ALGORITHM)
 
 
-def verify_token(kind: TokenKind, token: str, *, allow_expired: bool = False) -> TokenClaims:
+@lru_cache(DECODED_TOKEN_CACHE_SIZE)
+def decode_token(kind: TokenKind, token: str, secret_key: str) -> tuple[TokenClaims, int]:
+    """Check the signature and return the claims and expiry timestamp. A failure is not cached."""
     try:
-        payload = jwt.decode(
-            token,
-            get_settings().secret_key.get_secret_value(),
-            [ALGORITHM],
-            audience=kind,
-            options={"require_aud": True, "verify_exp": not allow_expired},
-        )
-    except ExpiredSignatureError:
-        code = "token_expired" if kind == "access" else "session_expired"
-        raise UnauthorizedError(f"The {kind} token has expired", code=code) from None
+        options = {"require_aud": True, "verify_exp": False}
+        payload = jwt.decode(token, secret_key, [ALGORITHM], audience=kind, options=options)
     except JWTError:
         raise UnauthorizedError(f"The {kind} token is invalid") from None
-    return TokenClaims(user_id=UUID(payload["sub"]), session_id=UUID(payload["sid"]))
+    claims = TokenClaims(user_id=UUID(payload["sub"]), session_id=UUID(payload["sid"]))
+    return claims, payload["exp"]
+
+
+def verify_token(kind: TokenKind, token: str, *, allow_expired: bool = False) -> TokenClaims:
+    claims, expiry = decode_token(kind, token, get_settings().secret_key.get_secret_value())
+    if expiry < get_current_time().timestamp() and not allow_expired:
+        code = "token_expired" if kind == "access" else "session_expired"
+        raise UnauthorizedError(f"The {kind} token has expired", code=code)
+    return claims
 
 
 def hash_token(token: str) -> str:

@@ -1,6 +1,6 @@
 """The engine, and the one transaction that each request, job or command runs in."""
 
-from collections.abc import Iterator
+from collections.abc import AsyncIterator, Iterator
 from contextlib import contextmanager
 from functools import cache
 from typing import Annotated, cast
@@ -37,6 +37,16 @@ def get_engine() -> Engine:
     )
 
 
+@cache
+def get_autocommit_engine() -> Engine:
+    return get_engine().execution_options(isolation_level="AUTOCOMMIT")
+
+
+def open_read_session() -> Session:
+    """Return a session for plain SELECTs, which saves the round trips of BEGIN and COMMIT."""
+    return Session(get_autocommit_engine())
+
+
 @contextmanager
 def begin_transaction() -> Iterator[Session]:
     """Yield a session that commits on success and rolls back on an exception."""
@@ -50,13 +60,19 @@ def get_driver_connection(session: Session) -> psycopg.Connection:
     return cast(psycopg.Connection, session.connection().connection.driver_connection)
 
 
-def provide_session() -> Iterator[Session]:
+async def hold_connection_slot() -> AsyncIterator[None]:
+    yield
+
+
+# Makes excess requests wait on the event loop; waiting for the connection pool inside worker
+# threads would exhaust the thread pool.
+CONNECTION_SLOT = Depends(hold_connection_slot, scope="function", max_concurrency=POOL_SIZE)
+
+
+def provide_session(_slot: Annotated[None, CONNECTION_SLOT]) -> Iterator[Session]:
     with begin_transaction() as session:
         yield session
 
 
-# scope="function" commits before the response is sent. max_concurrency makes excess requests wait
-# on the event loop; waiting for the pool inside worker threads would exhaust the thread pool.
-DatabaseSession = Annotated[
-    Session, Depends(provide_session, scope="function", max_concurrency=POOL_SIZE)
-]
+# scope="function" commits before the response is sent.
+DatabaseSession = Annotated[Session, Depends(provide_session, scope="function")]

@@ -116,3 +116,21 @@ def test_last_visit_sort_starts_with_never_visited(
     factory.create_account(name="Old", last_visit_at=get_current_time() - timedelta(days=9))
 
     assert list_names(rep_client, sort="last_visit") == ["Never", "Old", "Recent"]
+
+
+def test_listed_account_equals_the_account_detail(factory: Factory, rep_client: TestClient) -> None:
+    account = factory.create_account(
+        distributor_ids=[uuid4()], owner_user_id=factory.rep.id, last_visit_at=get_current_time()
+    )
+
+    [listed_account] = rep_client.get("/accounts").json()["items"]
+
+    assert listed_account == rep_client.get(f"/accounts/{account.id}").json()
+
+
+def test_second_search_uses_its_own_terms(factory: Factory, rep_client: TestClient) -> None:
+    factory.create_account(name="Corner Tap")
+    factory.create_account(name="Harbor Wines")
+    list_names(rep_client, search="corner")
+
+    assert list_names(rep_client, search="harbor") == ["Harbor Wines"]

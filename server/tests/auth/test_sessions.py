@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from caskline.auth.models import AuthSession, RefreshToken
 from caskline.auth.tokens import LIFETIMES
+from caskline.core.clock import get_current_time
 from caskline.users.models import User
 from tests.support.clients import build_bearer_header, create_client, sign_in
 from tests.support.concurrency import run_concurrently
@@ -34,6 +35,18 @@ def create_web_client(user: User) -> TestClient:
     client = create_client()
     client.post("/auth/login", json={"email": user.email, "password": PASSWORD, "client": "web"})
     return client
+
+
+def test_access_token_expires_after_it_was_accepted(
+    rep: User, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    access_token = sign_in(rep).access_token
+    assert fetch_profile(access_token).status_code == 200
+
+    expiry = get_current_time() + LIFETIMES["access"]
+    monkeypatch.setattr("caskline.auth.tokens.get_current_time", lambda: expiry)
+
+    assert fetch_profile(access_token).json()["code"] == "token_expired"
 
 
 def test_expired_access_token_is_replaced_by_a_refresh(
