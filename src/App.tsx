@@ -4,6 +4,7 @@ import { useEffect, useState, type ComponentType } from 'react';
 
 import { AppProviders } from './context/AppProviders';
 import { SessionController } from './features/auth/SessionController';
+import { preloadScreens } from './navigation/screenComponents';
 import type { AppConfig, Platform } from './platform';
 import { AppGate } from './screens/auth/AppGate';
 import { ErrorBoundary } from './screens/auth/ErrorBoundary';
@@ -27,6 +28,7 @@ export function App({ platform, config, network = defaultNetwork, signInAccessor
     return new SessionController({ platform, apiUrl, network, http });
   });
   useEffect(() => sessionController.start(), [sessionController]);
+  useEffect(preloadScreens, []);
 
   return (
     <AppProviders platform={platform} sessionController={sessionController}>

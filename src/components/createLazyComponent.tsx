@@ -4,7 +4,7 @@ import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 type RenderFallback = (onRetry: (() => void) | null) => ReactNode;
 
 /**
- * Returns a component whose code is loaded when it first mounts. It does not use `Suspense`, whose
+ * Returns a component whose code is loaded when it first mounts, or by its `preload`. It does not use `Suspense`, whose
  * low-priority retry the skeleton's animation starves on a slow device.
  */
 export function createLazyComponent<Props extends object>(
@@ -14,16 +14,18 @@ export function createLazyComponent<Props extends object>(
   // Shared by all instances, so that only the first one shows the fallback.
   let cachedComponent: ComponentType<Props> | null = null;
 
-  return function LazyComponent(props: Props) {
+  async function preload() {
+    cachedComponent ??= await loadComponent();
+    return cachedComponent;
+  }
+
+  function LazyComponent(props: Props) {
     const [Component, setComponent] = useState(() => cachedComponent);
     const [hasFailed, setHasFailed] = useState(false);
     useEffect(() => {
       if (!Component && !hasFailed) {
-        loadComponent().then(
-          component => {
-            cachedComponent = component;
-            setComponent(() => component);
-          },
+        preload().then(
+          component => setComponent(() => component),
           () => setHasFailed(true),
         );
       }
@@ -34,5 +36,6 @@ export function createLazyComponent<Props extends object>(
     ) : (
       renderFallback(hasFailed ? () => setHasFailed(false) : null)
     );
-  };
+  }
+  return Object.assign(LazyComponent, { preload });
 }

@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/drawer';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ComponentProps, type ComponentType } from 'react';
+import { useMemo, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StatusBar } from 'react-native';
 import { InertView } from '../components';
@@ -14,7 +14,8 @@ import { useBreakpoint, useTheme } from '../theme';
 import { DrawerContent } from './DrawerContent';
 import { createLinking } from './linking';
 import { RouteFrame } from './RouteFrame';
-import { ROUTE_NAMES, ROUTES } from './routes';
+import { ROUTES } from './routes';
+import { SCREENS } from './screenComponents';
 import { getTabName, SECTION_NAMES, TABS_ROUTE_NAME, type SectionName } from './sections';
 import { TabBar } from './TabBar';
 import type { AppParams } from './types';
@@ -39,9 +40,8 @@ function SectionStack({ section }: { section: SectionName }) {
       screenOptions={NO_HEADER}
       screenLayout={renderRouteFrame}
     >
-      {ROUTE_NAMES.map(name => (
-        // `RouteTable` has checked each component against the params of its own route.
-        <Stack.Screen key={name} name={name} component={ROUTES[name].component as ComponentType} />
+      {SCREENS.map(({ name, component }) => (
+        <Stack.Screen key={name} name={name} component={component} />
       ))}
     </Stack.Navigator>
   );

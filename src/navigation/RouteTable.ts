@@ -3,8 +3,12 @@ import type { Access } from './access';
 import type { SectionName } from './sections';
 import type { AppParams, ScreenProps } from './types';
 
-export interface RouteDefinition<Name extends keyof AppParams> {
-  component: ComponentType<ScreenProps<Name>>;
+/** Only the first screen is part of the start; the code of every other one loads on demand. */
+type RouteScreen<Name extends keyof AppParams> =
+  | { component: ComponentType<ScreenProps<Name>> }
+  | { loadComponent: () => Promise<ComponentType<ScreenProps<Name>>> };
+
+interface RouteSettings {
   /** Web URL pattern, such as `accounts/:accountId`. Other params are query strings. */
   path: string;
   /** The section whose stack opens the route from a URL. */
@@ -13,5 +17,5 @@ export interface RouteDefinition<Name extends keyof AppParams> {
 }
 
 export type RouteTable<Params> = {
-  [Name in keyof Params & keyof AppParams]: RouteDefinition<Name>;
+  [Name in keyof Params & keyof AppParams]: RouteScreen<Name> & RouteSettings;
 };

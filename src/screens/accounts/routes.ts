@@ -1,8 +1,5 @@
 import type { RouteTable } from '../../navigation';
-import { AccountDetailScreen } from './detail/AccountDetailScreen';
 import type { AccountTab } from './detail/AccountTabs';
-import { AccountFormScreen } from './form/AccountFormScreen';
-import { AccountsScreen } from './list/AccountsScreen';
 
 export type AccountsParams = {
   /** `accountId` is the account shown beside the list on a wide window. */
@@ -13,19 +10,19 @@ export type AccountsParams = {
 
 export const accountsRoutes: RouteTable<AccountsParams> = {
   Accounts: {
-    component: AccountsScreen,
+    loadComponent: async () => (await import('./list/AccountsScreen')).AccountsScreen,
     path: 'accounts',
     section: 'Accounts',
     access: 'everyone',
   },
   AccountDetail: {
-    component: AccountDetailScreen,
+    loadComponent: async () => (await import('./detail/AccountDetailScreen')).AccountDetailScreen,
     path: 'accounts/:accountId',
     section: 'Accounts',
     access: 'everyone',
   },
   AccountForm: {
-    component: AccountFormScreen,
+    loadComponent: async () => (await import('./form/AccountFormScreen')).AccountFormScreen,
     path: 'account-form',
     section: 'Accounts',
     access: 'everyone',

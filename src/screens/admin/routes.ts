@@ -1,5 +1,4 @@
 import type { RouteTable } from '../../navigation';
-import { createLazyScreen } from '../../navigation/createLazyScreen';
 
 export type AdminParams = {
   Admin: undefined;
@@ -13,8 +12,8 @@ export type AdminParams = {
 
 /** Most users never open Admin, so its screens load on demand, as one chunk. */
 function defineRoute(screenName: keyof typeof import('./screens'), path: string) {
-  const component = createLazyScreen<object>(async () => (await import('./screens'))[screenName]);
-  return { component, path, section: 'Admin', access: 'admins' } as const;
+  const loadComponent = async () => (await import('./screens'))[screenName];
+  return { loadComponent, path, section: 'Admin', access: 'admins' } as const;
 }
 
 export const adminRoutes: RouteTable<AdminParams> = {

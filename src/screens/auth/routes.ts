@@ -1,5 +1,4 @@
 import type { RouteTable } from '../../navigation';
-import { ChangePasswordScreen } from './ChangePasswordScreen';
 
 export type AuthParams = {
   ChangePassword: undefined;
@@ -7,7 +6,7 @@ export type AuthParams = {
 
 export const authRoutes: RouteTable<AuthParams> = {
   ChangePassword: {
-    component: ChangePasswordScreen,
+    loadComponent: async () => (await import('./ChangePasswordScreen')).ChangePasswordScreen,
     path: 'profile/password',
     section: 'Profile',
     access: 'everyone',

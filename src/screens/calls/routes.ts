@@ -1,6 +1,4 @@
 import type { RouteTable } from '../../navigation';
-import { CallsScreen } from './CallsScreen';
-import { PhoneCallScreen } from './PhoneCallScreen';
 
 export type CallsParams = {
   /** `accountId` is the account shown beside the list on a wide window. */
@@ -9,9 +7,14 @@ export type CallsParams = {
 };
 
 export const callsRoutes: RouteTable<CallsParams> = {
-  Calls: { component: CallsScreen, path: 'calls', section: 'Calls', access: 'everyone' },
+  Calls: {
+    loadComponent: async () => (await import('./CallsScreen')).CallsScreen,
+    path: 'calls',
+    section: 'Calls',
+    access: 'everyone',
+  },
   PhoneCall: {
-    component: PhoneCallScreen,
+    loadComponent: async () => (await import('./PhoneCallScreen')).PhoneCallScreen,
     path: 'calls/:callId',
     section: 'Calls',
     access: 'everyone',

@@ -1,6 +1,5 @@
 import type { DashboardView } from '../../features/dashboards/view';
 import type { RouteTable } from '../../navigation';
-import { DashboardsScreen } from './DashboardsScreen';
 
 export type DashboardsParams = {
   Dashboards: DashboardView | undefined;
@@ -8,7 +7,7 @@ export type DashboardsParams = {
 
 export const dashboardsRoutes: RouteTable<DashboardsParams> = {
   Dashboards: {
-    component: DashboardsScreen,
+    loadComponent: async () => (await import('./DashboardsScreen')).DashboardsScreen,
     path: 'dashboards',
     section: 'Dashboards',
     access: 'everyone',

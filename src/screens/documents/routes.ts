@@ -1,7 +1,4 @@
 import type { RouteTable } from '../../navigation';
-import { DocumentFormScreen } from './DocumentFormScreen';
-import { DocumentsScreen } from './DocumentsScreen';
-import { DocumentViewerScreen } from './DocumentViewerScreen';
 
 export type DocumentsParams = {
   Documents: { marketId?: string } | undefined;
@@ -11,19 +8,19 @@ export type DocumentsParams = {
 
 export const documentsRoutes: RouteTable<DocumentsParams> = {
   Documents: {
-    component: DocumentsScreen,
+    loadComponent: async () => (await import('./DocumentsScreen')).DocumentsScreen,
     path: 'documents',
     section: 'Documents',
     access: 'everyone',
   },
   DocumentViewer: {
-    component: DocumentViewerScreen,
+    loadComponent: async () => (await import('./DocumentViewerScreen')).DocumentViewerScreen,
     path: 'documents/:documentId',
     section: 'Documents',
     access: 'everyone',
   },
   DocumentForm: {
-    component: DocumentFormScreen,
+    loadComponent: async () => (await import('./DocumentFormScreen')).DocumentFormScreen,
     path: 'documents/form',
     section: 'Documents',
     access: 'admins',

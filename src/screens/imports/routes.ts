@@ -1,5 +1,4 @@
-import type { RouteTable, ScreenProps } from '../../navigation';
-import { createLazyScreen } from '../../navigation/createLazyScreen';
+import type { RouteTable } from '../../navigation';
 import type { ImportKind } from '../../services/generatedApi';
 
 export type ImportsParams = {
@@ -10,17 +9,13 @@ export type ImportsParams = {
 
 export const importsRoutes: RouteTable<ImportsParams> = {
   Imports: {
-    component: createLazyScreen<ScreenProps<'Imports'>>(
-      async () => (await import('./screens')).ImportsScreen,
-    ),
+    loadComponent: async () => (await import('./screens')).ImportsScreen,
     path: 'admin/imports',
     section: 'Admin',
     access: 'admins',
   },
   Import: {
-    component: createLazyScreen<ScreenProps<'Import'>>(
-      async () => (await import('./screens')).ImportScreen,
-    ),
+    loadComponent: async () => (await import('./screens')).ImportScreen,
     path: 'admin/imports/:importId',
     section: 'Admin',
     access: 'admins',

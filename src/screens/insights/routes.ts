@@ -1,5 +1,4 @@
 import type { RouteTable } from '../../navigation';
-import { InsightsScreen } from './InsightsScreen';
 
 export type InsightsParams = {
   Insights: undefined;
@@ -7,7 +6,7 @@ export type InsightsParams = {
 
 export const insightsRoutes: RouteTable<InsightsParams> = {
   Insights: {
-    component: InsightsScreen,
+    loadComponent: async () => (await import('./InsightsScreen')).InsightsScreen,
     path: 'insights',
     section: 'Insights',
     access: 'everyone',

@@ -1,5 +1,4 @@
 import type { RouteTable } from '../../navigation';
-import { NotificationsScreen } from './NotificationsScreen';
 
 export type NotificationsParams = {
   Notifications: undefined;
@@ -7,7 +6,7 @@ export type NotificationsParams = {
 
 export const notificationsRoutes: RouteTable<NotificationsParams> = {
   Notifications: {
-    component: NotificationsScreen,
+    loadComponent: async () => (await import('./NotificationsScreen')).NotificationsScreen,
     path: 'notifications',
     section: 'Home',
     access: 'everyone',

@@ -1,10 +1,5 @@
 import type { Interaction } from '../../features/interactions/interactions';
 import type { RouteTable } from '../../navigation';
-import { createLazyScreen } from '../../navigation/createLazyScreen';
-import { ExecutionScreen } from './ExecutionScreen';
-import { ObjectiveChecklistScreen } from './ObjectiveChecklistScreen';
-import { ObjectiveScreen } from './ObjectiveScreen';
-import { ObjectivesScreen } from './ObjectivesScreen';
 
 export type ObjectivesParams = {
   Objectives: undefined;
@@ -17,41 +12,38 @@ export type ObjectivesParams = {
 
 export const objectivesRoutes: RouteTable<ObjectivesParams> = {
   Objectives: {
-    component: ObjectivesScreen,
+    loadComponent: async () => (await import('./ObjectivesScreen')).ObjectivesScreen,
     path: 'objectives',
     section: 'Objectives',
     access: 'everyone',
   },
   Objective: {
-    component: ObjectiveScreen,
+    loadComponent: async () => (await import('./ObjectiveScreen')).ObjectiveScreen,
     path: 'objectives/:objectiveId',
     section: 'Objectives',
     access: 'everyone',
   },
   ObjectiveForm: {
-    component: createLazyScreen(
-      async () => (await import('./ObjectiveFormScreen')).ObjectiveFormScreen,
-    ),
+    loadComponent: async () => (await import('./ObjectiveFormScreen')).ObjectiveFormScreen,
     path: 'objectives/form',
     section: 'Objectives',
     access: 'managers',
   },
   ObjectiveChecklist: {
-    component: ObjectiveChecklistScreen,
+    loadComponent: async () =>
+      (await import('./ObjectiveChecklistScreen')).ObjectiveChecklistScreen,
     path: 'accounts/:accountId/objectives',
     section: 'Accounts',
     access: 'everyone',
   },
   ObjectiveExecution: {
-    component: ExecutionScreen,
+    loadComponent: async () => (await import('./ExecutionScreen')).ExecutionScreen,
     path: 'accounts/:accountId/objectives/:objectiveId',
     section: 'Accounts',
     access: 'everyone',
   },
   TeamVisits: {
-    component: createLazyScreen<object>(
-      async () => (await import('../teamVisits/TeamVisitsScreen')).TeamVisitsScreen,
-    ),
+    loadComponent: async () => (await import('../teamVisits/TeamVisitsScreen')).TeamVisitsScreen,
     path: 'team-visits',
     section: 'TeamVisits',
     access: 'managers',

@@ -1,5 +1,4 @@
 import type { RouteTable } from '../../navigation';
-import { PlanScreen } from './PlanScreen';
 
 export type PlanParams = {
   /** `date` selects a day and its week, and defaults to today. */
@@ -7,5 +6,10 @@ export type PlanParams = {
 };
 
 export const planRoutes: RouteTable<PlanParams> = {
-  Plan: { component: PlanScreen, path: 'plan', section: 'Plan', access: 'everyone' },
+  Plan: {
+    loadComponent: async () => (await import('./PlanScreen')).PlanScreen,
+    path: 'plan',
+    section: 'Plan',
+    access: 'everyone',
+  },
 };

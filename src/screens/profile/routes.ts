@@ -1,10 +1,14 @@
 import type { RouteTable } from '../../navigation';
-import { ProfileScreen } from './ProfileScreen';
 
 export type ProfileParams = {
   Profile: undefined;
 };
 
 export const profileRoutes: RouteTable<ProfileParams> = {
-  Profile: { component: ProfileScreen, path: 'profile', section: 'Profile', access: 'everyone' },
+  Profile: {
+    loadComponent: async () => (await import('./ProfileScreen')).ProfileScreen,
+    path: 'profile',
+    section: 'Profile',
+    access: 'everyone',
+  },
 };

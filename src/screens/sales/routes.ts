@@ -1,5 +1,4 @@
 import type { RouteTable } from '../../navigation';
-import { AccountSalesScreen } from './AccountSalesScreen';
 
 export type SalesParams = {
   AccountSales: { accountId: string };
@@ -7,7 +6,7 @@ export type SalesParams = {
 
 export const salesRoutes: RouteTable<SalesParams> = {
   AccountSales: {
-    component: AccountSalesScreen,
+    loadComponent: async () => (await import('./AccountSalesScreen')).AccountSalesScreen,
     path: 'accounts/:accountId/sales',
     section: 'Accounts',
     access: 'everyone',

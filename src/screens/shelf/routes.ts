@@ -1,6 +1,4 @@
 import type { RouteTable } from '../../navigation';
-import { ShelfResultScreen } from './result/ShelfResultScreen';
-import { VisitShelfScreen } from './VisitShelfScreen';
 
 export type ShelfParams = {
   VisitShelf: { visitId: string };
@@ -9,13 +7,13 @@ export type ShelfParams = {
 
 export const shelfRoutes: RouteTable<ShelfParams> = {
   VisitShelf: {
-    component: VisitShelfScreen,
+    loadComponent: async () => (await import('./VisitShelfScreen')).VisitShelfScreen,
     path: 'visits/:visitId/shelf',
     section: 'Accounts',
     access: 'everyone',
   },
   ShelfResult: {
-    component: ShelfResultScreen,
+    loadComponent: async () => (await import('./result/ShelfResultScreen')).ShelfResultScreen,
     path: 'shelf-photos/:photoId',
     section: 'Accounts',
     access: 'everyone',

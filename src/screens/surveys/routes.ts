@@ -1,8 +1,5 @@
 import type { Interaction } from '../../features/interactions/interactions';
 import type { RouteTable } from '../../navigation';
-import { createLazyScreen } from '../../navigation/createLazyScreen';
-import { SurveyRunnerScreen } from './runner/SurveyRunnerScreen';
-import { SurveyChecklistScreen } from './SurveyChecklistScreen';
 
 export type SurveysParams = {
   SurveyChecklist: Interaction;
@@ -14,37 +11,31 @@ export type SurveysParams = {
 
 export const surveysRoutes: RouteTable<SurveysParams> = {
   SurveyChecklist: {
-    component: SurveyChecklistScreen,
+    loadComponent: async () => (await import('./SurveyChecklistScreen')).SurveyChecklistScreen,
     path: 'accounts/:accountId/surveys',
     section: 'Accounts',
     access: 'everyone',
   },
   SurveyRunner: {
-    component: SurveyRunnerScreen,
+    loadComponent: async () => (await import('./runner/SurveyRunnerScreen')).SurveyRunnerScreen,
     path: 'accounts/:accountId/surveys/:surveyId',
     section: 'Accounts',
     access: 'everyone',
   },
   SurveyReports: {
-    component: createLazyScreen(
-      async () => (await import('./report/SurveyReportScreen')).SurveyReportScreen,
-    ),
+    loadComponent: async () => (await import('./report/SurveyReportScreen')).SurveyReportScreen,
     path: 'survey-reports',
     section: 'SurveyReports',
     access: 'everyone',
   },
   Surveys: {
-    component: createLazyScreen<object>(
-      async () => (await import('./builder/SurveysScreen')).SurveysScreen,
-    ),
+    loadComponent: async () => (await import('./builder/SurveysScreen')).SurveysScreen,
     path: 'admin/surveys',
     section: 'Admin',
     access: 'admins',
   },
   SurveyBuilder: {
-    component: createLazyScreen(
-      async () => (await import('./builder/SurveyBuilderScreen')).SurveyBuilderScreen,
-    ),
+    loadComponent: async () => (await import('./builder/SurveyBuilderScreen')).SurveyBuilderScreen,
     path: 'admin/surveys/builder',
     section: 'Admin',
     access: 'admins',

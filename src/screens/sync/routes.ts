@@ -1,5 +1,4 @@
 import type { RouteTable } from '../../navigation';
-import { PendingChangesScreen } from './PendingChangesScreen';
 
 export type SyncParams = {
   PendingChanges: undefined;
@@ -7,7 +6,7 @@ export type SyncParams = {
 
 export const syncRoutes: RouteTable<SyncParams> = {
   PendingChanges: {
-    component: PendingChangesScreen,
+    loadComponent: async () => (await import('./PendingChangesScreen')).PendingChangesScreen,
     path: 'pending-changes',
     section: 'Home',
     access: 'everyone',

@@ -1,5 +1,4 @@
 import type { RouteTable } from '../../navigation';
-import { VisitScreen } from './VisitScreen';
 
 export type VisitsParams = {
   Visit: { visitId: string };
@@ -7,7 +6,7 @@ export type VisitsParams = {
 
 export const visitsRoutes: RouteTable<VisitsParams> = {
   Visit: {
-    component: VisitScreen,
+    loadComponent: async () => (await import('./VisitScreen')).VisitScreen,
     path: 'visits/:visitId',
     section: 'Accounts',
     access: 'everyone',
