@@ -29,7 +29,7 @@ test('importing', async ({ page, capture }) => {
   await previewImport(page, org.markets[0].name);
   await capture('import-preview');
   await finishImport(page);
-  await getButton(page, 'Done').click();
+  await getButton(page, 'Back').click();
 
   await uploadImportFile(page, 'sales', SALES_FILE);
   await previewImport(page, org.markets[0].name);

@@ -1650,6 +1650,20 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["users"],
       }),
+      assignAccounts: build.mutation<
+        AssignAccountsApiResponse,
+        AssignAccountsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/markets/${queryArg.marketId}/account-assignments`,
+          method: "POST",
+          body: queryArg.accountTransfer,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["users"],
+      }),
       listVisits: build.query<ListVisitsApiResponse, ListVisitsApiArg>({
         query: (queryArg) => ({
           url: `/visits`,
@@ -2603,6 +2617,12 @@ export type TransferAccountsApiArg = {
   "Idempotency-Key"?: string | null;
   accountTransfer: AccountTransfer;
 };
+export type AssignAccountsApiResponse = unknown;
+export type AssignAccountsApiArg = {
+  marketId: string;
+  "Idempotency-Key"?: string | null;
+  accountTransfer: AccountTransfer;
+};
 export type ListVisitsApiResponse =
   /** status 200 Successful Response */ PageVisitRead;
 export type ListVisitsApiArg = {
@@ -3476,6 +3496,8 @@ export type FileProfile = {
 };
 export type ImportDefaults = {
   marketId: string | null;
+  /** An account with a known position gets the active market with the nearest center, and marketId applies to the others. */
+  usesNearestMarket?: boolean;
   distributorId: string | null;
   supplierId: string | null;
   channel: Channel;
@@ -4498,6 +4520,7 @@ export const {
   useUpdateUserMutation,
   useResendInvitationMutation,
   useTransferAccountsMutation,
+  useAssignAccountsMutation,
   useListVisitsQuery,
   useCreateVisitMutation,
   useGetVisitQuery,

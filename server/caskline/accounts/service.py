@@ -77,6 +77,17 @@ def transfer_ownership(session: Session, from_user_id: UUID, to_user_id: UUID) -
     )
 
 
+def assign_unowned_accounts(session: Session, market_id: UUID, user_id: UUID) -> int:
+    """Make `user_id` the owner of the market's active accounts without one. Return their count."""
+    account_ids = session.scalars(
+        update(Account)
+        .where(Account.market_id == market_id, Account.owner_user_id.is_(None), ~Account.archived)
+        .values(owner_user_id=user_id)
+        .returning(Account.id)
+    )
+    return len(account_ids.all())
+
+
 def require_account_capacity(session: Session, org_id: UUID, additional_count: int) -> None:
     """Holds a lock until the transaction ends, so that concurrent writers cannot both pass."""
     if additional_count == 0:

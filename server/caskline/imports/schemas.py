@@ -31,6 +31,11 @@ class ImportDefaults(RequestSchema):
     """The values of new records where the file has none. They never change an existing record."""
 
     market_id: UUID | None
+    uses_nearest_market: bool = Field(
+        default=False,
+        description="An account with a known position gets the active market with the nearest "
+        "center, and marketId applies to the others.",
+    )
     distributor_id: UUID | None
     supplier_id: UUID | None
     channel: Channel

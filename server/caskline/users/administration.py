@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from caskline.accounts.service import transfer_ownership
+from caskline.accounts.service import assign_unowned_accounts, transfer_ownership
 from caskline.auth.service import send_invitation
 from caskline.auth.suspension import reactivate_user, suspend_user
 from caskline.core.errors import ConflictError
@@ -12,7 +12,7 @@ from caskline.core.events import EventType, publish_event
 from caskline.core.scope import Scope
 from caskline.notifications.models import NotificationType, SubjectType
 from caskline.notifications.service import NotificationContent, notify_users
-from caskline.orgs.service import require_markets
+from caskline.orgs.service import get_market, require_markets
 from caskline.users.models import User, UserStatus
 from caskline.users.schemas import UserInvitation, UserUpdate
 from caskline.users.service import (
@@ -62,23 +62,38 @@ def update_user(session: Session, scope: Scope, user_id: UUID, body: UserUpdate)
 def transfer_accounts(session: Session, scope: Scope, from_user_id: UUID, to_user_id: UUID) -> None:
     """Move every account of one user to another. A rep also gets the markets of those accounts."""
     previous_owner = get_user(session, scope, from_user_id)
-    new_owner = get_user(session, scope, to_user_id, for_update=True)
-    if new_owner.status is UserStatus.SUSPENDED:
+    new_owner = lock_new_owner(session, scope, to_user_id)
+    if market_ids := transfer_ownership(session, from_user_id, to_user_id):
+        grant_markets(session, new_owner, market_ids)
+        notify_users(session, scope.org_id, [to_user_id], describe_transfer(previous_owner))
+
+
+def assign_accounts(session: Session, scope: Scope, market_id: UUID, to_user_id: UUID) -> None:
+    """Give a user the market's accounts that have no owner. A rep also gets the market."""
+    market = get_market(session, scope, market_id)
+    new_owner = lock_new_owner(session, scope, to_user_id)
+    if assign_unowned_accounts(session, market_id, to_user_id):
+        grant_markets(session, new_owner, {market_id})
+        notify_users(session, scope.org_id, [to_user_id], describe_assignment(market.name))
+
+
+def lock_new_owner(session: Session, scope: Scope, user_id: UUID) -> User:
+    user = get_user(session, scope, user_id, for_update=True)
+    if user.status is UserStatus.SUSPENDED:
         raise ConflictError(
-            f"User {to_user_id} is suspended",
+            f"User {user_id} is suspended",
             code="owner_suspended",
             fields={"toUserId": "owner_suspended"},
         )
-    market_ids = transfer_ownership(session, from_user_id, to_user_id)
-    owner_scope = new_owner.build_scope()
-    hidden_ids = [
-        market_id for market_id in market_ids if not owner_scope.can_see_market(market_id)
-    ]
+    return user
+
+
+def grant_markets(session: Session, user: User, market_ids: set[UUID]) -> None:
+    user_scope = user.build_scope()
+    hidden_ids = [market_id for market_id in market_ids if not user_scope.can_see_market(market_id)]
     if hidden_ids:
-        new_owner.market_ids = [*new_owner.market_ids, *sorted(hidden_ids)]
-        publish_event(session, EventType.ACCESS_CHANGED, scope.org_id, user_id=to_user_id)
-    if market_ids:
-        notify_users(session, scope.org_id, [to_user_id], describe_transfer(previous_owner))
+        user.market_ids = [*user.market_ids, *sorted(hidden_ids)]
+        publish_event(session, EventType.ACCESS_CHANGED, user.org_id, user_id=user.id)
 
 
 def describe_transfer(previous_owner: User) -> NotificationContent:
@@ -88,5 +103,16 @@ def describe_transfer(previous_owner: User) -> NotificationContent:
         params={"userName": previous_owner.name},
         title="You have new accounts",
         body=f"The accounts of {previous_owner.name} are now yours.",
+        subject_type=SubjectType.ACCOUNT,
+    )
+
+
+def describe_assignment(market_name: str) -> NotificationContent:
+    return NotificationContent(
+        type=NotificationType.SYSTEM,
+        code="accounts_assigned",
+        params={"marketName": market_name},
+        title="You have new accounts",
+        body=f"The accounts in {market_name} that had no rep are now yours.",
         subject_type=SubjectType.ACCOUNT,
     )

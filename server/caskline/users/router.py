@@ -78,3 +78,16 @@ def transfer_accounts(
     idempotency.apply_once(
         lambda: administration.transfer_accounts(session, scope, user_id, body.to_user_id)
     )
+
+
+@router.post("/markets/{market_id}/account-assignments", status_code=204)
+def assign_accounts(
+    market_id: UUID,
+    body: AccountTransfer,
+    session: DatabaseSession,
+    scope: AdminScope,
+    idempotency: Idempotency,
+) -> None:
+    idempotency.apply_once(
+        lambda: administration.assign_accounts(session, scope, market_id, body.to_user_id)
+    )

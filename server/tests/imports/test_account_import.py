@@ -4,6 +4,7 @@ from sqlalchemy.orm import Session
 
 from caskline.accounts import service as account_service
 from caskline.accounts.models import Account, Channel, Contact, LocationPrecision, Tier
+from caskline.orgs.models import Market
 from tests.imports.support import Importer, list_issues
 from tests.support.factory import Factory
 
@@ -130,3 +131,26 @@ def test_a_file_past_the_account_limit_is_refused(
     job = importer.preview("accounts", "Name\nAnchor\nBeacon")
 
     assert (job["status"], job["problem"]["code"]) == ("failed", "account_limit_reached")
+
+
+@pytest.mark.parametrize(
+    ("row", "expected_market_name"),
+    [
+        ("Anchor,41.25,-95.99,", "Omaha"),
+        ("Anchor,,,", "Des Moines"),
+        ("Anchor,41.25,-95.99,Des Moines", "Des Moines"),
+        ("Anchor,40.81,-96.70,", "Omaha"),
+    ],
+    ids=["nearest", "no position", "named in the file", "nearest is inactive"],
+)
+def test_a_new_account_can_take_the_nearest_market(
+    importer: Importer, factory: Factory, session: Session, row: str, expected_market_name: str
+) -> None:
+    factory.market.name = "Des Moines"
+    factory.create_market(name="Omaha", center_lat=41.26, center_lng=-95.93)
+    factory.create_market(name="Lincoln", center_lat=40.81, center_lng=-96.70, active=False)
+    defaults = {"marketId": str(factory.market.id), "usesNearestMarket": True}
+
+    importer.run("accounts", f"Name,Latitude,Longitude,Market\n{row}", defaults=defaults)
+
+    assert session.scalar(select(Market.name).join(Account)) == expected_market_name

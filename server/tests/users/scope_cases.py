@@ -26,3 +26,8 @@ def transfer_accounts(factory: Factory) -> ScopeRequest:
     factory.create_account(owner_user_id=factory.rep.id)
     new_owner = factory.create_user()
     return ScopeRequest(path={"user_id": factory.rep.id}, json={"toUserId": new_owner.id})
+
+
+def assign_accounts(factory: Factory) -> ScopeRequest:
+    factory.create_account()
+    return ScopeRequest(path={"market_id": factory.market.id}, json={"toUserId": factory.rep.id})

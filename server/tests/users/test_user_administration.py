@@ -1,5 +1,6 @@
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from uuid import UUID
 
 import pytest
 from fastapi.testclient import TestClient
@@ -170,3 +171,45 @@ def test_transfer_notifies_the_new_owner(
 
     [notification] = create_client(new_owner).get("/notifications").json()["items"]
     assert notification["params"] == {"userName": rep.name}
+
+
+def assign_accounts(client: TestClient, market_id: UUID, user: User) -> None:
+    body = {"toUserId": str(user.id)}
+    client.post(f"/markets/{market_id}/account-assignments", json=body).raise_for_status()
+
+
+def test_assignment_takes_only_the_active_unowned_accounts_of_the_market(
+    factory: Factory, session: Session, admin_client: TestClient, rep: User
+) -> None:
+    new_owner = factory.create_user()
+    accounts = [
+        factory.create_account(),
+        factory.create_account(owner_user_id=rep.id),
+        factory.create_account(archived=True),
+        factory.create_account(market_id=factory.create_market().id),
+    ]
+
+    assign_accounts(admin_client, factory.market.id, new_owner)
+
+    session.expire_all()
+    assert [account.owner_user_id for account in accounts] == [new_owner.id, rep.id, None, None]
+
+
+def test_assignment_gives_a_rep_the_market(factory: Factory, admin_client: TestClient) -> None:
+    new_owner = factory.create_user(market_ids=[])
+    account = factory.create_account()
+
+    assign_accounts(admin_client, factory.market.id, new_owner)
+
+    assert create_client(new_owner).get(f"/accounts/{account.id}").status_code == 200
+
+
+def test_assignment_notifies_the_new_owner(
+    factory: Factory, admin_client: TestClient, rep: User
+) -> None:
+    factory.create_account()
+
+    assign_accounts(admin_client, factory.market.id, rep)
+
+    [notification] = create_client(rep).get("/notifications").json()["items"]
+    assert notification["params"] == {"marketName": factory.market.name}

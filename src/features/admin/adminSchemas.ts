@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 import type { Currency } from '../../services/generatedApi';
+import { CATEGORIES } from '../catalog/categories';
 import { compareVersions } from '../update/versions';
 
 export const ROLES = ['field', 'inside', 'executive'] as const;
-export const CATEGORIES = ['spirits', 'wine', 'beer', 'rtd', 'non_alc'] as const;
 export const CURRENCIES = [
   'USD',
   'EUR',
@@ -82,7 +82,9 @@ export const marketSchema = z.object({
   centerLng: buildCoordinate(180, 'admin.validation.longitude'),
 });
 
-export const companySchema = z.object({ name, isCompetitor: z.boolean() });
+export const distributorSchema = z.object({ name });
+
+export const supplierSchema = z.object({ name, isCompetitor: z.boolean() });
 
 export const productSchema = z.object({
   name: buildText(200),

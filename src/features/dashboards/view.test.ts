@@ -1,5 +1,11 @@
 import { dateRangeSchema } from './dateRangeSchema';
-import { buildReportQuery, parseView, resolveDates, resolveDimension } from './view';
+import {
+  buildReportQuery,
+  buildSalesView,
+  parseView,
+  resolveDates,
+  resolveDimension,
+} from './view';
 
 const MARKET_ID = '00000000-0000-4000-8000-000000000003';
 const SUNDAY = '2024-03-31';
@@ -24,6 +30,18 @@ test('parseView drops invalid and unknown fields and keeps the rest', () => {
   const params = { report: 'payroll', marketId: MARKET_ID, tier: 'Z', screen: 'Home' };
 
   expect(parseView(params)).toEqual({ marketId: MARKET_ID });
+});
+
+test('recent sales open in the default range', () => {
+  expect(buildSalesView('2023-04-01', SUNDAY)).toEqual({ report: 'sales' });
+});
+
+test('older sales open in the 12 months that end with them', () => {
+  expect(buildSalesView('2022-10-31', SUNDAY)).toMatchObject({
+    range: 'custom',
+    startDate: '2021-11-01',
+    endDate: '2022-10-31',
+  });
 });
 
 test('the Team report starts with reps', () => {

@@ -1,6 +1,10 @@
 import moment from 'moment';
 import { z } from 'zod';
 import type { GetOverviewReportApiArg } from '../../services/generatedApi';
+import { toPlainDate } from '../../utils/plainDates';
+import { CHANNELS, TIERS } from '../accounts/types';
+import { CATEGORIES } from '../catalog/categories';
+import { SHELF_SECTIONS } from '../shelf/types';
 
 export const REPORT_NAMES = ['overview', 'sales', 'shelf', 'execution', 'team'] as const;
 export const DIMENSIONS = ['market', 'distributor', 'rep', 'account'] as const;
@@ -14,10 +18,6 @@ export const RANGE_NAMES = [
   'last12Months',
   'custom',
 ] as const;
-export const CHANNELS = ['on_premise', 'off_premise'] as const;
-export const TIERS = ['A', 'B', 'C'] as const;
-export const CATEGORIES = ['spirits', 'wine', 'beer', 'rtd', 'non_alc'] as const;
-export const SECTIONS = ['spirits', 'wine', 'beer', 'cooler', 'display', 'back_bar'] as const;
 export const CASE_UNITS = ['nine_litre', 'beer_equivalent'] as const;
 
 /** The filter value that selects accounts without a distributor or without an owner. */
@@ -39,7 +39,7 @@ const filtersSchema = z.object({
   tier: optional(z.enum(TIERS)),
   category: optional(z.enum(CATEGORIES)),
   brand: optional(z.string().min(1)),
-  section: optional(z.enum(SECTIONS)),
+  section: optional(z.enum(SHELF_SECTIONS)),
   caseUnit: optional(z.enum(CASE_UNITS)),
   range: optional(z.enum(RANGE_NAMES)),
   startDate: optional(z.iso.date()),
@@ -91,7 +91,7 @@ function getRangeBounds(range: Exclude<RangeName, 'custom'>, today: string) {
 }
 
 export function getToday(): string {
-  return moment().format(DATE_FORMAT);
+  return toPlainDate(Date.now());
 }
 
 /** Returns the inclusive dates of the range in `filters`, counted back from `today`. */
@@ -102,6 +102,17 @@ export function resolveDates(filters: DashboardFilters, today: string) {
   }
   const [start, end] = getRangeBounds(range === 'custom' ? 'last12Months' : range, today);
   return { startDate: start.format(DATE_FORMAT), endDate: end.format(DATE_FORMAT) };
+}
+
+/** Returns the filters for the 12 months that end on `endDate`. */
+export function buildYearEndingOn(endDate: string): DashboardFilters {
+  return { range: 'custom', ...resolveDates({ range: 'last12Months' }, endDate) };
+}
+
+/** Returns the Sales report for a range that includes `saleDate`: the default, if it does. */
+export function buildSalesView(saleDate: string | null, today: string): DashboardView {
+  const isBeforeDefaultRange = saleDate !== null && saleDate < resolveDates({}, today).startDate;
+  return { report: 'sales', ...(isBeforeDefaultRange && buildYearEndingOn(saleDate)) };
 }
 
 /** Returns the chosen grouping, or else the level below the deepest drill-down filter. */

@@ -34,14 +34,6 @@ export const dashboards = {
     allSections: 'All sections',
     remove: 'Remove filter {{name}}',
   },
-  sections: {
-    spirits: 'Spirits',
-    wine: 'Wine',
-    beer: 'Beer',
-    cooler: 'Cooler',
-    display: 'Display',
-    back_bar: 'Back bar',
-  },
   dates: {
     title: 'Dates',
     start: 'From',

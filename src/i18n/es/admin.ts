@@ -40,7 +40,7 @@ export const admin: typeof english = {
     data: 'Datos',
     users: 'Invitaciones, roles y acceso',
     markets: 'Territorios y sus zonas horarias',
-    settings: 'Sesiones, intervalos de visita y versiones',
+    settings: 'Moneda, sesiones e intervalos de visita',
     objectives: 'Lo que el equipo ejecuta en las cuentas',
     surveysTitle: 'Encuestas',
     surveys: 'Preguntas para visitas y llamadas',
@@ -83,9 +83,12 @@ export const admin: typeof english = {
     reactivated: 'Se reactivó a {{name}}',
     reassign: 'Reasignar cuentas',
     reassignTitle: 'Reasignar las cuentas de {{name}}',
+  },
+  owners: {
+    assign: 'Asignar cuentas',
     newOwner: 'Nuevo responsable',
     gainsMarkets: '{{name}} también obtiene acceso a los mercados de estas cuentas.',
-    reassigned: 'Cuentas reasignadas',
+    assigned: 'Cuentas asignadas',
   },
   markets: {
     title: 'Mercados',
@@ -99,6 +102,10 @@ export const admin: typeof english = {
     cityHint: 'Elige una ciudad para completar los campos siguientes.',
     noCity: 'No se encontró la ciudad. Completa tú los campos siguientes.',
     timeZone: 'Zona horaria',
+    cityTime: 'Hora de {{city}}',
+    unownedCount: '{{count, number}} sin responsable',
+    assignHint: 'Asigna a una persona las cuentas sin responsable.',
+    assignTitle: 'Asignar las cuentas sin responsable de {{name}}',
     centerLat: 'Latitud',
     centerLng: 'Longitud',
     centerHint: 'El mapa se abre aquí cuando no se conoce la posición del representante.',
@@ -130,8 +137,7 @@ export const admin: typeof english = {
     search: 'Buscar nombre, marca o código',
     saved: 'Producto guardado',
     emptyTitle: 'Agrega tu primer producto',
-    emptyMessage:
-      'Agrega productos uno por uno o importa una lista de precios desde Administración.',
+    emptyMessage: 'Agrega productos uno por uno o importa una lista de precios.',
     brand: 'Marca',
     supplier: 'Proveedor',
     category: 'Categoría',
@@ -139,7 +145,6 @@ export const admin: typeof english = {
     unitsPerCase: 'Unidades por caja',
     itemCode: 'Código de artículo',
     itemCodeHint: 'Opcional. Los archivos de ventas se vinculan con este código.',
-    noSuppliers: 'Primero agrega un proveedor en Administración.',
     pack: '{{units}} × {{size}} ml',
     allSuppliers: 'Todos los proveedores',
     allCategories: 'Todas las categorías',
@@ -221,6 +226,10 @@ export const admin: typeof english = {
     version_order: 'La última versión no puede ser menor que la mínima.',
   },
   notifications: {
+    accounts_assigned: {
+      title: 'Tienes cuentas nuevas',
+      body: 'Las cuentas de {{marketName}} que no tenían responsable ahora son tuyas.',
+    },
     accounts_reassigned: {
       title: 'Tienes cuentas nuevas',
       body: 'Las cuentas de {{userName}} ahora son tuyas.',

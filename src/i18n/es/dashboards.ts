@@ -41,14 +41,6 @@ export const dashboards: typeof english = {
     allSections: 'Todas las secciones',
     remove: 'Quitar el filtro {{name}}',
   },
-  sections: {
-    spirits: 'Destilados',
-    wine: 'Vino',
-    beer: 'Cerveza',
-    cooler: 'Refrigerador',
-    display: 'Exhibidor',
-    back_bar: 'Contrabarra',
-  },
   dates: {
     title: 'Fechas',
     start: 'Desde',

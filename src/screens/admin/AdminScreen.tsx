@@ -28,6 +28,8 @@ function OrgSummary() {
   const users = useRecords('users');
   const markets = useRecords('markets');
   const accounts = useRecords('accounts');
+  const activeAccounts = accounts.filter(account => !account.archived);
+  const unownedCount = activeAccounts.filter(account => !account.ownerUserId).length;
   const invitedCount = users.filter(user => user.status === 'invited').length;
   return (
     <View className="flex-row flex-wrap gap-3">
@@ -42,8 +44,15 @@ function OrgSummary() {
         icon="store-outline"
         tone="gold"
         label={t('admin.accounts')}
-        value={formatNumber(accounts.filter(account => !account.archived).length)}
-        details={[{ label: t('admin.hub.inMarkets', { count: countActive(markets) }) }]}
+        value={formatNumber(activeAccounts.length)}
+        details={[
+          {
+            label:
+              unownedCount > 0
+                ? t('admin.markets.unownedCount', { count: unownedCount })
+                : t('admin.hub.inMarkets', { count: countActive(markets) }),
+          },
+        ]}
         onPress={() => navigate('AdminMarkets')}
       />
     </View>

@@ -2,9 +2,22 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { createErrorReply } from '../../../dev/standIns/api/messages';
 import { pressButton } from '../../../testing/pressButton';
-import { buildProduct, buildSupplier, buildUser } from '../../../testing/records';
+import {
+  buildAccount,
+  buildMarket,
+  buildProduct,
+  buildSupplier,
+  buildUser,
+  MARKET_ID,
+} from '../../../testing/records';
 import { renderScreen } from '../../../testing/renderScreen';
-import { DistributorsScreen, ProductsScreen, SettingsScreen, UsersScreen } from './screens';
+import {
+  DistributorsScreen,
+  MarketsScreen,
+  ProductsScreen,
+  SettingsScreen,
+  UsersScreen,
+} from './screens';
 
 const user = { isAdmin: true };
 
@@ -53,7 +66,10 @@ test('a save without a connection is reported and not queued', async () => {
 });
 
 test('a rep cannot be invited without a market', async () => {
-  await renderScreen(<UsersScreen />, { user });
+  await renderScreen(<UsersScreen />, {
+    user,
+    records: { markets: [buildMarket({ id: 'second' })] },
+  });
 
   await pressButton('Invite user');
   await enterText('Name', 'Marta Ortiz');
@@ -61,6 +77,17 @@ test('a rep cannot be invited without a market', async () => {
   await pressButton('Send invitation');
 
   expect(await screen.findByText(/Choose at least one market/)).toBeOnTheScreen();
+});
+
+test("an invitation starts with the org's only market", async () => {
+  const { api } = await renderScreen(<UsersScreen />, { user });
+
+  await pressButton('Invite user');
+  await enterText('Name', 'Marta Ortiz');
+  await enterText('E-mail', 'marta@example.com');
+  await pressButton('Send invitation');
+
+  expect(api.getRequests('POST /users')[0].body.marketIds).toEqual([MARKET_ID]);
 });
 
 test('editing a user sends only the changed fields', async () => {
@@ -93,6 +120,39 @@ test('a bulk brand edit applies to every product that matches the search', async
     brand: 'Solano',
     productIds: [products[0].id, products[1].id],
   });
+});
+
+test("a market's accounts without a rep are assigned to the chosen user", async () => {
+  const rep = buildUser({ name: 'Marco Ruiz', email: 'marco@example.com' });
+  const records = { users: [rep], accounts: [buildAccount({ ownerUserId: null })] };
+  const { api } = await renderScreen(<MarketsScreen />, { user, records });
+
+  await pressButton(/^Actions for/);
+  await pressButton(/^Assign accounts/);
+  await pressButton('New owner');
+  await userEvent.press(screen.getByRole('radio', { name: /^Marco Ruiz/ }));
+  await pressButton('Assign accounts');
+
+  const [request] = api.getRequests(`POST /markets/${MARKET_ID}/account-assignments`);
+  expect(request.body).toEqual({ toUserId: rep.id });
+});
+
+test('a supplier added from the product form becomes its supplier', async () => {
+  const supplier = buildSupplier({ name: 'Anvil Distilling' });
+  const { api } = await renderScreen(<ProductsScreen />, { user });
+  api.on('POST /suppliers', () => {
+    api.feed.putRecords({ suppliers: [supplier] });
+    return { status: 201, body: supplier };
+  });
+
+  await pressButton('Add product');
+  await pressButton('Add supplier');
+  await enterText('Name', supplier.name);
+  await pressButton('Save');
+
+  expect(
+    await screen.findByRole('button', { name: `Supplier, ${supplier.name}` }),
+  ).toBeOnTheScreen();
 });
 
 test('a new currency is saved to the org', async () => {

@@ -2,8 +2,8 @@ import { useToast } from '../../components';
 import { useErrorMessage, useSyncRefresh } from '../../hooks';
 
 /** The result of an RTK Query mutation trigger. */
-export interface PendingRequest {
-  unwrap(): Promise<unknown>;
+export interface PendingRequest<Result = unknown> {
+  unwrap(): Promise<Result>;
 }
 
 /** Returns a function that awaits a row's action, pulls its result and reports it in a toast. */

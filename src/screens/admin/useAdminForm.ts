@@ -7,30 +7,34 @@ import { useErrorMessage, useSyncRefresh } from '../../hooks';
 import { toApiError } from '../../services/apiError';
 import type { PendingRequest } from './useAdminAction';
 
-interface AdminFormOptions<Input, Output> {
+/** The options that make `setValue` behave like input from the user. */
+export const USER_EDIT = { shouldDirty: true, shouldValidate: true };
+
+interface AdminFormOptions<Input, Output, Result> {
   schema: z.ZodType<Output, Input>;
   defaultValues: DefaultValues<Input>;
-  save(values: Output): PendingRequest;
+  save(values: Output): PendingRequest<Result>;
   successMessage: string;
-  onSaved(): void;
+  onSaved(result: Result): void;
 }
 
 /** An online-only form. A refusal appears beside the field that the server names, or above all. */
-export function useAdminForm<Input extends FieldValues, Output extends FieldValues>({
+export function useAdminForm<Input extends FieldValues, Output extends FieldValues, Result>({
   schema,
   defaultValues,
   save,
   successMessage,
   onSaved,
-}: AdminFormOptions<Input, Output>) {
+}: AdminFormOptions<Input, Output, Result>) {
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const pullChanges = useSyncRefresh();
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
 
   const submit = form.handleSubmit(async values => {
+    let result: Result;
     try {
-      await save(values).unwrap();
+      result = await save(values).unwrap();
     } catch (error) {
       const fieldName = Object.keys(toApiError(error).fields ?? {}).find(name => name in values);
       form.setError((fieldName as Path<Input> | undefined) ?? 'root', {
@@ -40,7 +44,7 @@ export function useAdminForm<Input extends FieldValues, Output extends FieldValu
     }
     await pullChanges();
     showToast({ message: successMessage });
-    onSaved();
+    onSaved(result);
   });
 
   const { isDirty, isSubmitting, errors } = form.formState;

@@ -10,7 +10,6 @@ import {
   type ExportKind,
   type ExportPeriod,
 } from '../../features/imports/exportParams';
-import { useFormatters } from '../../i18n';
 import { ExportSheet } from './ExportSheet';
 
 interface AccountExportChipProps {
@@ -22,7 +21,6 @@ interface AccountExportChipProps {
 
 export function AccountExportChip({ search, filters, accountCount }: AccountExportChipProps) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
   const [kind, setKind] = useState<ExportKind>('accounts');
   const [period, setPeriod] = useState<ExportPeriod>('90');
@@ -34,10 +32,7 @@ export function AccountExportChip({ search, filters, accountCount }: AccountExpo
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={t('common.actions.export')}
-        subtitle={t('imports.export.scope', {
-          count: accountCount,
-          formattedCount: formatNumber(accountCount),
-        })}
+        subtitle={t('imports.export.scope', { count: accountCount })}
         url={`/exports/${kind}`}
         params={buildExportParams(kind, period, search, filters)}
         fileStem={t(`imports.export.kinds.${kind}`).toLowerCase()}

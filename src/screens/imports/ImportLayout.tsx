@@ -5,7 +5,6 @@ import { Hero, IconButton, ProgressBar, Screen } from '../../components';
 import { isUnstarted } from '../../features/imports/importJobs';
 import { useAppNavigation } from '../../navigation';
 import type { ImportJobRead } from '../../services/generatedApi';
-import { useCountText } from './useCountText';
 import { useDiscardImport } from './useDiscardImport';
 
 const STEPS = ['columns', 'values', 'preview'] as const;
@@ -21,7 +20,6 @@ interface ImportLayoutProps {
 /** The header and action bar around every state of one import. */
 export function ImportLayout({ job, step, footer, children }: ImportLayoutProps) {
   const { t } = useTranslation();
-  const getCountText = useCountText();
   const navigation = useAppNavigation();
   const discardImport = useDiscardImport();
   const stepNumber = step ? STEPS.indexOf(step) + 1 : 0;
@@ -32,7 +30,7 @@ export function ImportLayout({ job, step, footer, children }: ImportLayoutProps)
       stepCount: STEPS.length,
       name: t(`imports.steps.${step}`),
     });
-  const rowCountLabel = job.profile && getCountText('rows', job.profile.rowCount);
+  const rowCountLabel = job.profile && t('imports.counts.rows', { count: job.profile.rowCount });
 
   return (
     <Screen

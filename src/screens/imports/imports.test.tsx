@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createErrorReply } from '../../../dev/standIns/api/messages';
 import { buildImportJob, buildImportSettings, FILE_PROFILE } from '../../../testing/imports';
+import { pressAndroidBack, testOnAndroid } from '../../../testing/pressAndroidBack';
 import { pressButton } from '../../../testing/pressButton';
 import { renderScreen } from '../../../testing/renderScreen';
 import { DownloadError } from '../../platform';
@@ -57,6 +58,15 @@ test('a changed column is sent with the preview', async () => {
   await waitFor(() =>
     expect(api.getRequests(PREVIEW_ROUTE)[0].body.columnFields).toEqual(['name', 'address']),
   );
+});
+
+testOnAndroid("Android's back action returns to the previous step", async () => {
+  await renderWizard();
+  await pressButton('Next');
+
+  await pressAndroidBack();
+
+  expect(screen.getByText(/^Step 1 of 3/)).toBeOnTheScreen();
 });
 
 test('a missing market is marked and nothing is sent', async () => {

@@ -2,8 +2,8 @@ import { mdiChevronRight } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { drillUp } from '../../../src/features/dashboards/drillDown';
 import {
+  buildYearEndingOn,
   DEFAULT_REPORT,
-  resolveDates,
   type ReportName,
 } from '../../../src/features/dashboards/view';
 import type { Group, ReportPeriod } from '../../../src/services/generatedApi';
@@ -31,11 +31,6 @@ export function ReportHeader({ breadcrumbs, period }: ReportHeaderProps) {
     salesThroughDate &&
     t('dashboards.salesThrough', { date: formats.formatDate(salesThroughDate) });
 
-  function showLatestSales(throughDate: string) {
-    const dates = resolveDates({ range: 'last12Months' }, throughDate);
-    changeView({ ...view, ...dates, range: 'custom' });
-  }
-
   return (
     <>
       <div className="context">
@@ -45,7 +40,10 @@ export function ReportHeader({ breadcrumbs, period }: ReportHeaderProps) {
       {salesThroughDate && salesThroughDate < startDate && (
         <div className="notice">
           <p>{t('dashboards.salesEndEarlier', { date: formats.formatDate(salesThroughDate) })}</p>
-          <button className="text-button" onClick={() => showLatestSales(salesThroughDate)}>
+          <button
+            className="text-button"
+            onClick={() => changeView({ ...view, ...buildYearEndingOn(salesThroughDate) })}
+          >
             {t('dashboards.showLatestSales')}
           </button>
         </div>

@@ -10,6 +10,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
 from caskline.accounts.models import Account, Channel, LocationPrecision, Tier
+from caskline.core.geo import compute_distance_m
 from caskline.geocoding.normalization import normalize_name
 from caskline.geocoding.parsing import parse_address
 from caskline.geocoding.service import Geocoder
@@ -43,7 +44,8 @@ class AccountLoader:
         self._defaults = defaults
         self._choices = choices
         self._geocoder = geocoder
-        markets = session.scalars(select(Market).where(Market.org_id == org_id))
+        markets = session.scalars(select(Market).where(Market.org_id == org_id)).all()
+        self._active_market_ids = [market.id for market in markets if market.active]
         self._centers = {
             market.id: Point(market.center_lat, market.center_lng) for market in markets
         }
@@ -78,8 +80,8 @@ class AccountLoader:
         return namesakes[0] if len(namesakes) == 1 else None
 
     def create(self, values: AccountValues) -> AccountState:
-        market_id = self._choices.resolve_id(ChoiceField.MARKET, values.market)
-        market_id = market_id or self._defaults.market_id
+        file_market_id = self._choices.resolve_id(ChoiceField.MARKET, values.market)
+        market_id = file_market_id or self._defaults.market_id
         assert market_id is not None, "validate_settings requires a default market"
         distributor_ids = self._choices.resolve_distributor_ids(values.distributor)
         channel = self._choices.resolve(ChoiceField.CHANNEL, values.channel)
@@ -100,6 +102,8 @@ class AccountLoader:
             license_number=values.license_number,
         )
         self._locate(account, values.place.point)
+        if self._defaults.uses_nearest_market and file_market_id is None:
+            account.market_id = self._find_nearest_market(account)
         self._id_by_key[self._get_key(account.name, account.address)] = account.id
         self._index_street(account)
         return self.records.add(account)
@@ -150,6 +154,15 @@ class AccountLoader:
         elif self._geocoder:
             location = self._geocoder.locate(account.address, self._centers[account.market_id])
             account.lat, account.lng, account.location_precision = location
+
+    def _find_nearest_market(self, account: AccountState) -> UUID:
+        """Return the current market of `account` unless an active market's center is nearer."""
+        return min(
+            [account.market_id, *self._active_market_ids],
+            key=lambda market_id: compute_distance_m(
+                account.lat, account.lng, *self._centers[market_id]
+            ),
+        )
 
     def _find_by_code(
         self, values: AccountValues, distributor_id: UUID | None

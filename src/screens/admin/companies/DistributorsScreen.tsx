@@ -4,35 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../../components';
 import { searchRows } from '../../../features/admin/listRows';
 import { useFormatters } from '../../../i18n';
-import {
-  useCreateDistributorMutation,
-  useUpdateDistributorMutation,
-  type DistributorRead,
-} from '../../../services/generatedApi';
+import { useUpdateDistributorMutation, type DistributorRead } from '../../../services/generatedApi';
 import { ActiveTag } from '../components/ActiveTag';
 import { AdminList } from '../components/AdminList';
 import { useAccountCounts } from '../useAccountCounts';
 import { useActivation } from '../useActivation';
 import { useSortedRecords } from '../useSortedRecords';
-import { CompanySheet, type CompanyValues } from './CompanySheet';
+import { DistributorSheet } from './DistributorSheet';
 
 export function DistributorsScreen() {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const distributors = useSortedRecords('distributors');
   const accountCounts = useAccountCounts();
-  const [createDistributor] = useCreateDistributorMutation();
   const [updateDistributor] = useUpdateDistributorMutation();
   const getActivation = useActivation((distributorId, active) =>
     updateDistributor({ distributorId, companyUpdate: { active } }),
   );
   const [query, setQuery] = useState('');
-  const [sheet, setSheet] = useState<{ company?: DistributorRead } | null>(null);
-
-  const save = ({ name }: CompanyValues) =>
-    sheet?.company
-      ? updateDistributor({ distributorId: sheet.company.id, companyUpdate: { name } })
-      : createDistributor({ companyCreate: { name } });
+  const [sheet, setSheet] = useState<{ record?: DistributorRead } | null>(null);
 
   return (
     <AdminList
@@ -43,7 +33,7 @@ export function DistributorsScreen() {
       query={query}
       onQueryChange={setQuery}
       onAdd={() => setSheet({})}
-      onEdit={company => setSheet({ company })}
+      onEdit={record => setSheet({ record })}
       getActions={distributor => [getActivation(distributor)]}
       renderLeading={() => <IconTile icon="truck-outline" tone="success" />}
       renderTags={distributor => <ActiveTag isActive={distributor.active} />}
@@ -55,9 +45,7 @@ export function DistributorsScreen() {
         },
       ]}
     >
-      {sheet && (
-        <CompanySheet {...sheet} kind="distributors" save={save} onClose={() => setSheet(null)} />
-      )}
+      {sheet && <DistributorSheet {...sheet} onClose={() => setSheet(null)} />}
     </AdminList>
   );
 }

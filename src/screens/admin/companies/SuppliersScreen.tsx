@@ -2,19 +2,15 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile, Tag } from '../../../components';
-import { countByIds, pickChangedFields, searchRows } from '../../../features/admin/listRows';
+import { countByIds, searchRows } from '../../../features/admin/listRows';
 import { useRecords } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
-import {
-  useCreateSupplierMutation,
-  useUpdateSupplierMutation,
-  type SupplierRead,
-} from '../../../services/generatedApi';
+import { useUpdateSupplierMutation, type SupplierRead } from '../../../services/generatedApi';
 import { ActiveTag } from '../components/ActiveTag';
 import { AdminList } from '../components/AdminList';
 import { useActivation } from '../useActivation';
 import { useSortedRecords } from '../useSortedRecords';
-import { CompanySheet, type CompanyValues } from './CompanySheet';
+import { SupplierSheet } from './SupplierSheet';
 
 export function SuppliersScreen() {
   const { t } = useTranslation();
@@ -25,21 +21,12 @@ export function SuppliersScreen() {
     () => countByIds(products, product => [product.supplierId]),
     [products],
   );
-  const [createSupplier] = useCreateSupplierMutation();
   const [updateSupplier] = useUpdateSupplierMutation();
   const getActivation = useActivation((supplierId, active) =>
     updateSupplier({ supplierId, supplierUpdate: { active } }),
   );
   const [query, setQuery] = useState('');
-  const [sheet, setSheet] = useState<{ company?: SupplierRead } | null>(null);
-
-  const save = (values: CompanyValues) =>
-    sheet?.company
-      ? updateSupplier({
-          supplierId: sheet.company.id,
-          supplierUpdate: pickChangedFields(values, sheet.company),
-        })
-      : createSupplier({ supplierCreate: values });
+  const [sheet, setSheet] = useState<{ record?: SupplierRead } | null>(null);
 
   return (
     <AdminList
@@ -50,7 +37,7 @@ export function SuppliersScreen() {
       query={query}
       onQueryChange={setQuery}
       onAdd={() => setSheet({})}
-      onEdit={company => setSheet({ company })}
+      onEdit={record => setSheet({ record })}
       getActions={supplier => [getActivation(supplier)]}
       renderLeading={({ isCompetitor }) => (
         <IconTile icon="factory" tone={isCompetitor ? 'neutral' : 'gold'} />
@@ -69,9 +56,7 @@ export function SuppliersScreen() {
         },
       ]}
     >
-      {sheet && (
-        <CompanySheet {...sheet} kind="suppliers" save={save} onClose={() => setSheet(null)} />
-      )}
+      {sheet && <SupplierSheet {...sheet} onClose={() => setSheet(null)} />}
     </AdminList>
   );
 }

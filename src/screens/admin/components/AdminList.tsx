@@ -2,7 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, EmptyState, Fab, Screen, SearchField, type IconName } from '../../../components';
+import {
+  Button,
+  EmptyState,
+  Fab,
+  Screen,
+  SearchField,
+  type ButtonProps,
+  type IconName,
+} from '../../../components';
 import { useSyncRefresh } from '../../../hooks';
 import { useBreakpoint } from '../../../theme';
 import { AdminRows, type NamedRow, type RowRendering } from './AdminRows';
@@ -21,6 +29,8 @@ interface AdminListProps<Row> extends RowRendering<Row> {
   query: string;
   onQueryChange(query: string): void;
   onAdd(): void;
+  /** Another way to fill the empty list. */
+  emptyAlternative?: Pick<ButtonProps, 'label' | 'onPress'>;
   filters?: ReactNode;
   headerActions?: ReactNode;
   /** Replaces the add button. */
@@ -38,6 +48,7 @@ export function AdminList<Row extends NamedRow>({
   query,
   onQueryChange,
   onAdd,
+  emptyAlternative,
   filters,
   headerActions,
   footer,
@@ -67,7 +78,9 @@ export function AdminList<Row extends NamedRow>({
           title={t(`admin.${kind}.emptyTitle`)}
           message={t(`admin.${kind}.emptyMessage`)}
           action={addAction}
-        />
+        >
+          {emptyAlternative && <Button variant="text" {...emptyAlternative} />}
+        </EmptyState>
       ) : (
         <>
           <View className="flex-row gap-3">

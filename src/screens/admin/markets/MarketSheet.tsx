@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { FormSelectField, FormTextField, Text } from '../../../components';
 import { marketSchema } from '../../../features/admin/adminSchemas';
 import { pickChangedFields } from '../../../features/admin/listRows';
+import { formatTimeZone } from '../../../features/admin/timeZones';
 import {
   useCreateMarketMutation,
   useListTimeZonesQuery,
@@ -11,15 +12,11 @@ import {
   type MarketRead,
 } from '../../../services/generatedApi';
 import { FormSheet } from '../components/FormSheet';
-import { useAdminForm } from '../useAdminForm';
+import type { RecordSheetProps } from '../components/RecordSheetProps';
+import { useAdminForm, USER_EDIT } from '../useAdminForm';
 import { CitySearch, type City } from './CitySearch';
 
-/** Formats `America/New_York` as `New York, America`. */
-export function formatTimeZone(timeZone: string): string {
-  return timeZone.replace(/_/g, ' ').split('/').reverse().join(', ');
-}
-
-export function MarketSheet({ market, onClose }: { market?: MarketRead; onClose(): void }) {
+export function MarketSheet({ record: market, onClose }: RecordSheetProps<MarketRead>) {
   const { t } = useTranslation();
   const [createMarket] = useCreateMarketMutation();
   const [updateMarket] = useUpdateMarketMutation();
@@ -41,11 +38,10 @@ export function MarketSheet({ market, onClose }: { market?: MarketRead; onClose(
   });
 
   const applyCity = (city: City) => {
-    const options = { shouldDirty: true, shouldValidate: true };
-    setValue('name', getValues('name') || city.name, options);
-    setValue('timeZone', city.timeZone, options);
-    setValue('centerLat', String(city.lat), options);
-    setValue('centerLng', String(city.lng), options);
+    setValue('name', getValues('name') || city.name, USER_EDIT);
+    setValue('timeZone', city.timeZone, USER_EDIT);
+    setValue('centerLat', String(city.lat), USER_EDIT);
+    setValue('centerLng', String(city.lng), USER_EDIT);
   };
   const timeZoneOptions = [...new Set([watch('timeZone'), ...timeZones])].map(value => ({
     value,
@@ -58,8 +54,8 @@ export function MarketSheet({ market, onClose }: { market?: MarketRead; onClose(
       status={status}
       onClose={onClose}
     >
-      <FormTextField control={control} name="name" label={t('admin.name')} autoCapitalize="words" />
       <CitySearch onSelect={applyCity} />
+      <FormTextField control={control} name="name" label={t('admin.name')} autoCapitalize="words" />
       <FormSelectField
         control={control}
         name="timeZone"

@@ -1,32 +1,68 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile } from '../../../components';
+import { IconTile, Tag, type MenuAction } from '../../../components';
 import { countByIds, searchRows } from '../../../features/admin/listRows';
+import { getTimeZoneCity } from '../../../features/admin/timeZones';
 import { useRecords } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
-import { useUpdateMarketMutation, type MarketRead } from '../../../services/generatedApi';
+import {
+  useAssignAccountsMutation,
+  useUpdateMarketMutation,
+  type MarketRead,
+} from '../../../services/generatedApi';
 import { ActiveTag } from '../components/ActiveTag';
 import { AdminList } from '../components/AdminList';
+import { NewOwnerSheet } from '../components/NewOwnerSheet';
 import { useAccountCounts } from '../useAccountCounts';
 import { useActivation } from '../useActivation';
 import { useSortedRecords } from '../useSortedRecords';
-import { formatTimeZone, MarketSheet } from './MarketSheet';
+import { MarketSheet } from './MarketSheet';
 
 export function MarketsScreen() {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const markets = useSortedRecords('markets');
+  const accounts = useRecords('accounts');
   const accountCounts = useAccountCounts();
   const userCounts = countByIds(useRecords('users'), user =>
     user.status === 'suspended' ? [] : user.marketIds,
   );
+  const unownedAccounts = useMemo(
+    () => accounts.filter(account => !account.ownerUserId && !account.archived),
+    [accounts],
+  );
+  const unownedCounts = useMemo(
+    () => countByIds(unownedAccounts, account => [account.marketId]),
+    [unownedAccounts],
+  );
   const [updateMarket] = useUpdateMarketMutation();
+  const [assignAccounts] = useAssignAccountsMutation();
   const getActivation = useActivation((marketId, active) =>
     updateMarket({ marketId, marketUpdate: { active } }),
   );
   const [query, setQuery] = useState('');
-  const [sheet, setSheet] = useState<{ market?: MarketRead } | null>(null);
+  const [sheet, setSheet] = useState<{ record?: MarketRead } | null>(null);
+  const [assignedMarket, setAssignedMarket] = useState<MarketRead | null>(null);
+
+  const getActions = (market: MarketRead): MenuAction[] => {
+    const assign: MenuAction = {
+      label: t('admin.owners.assign'),
+      description: t('admin.markets.assignHint'),
+      icon: 'account-switch-outline',
+      onPress: () => setAssignedMarket(market),
+    };
+    return [...(unownedCounts[market.id] ? [assign] : []), getActivation(market)];
+  };
+
+  const renderTags = ({ id, active }: MarketRead) => (
+    <>
+      <ActiveTag isActive={active} />
+      {unownedCounts[id] !== undefined && (
+        <Tag tone="warning" label={t('admin.markets.unownedCount', { count: unownedCounts[id] })} />
+      )}
+    </>
+  );
 
   return (
     <AdminList
@@ -37,11 +73,13 @@ export function MarketsScreen() {
       query={query}
       onQueryChange={setQuery}
       onAdd={() => setSheet({})}
-      onEdit={market => setSheet({ market })}
-      getActions={market => [getActivation(market)]}
+      onEdit={record => setSheet({ record })}
+      getActions={getActions}
       renderLeading={() => <IconTile icon="map-outline" />}
-      renderTags={market => <ActiveTag isActive={market.active} />}
-      getCaption={market => formatTimeZone(market.timeZone)}
+      renderTags={renderTags}
+      getCaption={({ timeZone }) =>
+        t('admin.markets.cityTime', { city: getTimeZoneCity(timeZone) })
+      }
       getSummary={({ id }) =>
         `${t('admin.accountCount', { count: accountCounts[id] ?? 0 })} · ${t('admin.userCount', { count: userCounts[id] ?? 0 })}`
       }
@@ -57,6 +95,14 @@ export function MarketsScreen() {
       ]}
     >
       {sheet && <MarketSheet {...sheet} onClose={() => setSheet(null)} />}
+      {assignedMarket && (
+        <NewOwnerSheet
+          title={t('admin.markets.assignTitle', { name: assignedMarket.name })}
+          accounts={unownedAccounts.filter(account => account.marketId === assignedMarket.id)}
+          save={accountTransfer => assignAccounts({ marketId: assignedMarket.id, accountTransfer })}
+          onClose={() => setAssignedMarket(null)}
+        />
+      )}
     </AdminList>
   );
 }

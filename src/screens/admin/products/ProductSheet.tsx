@@ -2,23 +2,26 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FormSelectField, FormTextField } from '../../../components';
-import { CATEGORIES, productSchema } from '../../../features/admin/adminSchemas';
+import { productSchema } from '../../../features/admin/adminSchemas';
 import { pickChangedFields } from '../../../features/admin/listRows';
+import { listCategoryOptions } from '../../../features/catalog/categories';
 import { useRecordOptions } from '../../../hooks';
 import {
   useCreateProductMutation,
   useUpdateProductMutation,
   type ProductRead,
 } from '../../../services/generatedApi';
+import { AddRecordButton } from '../components/AddRecordButton';
 import { FormSheet } from '../components/FormSheet';
-import { useAdminForm } from '../useAdminForm';
+import type { RecordSheetProps } from '../components/RecordSheetProps';
+import { useAdminForm, USER_EDIT } from '../useAdminForm';
 
-export function ProductSheet({ product, onClose }: { product?: ProductRead; onClose(): void }) {
+export function ProductSheet({ record: product, onClose }: RecordSheetProps<ProductRead>) {
   const { t } = useTranslation();
   const [createProduct] = useCreateProductMutation();
   const [updateProduct] = useUpdateProductMutation();
   const supplierOptions = useRecordOptions('suppliers', [product?.supplierId ?? null]);
-  const { control, status } = useAdminForm({
+  const { control, status, setValue } = useAdminForm({
     schema: productSchema,
     defaultValues: {
       name: product?.name ?? '',
@@ -57,14 +60,14 @@ export function ProductSheet({ product, onClose }: { product?: ProductRead; onCl
         control={control}
         name="supplierId"
         label={t('admin.products.supplier')}
-        hint={supplierOptions.length === 0 ? t('admin.products.noSuppliers') : undefined}
         options={supplierOptions}
       />
+      <AddRecordButton kind="suppliers" onAdded={id => setValue('supplierId', id, USER_EDIT)} />
       <FormSelectField
         control={control}
         name="category"
         label={t('admin.products.category')}
-        options={CATEGORIES.map(value => ({ value, label: t(`common.categories.${value}`) }))}
+        options={listCategoryOptions(t)}
       />
       <View className="flex-row gap-3">
         {(['sizeMl', 'unitsPerCase'] as const).map(name => (

@@ -11,10 +11,11 @@ import {
   toggleValue,
   type IconName,
 } from '../../../components';
-import { CATEGORIES } from '../../../features/admin/adminSchemas';
 import { searchRows } from '../../../features/admin/listRows';
-import { useRecordsById } from '../../../hooks';
+import { listCategoryOptions } from '../../../features/catalog/categories';
+import { useAndroidBack, useRecordsById } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation';
 import {
   useUpdateProductMutation,
   type Category,
@@ -40,6 +41,7 @@ const CATEGORY_ICONS: Record<Category, IconName> = {
 export function ProductsScreen() {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const navigation = useAppNavigation();
   const products = useSortedRecords('products');
   const suppliers = useSortedRecords('suppliers');
   const suppliersById = useRecordsById('suppliers');
@@ -50,12 +52,14 @@ export function ProductsScreen() {
   const [query, setQuery] = useState('');
   const [supplierId, setSupplierId] = useState<string | null>(null);
   const [category, setCategory] = useState<Category | null>(null);
-  const [sheet, setSheet] = useState<{ product?: ProductRead } | null>(null);
+  const [sheet, setSheet] = useState<{ record?: ProductRead } | null>(null);
   /** Null outside the selection mode of the bulk brand edit. */
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   const [isBrandSheetOpen, setIsBrandSheetOpen] = useState(false);
   const [packShotProduct, setPackShotProduct] = useState<ProductRead | null>(null);
   const [isOtherBrandsOpen, setIsOtherBrandsOpen] = useState(false);
+
+  useAndroidBack(selectedIds ? () => setSelectedIds(null) : undefined);
 
   const rows = useMemo(
     () =>
@@ -86,8 +90,14 @@ export function ProductsScreen() {
       query={query}
       onQueryChange={setQuery}
       onAdd={() => setSheet({})}
+      emptyAlternative={{
+        label: t('imports.kinds.products.action'),
+        onPress: () => navigation.navigate('Imports', { kind: 'products' }),
+      }}
       onEdit={product =>
-        selectedIds ? setSelectedIds(toggleValue(selectedIds, product.id)) : setSheet({ product })
+        selectedIds
+          ? setSelectedIds(toggleValue(selectedIds, product.id))
+          : setSheet({ record: product })
       }
       getActions={product => [
         {
@@ -136,7 +146,7 @@ export function ProductsScreen() {
           <SelectChip
             label={t('admin.products.category')}
             emptyLabel={t('admin.products.allCategories')}
-            options={CATEGORIES.map(value => ({ value, label: t(`common.categories.${value}`) }))}
+            options={listCategoryOptions(t)}
             value={category}
             onChange={setCategory}
           />

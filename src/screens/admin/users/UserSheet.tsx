@@ -15,23 +15,25 @@ import {
   useUpdateUserMutation,
   type UserRead,
 } from '../../../services/generatedApi';
+import { AddRecordButton } from '../components/AddRecordButton';
 import { FormSheet } from '../components/FormSheet';
-import { useAdminForm } from '../useAdminForm';
+import type { RecordSheetProps } from '../components/RecordSheetProps';
+import { useAdminForm, USER_EDIT } from '../useAdminForm';
 
-export function UserSheet({ user, onClose }: { user?: UserRead; onClose(): void }) {
+export function UserSheet({ record: user, onClose }: RecordSheetProps<UserRead>) {
   const { t } = useTranslation();
   const { language } = useCurrentUser();
   const [inviteUser] = useInviteUserMutation();
   const [updateUser] = useUpdateUserMutation();
   const marketOptions = useRecordOptions('markets', user?.marketIds);
-  const { control, status, watch } = useAdminForm({
+  const { control, status, setValue, watch } = useAdminForm({
     schema: userSchema,
     defaultValues: {
       name: user?.name ?? '',
       email: user?.email ?? '',
       role: user?.role ?? 'field',
       isAdmin: user?.isAdmin ?? false,
-      marketIds: user?.marketIds ?? [],
+      marketIds: user?.marketIds ?? (marketOptions.length === 1 ? [marketOptions[0].value] : []),
     },
     save: ({ email, ...values }) =>
       user
@@ -74,6 +76,9 @@ export function UserSheet({ user, onClose }: { user?: UserRead; onClose(): void 
         hint={t(isManager ? 'admin.users.managerMarketsHint' : 'admin.users.repMarketsHint')}
         options={marketOptions}
       />
+      {marketOptions.length === 0 && (
+        <AddRecordButton kind="markets" onAdded={id => setValue('marketIds', [id], USER_EDIT)} />
+      )}
       <FormSwitchField
         control={control}
         name="isAdmin"

@@ -3,15 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar, Chip, ChipRow, Tag, type MenuAction } from '../../../components';
 import { searchRows } from '../../../features/admin/listRows';
-import { useRecordsById } from '../../../hooks';
+import { useRecords, useRecordsById } from '../../../hooks';
 import { capitalizeFirst, useFormatters } from '../../../i18n';
 import { hasAccess } from '../../../navigation';
-import type { UserRead, UserStatus } from '../../../services/generatedApi';
+import {
+  useTransferAccountsMutation,
+  type UserRead,
+  type UserStatus,
+} from '../../../services/generatedApi';
 import type { Tone } from '../../../theme';
 import { AdminList } from '../components/AdminList';
+import { NewOwnerSheet } from '../components/NewOwnerSheet';
 import { useAccountCounts } from '../useAccountCounts';
 import { useSortedRecords } from '../useSortedRecords';
-import { AccountTransferSheet } from './AccountTransferSheet';
 import { UserSheet } from './UserSheet';
 import { useUserActions } from './useUserActions';
 
@@ -27,11 +31,13 @@ export function UsersScreen() {
   const { formatNumber, formatRelativeDay } = useFormatters();
   const users = useSortedRecords('users');
   const marketsById = useRecordsById('markets');
+  const accounts = useRecords('accounts');
+  const [transferAccounts] = useTransferAccountsMutation();
   const accountCounts = useAccountCounts();
   const getStatusActions = useUserActions();
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState<UserStatus | null>(null);
-  const [sheet, setSheet] = useState<{ user?: UserRead } | null>(null);
+  const [sheet, setSheet] = useState<{ record?: UserRead } | null>(null);
   const [transferUser, setTransferUser] = useState<UserRead | null>(null);
 
   const filterByStatus = (value: UserStatus | null) =>
@@ -59,7 +65,7 @@ export function UsersScreen() {
       query={query}
       onQueryChange={setQuery}
       onAdd={() => setSheet({})}
-      onEdit={user => setSheet({ user })}
+      onEdit={record => setSheet({ record })}
       getActions={getActions}
       renderLeading={user => (
         <Avatar name={user.name} tone={user.status === 'active' ? 'primary' : 'neutral'} />
@@ -107,7 +113,12 @@ export function UsersScreen() {
     >
       {sheet && <UserSheet {...sheet} onClose={() => setSheet(null)} />}
       {transferUser && (
-        <AccountTransferSheet user={transferUser} onClose={() => setTransferUser(null)} />
+        <NewOwnerSheet
+          title={t('admin.users.reassignTitle', { name: transferUser.name })}
+          accounts={accounts.filter(account => account.ownerUserId === transferUser.id)}
+          save={accountTransfer => transferAccounts({ userId: transferUser.id, accountTransfer })}
+          onClose={() => setTransferUser(null)}
+        />
       )}
     </AdminList>
   );

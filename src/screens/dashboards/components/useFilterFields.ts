@@ -1,14 +1,10 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Option } from '../../../components';
-import {
-  CATEGORIES,
-  CHANNELS,
-  SECTIONS,
-  TIERS,
-  UNASSIGNED,
-  type DashboardFilters,
-} from '../../../features/dashboards/view';
+import { CHANNELS, TIERS } from '../../../features/accounts/types';
+import { listCategoryOptions } from '../../../features/catalog/categories';
+import { UNASSIGNED, type DashboardFilters } from '../../../features/dashboards/view';
+import { SHELF_SECTIONS } from '../../../features/shelf/types';
 import { useRecords } from '../../../hooks';
 
 export type FilterName = Exclude<
@@ -85,7 +81,7 @@ export function useFilterFields({
     category: {
       label: t('dashboards.filters.category'),
       emptyLabel: t('dashboards.filters.allCategories'),
-      options: CATEGORIES.map(value => ({ value, label: t(`common.categories.${value}`) })),
+      options: listCategoryOptions(t),
     },
     brand: {
       label: t('dashboards.filters.brand'),
@@ -95,7 +91,7 @@ export function useFilterFields({
     section: {
       label: t('dashboards.filters.section'),
       emptyLabel: t('dashboards.filters.allSections'),
-      options: SECTIONS.map(value => ({ value, label: t(`dashboards.sections.${value}`) })),
+      options: SHELF_SECTIONS.map(value => ({ value, label: t(`shelf.sections.${value}`) })),
     },
   };
 }

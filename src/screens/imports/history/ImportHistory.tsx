@@ -9,13 +9,11 @@ import { useAppNavigation } from '../../../navigation';
 import type { ImportJobListItem } from '../../../services/generatedApi';
 import { useBreakpoint } from '../../../theme';
 import { KIND_APPEARANCE, STATUS_TONES } from '../importAppearance';
-import { useCountText } from '../useCountText';
 import { useDiscardImport } from '../useDiscardImport';
 
 export function ImportHistory({ jobs }: { jobs: ImportJobListItem[] }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const getCountText = useCountText();
   const navigation = useAppNavigation();
   const discardImport = useDiscardImport();
   const usersById = useRecordsById('users');
@@ -29,9 +27,9 @@ export function ImportHistory({ jobs }: { jobs: ImportJobListItem[] }) {
   );
   function describeRows({ status, summary }: ImportJobListItem): string {
     if (status !== 'done' || !summary) return '';
-    const imported = getCountText('rows', summary.acceptedRowCount);
+    const imported = t('imports.counts.rows', { count: summary.acceptedRowCount });
     return summary.rejectedRowCount > 0
-      ? `${imported}, ${getCountText('rejected', summary.rejectedRowCount)}`
+      ? `${imported}, ${t('imports.counts.rejected', { count: summary.rejectedRowCount })}`
       : imported;
   }
 

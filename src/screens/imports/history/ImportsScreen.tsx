@@ -13,7 +13,7 @@ import {
 } from '../../../components';
 import { IMPORT_KINDS, isWorkerStatus } from '../../../features/imports/importJobs';
 import { useImportHistoryInfiniteQuery } from '../../../features/imports/importsApi';
-import { type ScreenProps } from '../../../navigation';
+import type { ScreenProps } from '../../../navigation';
 import type { ImportKind } from '../../../services/generatedApi';
 import { useBreakpoint } from '../../../theme';
 import { KIND_APPEARANCE } from '../importAppearance';
@@ -50,10 +50,12 @@ export function ImportsScreen({ route, navigation }: ScreenProps<'Imports'>) {
       width="wide"
       onRefresh={query.refetch}
       fab={
-        <Fab
-          accessibilityLabel={t('imports.upload.title')}
-          onPress={() => setUploadKind('accounts')}
-        />
+        !isWide && (
+          <Fab
+            accessibilityLabel={t('imports.upload.title')}
+            onPress={() => setUploadKind('accounts')}
+          />
+        )
       }
     >
       {isWide ? (

@@ -8,9 +8,10 @@ import {
   useConfirm,
   useToast,
 } from '../../../components';
-import { useErrorMessage } from '../../../hooks';
+import { buildSalesView } from '../../../features/dashboards/view';
+import { useErrorMessage, useToday } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation';
+import { useAppNavigation, useOpenSection } from '../../../navigation';
 import {
   useUndoImportMutation,
   type ImportJobRead,
@@ -32,6 +33,8 @@ export function ImportResult({ job, summary }: { job: ImportJobRead; summary: Im
   const { t } = useTranslation();
   const { formatNumber, formatDateTime } = useFormatters();
   const navigation = useAppNavigation();
+  const openSection = useOpenSection();
+  const today = useToday();
   const confirm = useConfirm();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
@@ -51,19 +54,28 @@ export function ImportResult({ job, summary }: { job: ImportJobRead; summary: Im
     if (error) showToast({ tone: 'danger', message: getErrorMessage(error) });
   }
 
-  const doneButton = (
-    <Button
-      label={t('common.actions.done')}
-      onPress={() => navigation.popTo('Imports')}
-      className="flex-1"
-    />
-  );
+  function openImportedRecords() {
+    if (job.kind === 'products') {
+      navigation.navigate('AdminProducts');
+    } else if (job.kind === 'accounts') {
+      openSection('Accounts');
+    } else {
+      openSection('Dashboards', buildSalesView(summary.sales?.lastDate ?? null, today));
+    }
+  }
 
   if (undoSummary) {
     const items = UNDO_COUNT_NAMES.filter(name => undoSummary[name] > 0).map(name => ({
       label: t(`imports.undo.${name}`),
       value: formatNumber(undoSummary[name]),
     }));
+    const doneButton = (
+      <Button
+        label={t('common.actions.done')}
+        onPress={() => navigation.popTo('Imports')}
+        className="flex-1"
+      />
+    );
     return (
       <ImportLayout job={job} footer={doneButton}>
         <Notice
@@ -90,7 +102,11 @@ export function ImportResult({ job, summary }: { job: ImportJobRead; summary: Im
         isLoading={undoState.isLoading}
         onPress={confirmUndo}
       />
-      {doneButton}
+      <Button
+        label={t(`imports.result.open.${job.kind}`)}
+        onPress={openImportedRecords}
+        className="flex-1"
+      />
     </>
   );
   return (

@@ -4,14 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button, ListRow, Notice, RowGroup, SectionTitle } from '../../../components';
 import { useSubmission } from '../../../hooks';
 import type { ImportJobRead, ImportSummary, IssueRead } from '../../../services/generatedApi';
-import { useCountText } from '../useCountText';
 import { useFileDownload } from '../useFileDownload';
 
 const COLLAPSED_ROW_COUNT = 4;
 
 export function IssueList({ job, summary }: { job: ImportJobRead; summary: ImportSummary }) {
   const { t } = useTranslation();
-  const getCountText = useCountText();
   const downloadFile = useFileDownload();
   const { submit, isSubmitting, errorMessage } = useSubmission();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -37,14 +35,16 @@ export function IssueList({ job, summary }: { job: ImportJobRead; summary: Impor
     <>
       <SectionTitle
         title={t('imports.issues.title')}
-        caption={getCountText('problems', summary.rejectedRowCount + summary.warningCount)}
+        caption={t('imports.counts.problems', {
+          count: summary.rejectedRowCount + summary.warningCount,
+        })}
       />
       <RowGroup>
         {issues.slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT).map(renderIssue)}
         {!isExpanded && issues.length > COLLAPSED_ROW_COUNT && (
           <Button
             variant="text"
-            label={getCountText('showMore', issues.length - COLLAPSED_ROW_COUNT)}
+            label={t('imports.counts.showMore', { count: issues.length - COLLAPSED_ROW_COUNT })}
             onPress={() => setIsExpanded(true)}
           />
         )}

@@ -18,10 +18,11 @@ import type {
   RecordCounts,
   SampleRow,
 } from '../../../services/generatedApi';
-import { useCountText } from '../useCountText';
 import { IssueList } from './IssueList';
 
 const RECORD_TYPES = ['accounts', 'contacts', 'products', 'suppliers'] as const;
+
+type CountName = 'created' | 'updated' | 'unchanged' | 'alreadyImported';
 
 interface SummaryDetailsProps {
   job: ImportJobRead;
@@ -33,7 +34,6 @@ interface SummaryDetailsProps {
 export function SummaryDetails({ job, summary, isPreview = false }: SummaryDetailsProps) {
   const { t } = useTranslation();
   const { formatNumber, formatMoney, formatDate } = useFormatters();
-  const getCountText = useCountText();
   const { currency } = useOrg();
   const formatCents = (cents: number) => formatMoney(cents / 100, currency, 2);
   const { sales } = summary;
@@ -41,10 +41,10 @@ export function SummaryDetails({ job, summary, isPreview = false }: SummaryDetai
     field => field === 'amount' || field === 'unitPrice',
   );
 
-  function describeCounts(counts: [Parameters<typeof getCountText>[0], number][]): string {
+  function describeCounts(counts: [CountName, number][]): string {
     return counts
       .filter(([, count]) => count > 0)
-      .map(([key, count]) => getCountText(key, count))
+      .map(([key, count]) => t(`imports.counts.${key}`, { count }))
       .join(' · ');
   }
   const describeRecords = ({ createdCount, updatedCount, unchangedCount }: RecordCounts) =>
@@ -90,7 +90,7 @@ export function SummaryDetails({ job, summary, isPreview = false }: SummaryDetai
         unitCount !== null && (
           <View className="items-end">
             {amountCents !== null && <Text variant="bodyStrong">{formatCents(amountCents)}</Text>}
-            <Text variant="secondary">{getCountText('units', unitCount)}</Text>
+            <Text variant="secondary">{t('imports.counts.units', { count: unitCount })}</Text>
           </View>
         )
       }
@@ -131,7 +131,9 @@ export function SummaryDetails({ job, summary, isPreview = false }: SummaryDetai
             ]}
           />
           {summary.mergedRowCount > 0 && (
-            <Text variant="secondary">{getCountText('merged', summary.mergedRowCount)}</Text>
+            <Text variant="secondary">
+              {t('imports.counts.merged', { count: summary.mergedRowCount })}
+            </Text>
           )}
         </>
       )}

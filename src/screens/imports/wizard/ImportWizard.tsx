@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, useToast } from '../../../components';
 import { listMissingDefaults, listUnmappedGroups } from '../../../features/imports/importSettings';
-import { useDraft, useErrorMessage } from '../../../hooks';
+import { useAndroidBack, useDraft, useErrorMessage } from '../../../hooks';
 import {
   usePreviewImportMutation,
   useStartImportMutation,
@@ -13,7 +13,6 @@ import {
 } from '../../../services/generatedApi';
 import { ImportLayout, type WizardStep } from '../ImportLayout';
 import { SummaryDetails } from '../summary/SummaryDetails';
-import { useCountText } from '../useCountText';
 import { useProblemMessage } from '../useProblemMessage';
 import { ColumnsStep } from './ColumnsStep';
 import { FormatQuestion } from './FormatQuestion';
@@ -25,6 +24,8 @@ interface ImportWizardProps {
   savedSettings: ImportSettings;
 }
 
+const PREVIOUS_STEPS = { values: 'columns', preview: 'values' } as const;
+
 function getInitialStep({ summary, problem }: ImportJobRead): WizardStep {
   if (summary || problem?.question) return 'preview';
   return problem ? 'values' : 'columns';
@@ -33,7 +34,6 @@ function getInitialStep({ summary, problem }: ImportJobRead): WizardStep {
 export function ImportWizard({ job, profile, savedSettings }: ImportWizardProps) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const getCountText = useCountText();
   const getErrorMessage = useErrorMessage();
   const getProblemMessage = useProblemMessage();
   const { draft, setDraft, clearDraft } = useDraft<ImportSettings>(
@@ -45,6 +45,8 @@ export function ImportWizard({ job, profile, savedSettings }: ImportWizardProps)
   const [startImport, startState] = useStartImportMutation();
   const settings = draft ?? savedSettings;
   const { summary, problem } = job;
+
+  useAndroidBack(step === 'columns' ? undefined : () => setStep(PREVIOUS_STEPS[step]));
 
   async function requestPreview(importSettings: ImportSettings) {
     setIsValidated(true);
@@ -92,7 +94,7 @@ export function ImportWizard({ job, profile, savedSettings }: ImportWizardProps)
       <>
         {renderBackButton('values')}
         <Button
-          label={getCountText('importRows', summary.acceptedRowCount)}
+          label={t('imports.counts.importRows', { count: summary.acceptedRowCount })}
           icon="check"
           isDisabled={summary.acceptedRowCount === 0}
           isLoading={startState.isLoading}

@@ -17,7 +17,6 @@ import {
   type ImportJobRead,
   type ImportSettings,
 } from '../../../services/generatedApi';
-import { useCountText } from '../useCountText';
 import { MappingRow } from './MappingRow';
 import { useColumnName } from './useColumnName';
 
@@ -36,7 +35,6 @@ interface ValueMappingListProps {
 export function ValueMappingList(props: ValueMappingListProps) {
   const { job, field, columnIndex, options, settings, onChange } = props;
   const { t } = useTranslation();
-  const getCountText = useCountText();
   const getColumnName = useColumnName(job.profile);
   const query = useListImportValuesQuery({ importId: job.id, field, columnIndex });
   const [isExpanded, setIsExpanded] = useState(false);
@@ -78,7 +76,7 @@ export function ValueMappingList(props: ValueMappingListProps) {
               <MappingRow
                 key={item.value}
                 source={item.value}
-                detail={getCountText('rows', item.rowCount)}
+                detail={t('imports.counts.rows', { count: item.rowCount })}
                 target={getOption(item)?.label ?? fallbackLabel}
                 isMapped={getOption(item) !== undefined}
                 onPress={() => setEditedItem(item)}
@@ -87,7 +85,7 @@ export function ValueMappingList(props: ValueMappingListProps) {
             {!isExpanded && items.length > COLLAPSED_ROW_COUNT && (
               <Button
                 variant="text"
-                label={getCountText('showMore', items.length - COLLAPSED_ROW_COUNT)}
+                label={t('imports.counts.showMore', { count: items.length - COLLAPSED_ROW_COUNT })}
                 onPress={() => setIsExpanded(true)}
               />
             )}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Notice, SelectField, SwitchField, Text } from '../../../components';
+import { Card, SelectField, SwitchField, Text } from '../../../components';
 import {
   createsAccounts,
   createsProducts,
@@ -9,8 +9,8 @@ import {
 } from '../../../features/imports/importSettings';
 import { useRecordOptions } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
-import { useAppNavigation } from '../../../navigation';
 import type { ImportDefaults, ImportJobRead, ImportSettings } from '../../../services/generatedApi';
+import { AddRecordButton } from '../../admin/components/AddRecordButton';
 import { FormatFields } from './FormatQuestion';
 import { useChoiceOptions } from './useChoiceOptions';
 import { ValueMappingList } from './ValueMappingList';
@@ -29,7 +29,6 @@ interface ValuesStepProps {
 export function ValuesStep({ job, settings, onChange, isValidated }: ValuesStepProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const navigation = useAppNavigation();
   const { kind } = job;
   const { defaults } = settings;
   const options = useChoiceOptions(defaults);
@@ -42,30 +41,19 @@ export function ValuesStep({ job, settings, onChange, isValidated }: ValuesStepP
   function renderReferenceField(field: 'market' | 'distributor', isOptional = false) {
     const name = `${field}Id` as const;
     const isMissing = missingDefaults.includes(name);
-    if (isMissing && options[field].length === 0) {
-      return (
-        <Notice tone="warning" message={t(`imports.values.missing.${field}.message`)}>
-          <Button
-            variant="secondary"
-            size="medium"
-            label={t(`imports.values.missing.${field}.action`)}
-            onPress={() =>
-              navigation.navigate(field === 'market' ? 'AdminMarkets' : 'AdminDistributors')
-            }
-          />
-        </Notice>
-      );
-    }
     return (
-      <SelectField
-        label={t(`imports.fields.${field}`)}
-        options={options[field]}
-        value={defaults[name]}
-        onChange={id => changeDefaults({ [name]: id })}
-        onClear={isOptional ? () => changeDefaults({ [name]: null }) : undefined}
-        placeholder={isOptional ? t('common.none') : undefined}
-        error={isValidated && isMissing ? t('common.validation.required') : undefined}
-      />
+      <>
+        <SelectField
+          label={t(`imports.fields.${field}`)}
+          options={options[field]}
+          value={defaults[name]}
+          onChange={id => changeDefaults({ [name]: id })}
+          onClear={isOptional ? () => changeDefaults({ [name]: null }) : undefined}
+          placeholder={isOptional ? t('common.none') : undefined}
+          error={isValidated && isMissing ? t('common.validation.required') : undefined}
+        />
+        <AddRecordButton kind={`${field}s`} onAdded={id => changeDefaults({ [name]: id })} />
+      </>
     );
   }
 
@@ -87,6 +75,14 @@ export function ValuesStep({ job, settings, onChange, isValidated }: ValuesStepP
         <Card title={t('imports.values.newAccounts')}>
           <Text variant="secondary">{t('imports.values.defaultsHint')}</Text>
           {renderReferenceField('market')}
+          {options.market.length > 1 && (
+            <SwitchField
+              label={t('imports.values.nearestMarket')}
+              hint={t('imports.values.nearestMarketHint')}
+              value={defaults.usesNearestMarket ?? false}
+              onChange={usesNearestMarket => changeDefaults({ usesNearestMarket })}
+            />
+          )}
           <SelectField
             label={t('imports.fields.channel')}
             options={options.channel}

@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Option } from '../../../components';
 import { CHANNELS, TIERS } from '../../../features/accounts/types';
+import { listCategoryOptions } from '../../../features/catalog/categories';
 import { useRecordOptions } from '../../../hooks';
-import type { Category, ChoiceField, ImportDefaults } from '../../../services/generatedApi';
-
-const CATEGORIES: Category[] = ['spirits', 'wine', 'beer', 'rtd', 'non_alc'];
+import type { ChoiceField, ImportDefaults } from '../../../services/generatedApi';
 
 export function useChoiceOptions(defaults: ImportDefaults) {
   const { t } = useTranslation();
@@ -15,6 +14,6 @@ export function useChoiceOptions(defaults: ImportDefaults) {
     owner: useRecordOptions('users'),
     channel: CHANNELS.map(value => ({ value, label: t(`common.channels.${value}`) })),
     tier: TIERS.map(value => ({ value, label: t('common.tier', { tier: value }) })),
-    category: CATEGORIES.map(value => ({ value, label: t(`common.categories.${value}`) })),
+    category: listCategoryOptions(t),
   } satisfies Record<ChoiceField, Option[]>;
 }

@@ -1,28 +1,36 @@
 import { useTranslation } from 'react-i18next';
 
 import { FormSelectField, Notice } from '../../../components';
+import type { Account } from '../../../features/accounts/types';
 import { accountTransferSchema } from '../../../features/admin/adminSchemas';
-import { useRecords } from '../../../hooks';
 import { hasAccess } from '../../../navigation';
-import { useTransferAccountsMutation, type UserRead } from '../../../services/generatedApi';
-import { FormSheet } from '../components/FormSheet';
+import type { AccountTransfer } from '../../../services/generatedApi';
+import type { PendingRequest } from '../useAdminAction';
 import { useAdminForm } from '../useAdminForm';
 import { useSortedRecords } from '../useSortedRecords';
+import { FormSheet } from './FormSheet';
 
-export function AccountTransferSheet({ user, onClose }: { user: UserRead; onClose(): void }) {
+interface NewOwnerSheetProps {
+  title: string;
+  /** The accounts that change owner. They have the same owner, or none. */
+  accounts: readonly Account[];
+  save(accountTransfer: AccountTransfer): PendingRequest;
+  onClose(): void;
+}
+
+export function NewOwnerSheet({ title, accounts, save, onClose }: NewOwnerSheetProps) {
   const { t } = useTranslation();
-  const [transferAccounts] = useTransferAccountsMutation();
-  const accounts = useRecords('accounts').filter(account => account.ownerUserId === user.id);
   const candidates = useSortedRecords('users').filter(
-    ({ id, status }) => id !== user.id && status !== 'suspended',
+    ({ id, status }) => id !== accounts[0]?.ownerUserId && status !== 'suspended',
   );
   const { control, status, watch } = useAdminForm({
     schema: accountTransferSchema,
     defaultValues: { toUserId: '' },
-    save: accountTransfer => transferAccounts({ userId: user.id, accountTransfer }),
-    successMessage: t('admin.users.reassigned'),
+    save,
+    successMessage: t('admin.owners.assigned'),
     onSaved: onClose,
   });
+
   const newOwner = candidates.find(({ id }) => id === watch('toUserId'));
   const gainsMarkets =
     newOwner &&
@@ -31,23 +39,23 @@ export function AccountTransferSheet({ user, onClose }: { user: UserRead; onClos
 
   return (
     <FormSheet
-      title={t('admin.users.reassignTitle', { name: user.name })}
+      title={title}
       subtitle={t('admin.accountCount', { count: accounts.filter(row => !row.archived).length })}
-      submitLabel={t('admin.users.reassign')}
+      submitLabel={t('admin.owners.assign')}
       status={status}
       onClose={onClose}
     >
       <FormSelectField
         control={control}
         name="toUserId"
-        label={t('admin.users.newOwner')}
+        label={t('admin.owners.newOwner')}
         options={candidates.map(({ id, name, role }) => ({
           value: id,
           label: name,
           description: t(`common.roles.${role}`),
         }))}
       />
-      {gainsMarkets && <Notice message={t('admin.users.gainsMarkets', { name: newOwner.name })} />}
+      {gainsMarkets && <Notice message={t('admin.owners.gainsMarkets', { name: newOwner.name })} />}
     </FormSheet>
   );
 }

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+
+import { FormSwitchField, FormTextField } from '../../../components';
+import { supplierSchema } from '../../../features/admin/adminSchemas';
+import { pickChangedFields } from '../../../features/admin/listRows';
+import {
+  useCreateSupplierMutation,
+  useUpdateSupplierMutation,
+  type SupplierRead,
+} from '../../../services/generatedApi';
+import { FormSheet } from '../components/FormSheet';
+import type { RecordSheetProps } from '../components/RecordSheetProps';
+import { useAdminForm } from '../useAdminForm';
+
+export function SupplierSheet({ record: supplier, onClose }: RecordSheetProps<SupplierRead>) {
+  const { t } = useTranslation();
+  const [createSupplier] = useCreateSupplierMutation();
+  const [updateSupplier] = useUpdateSupplierMutation();
+  const { control, status } = useAdminForm({
+    schema: supplierSchema,
+    defaultValues: { name: supplier?.name ?? '', isCompetitor: supplier?.isCompetitor ?? false },
+    save: values =>
+      supplier
+        ? updateSupplier({
+            supplierId: supplier.id,
+            supplierUpdate: pickChangedFields(values, supplier),
+          })
+        : createSupplier({ supplierCreate: values }),
+    successMessage: t('admin.suppliers.saved'),
+    onSaved: onClose,
+  });
+
+  return (
+    <FormSheet
+      title={t(supplier ? 'admin.suppliers.edit' : 'admin.suppliers.add')}
+      status={status}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('admin.name')}
+        autoCapitalize="words"
+        returnKeyType="done"
+        onSubmitEditing={() => status.submit()}
+      />
+      <FormSwitchField
+        control={control}
+        name="isCompetitor"
+        label={t('admin.suppliers.competitor')}
+        hint={t('admin.suppliers.competitorHint')}
+      />
+    </FormSheet>
+  );
+}
