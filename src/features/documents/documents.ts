@@ -1,5 +1,6 @@
 import type { RecordOf } from '../../sync';
 import { normalizeSearchText } from '../../utils/normalizeSearchText';
+import { appliesToMarket } from '../interactions/interactions';
 
 export type SalesDocument = RecordOf<'documents'>;
 
@@ -24,7 +25,7 @@ export function filterDocuments(
   return documents
     .filter(document => !document.archived)
     .filter(document => !supplierId || document.supplierId === supplierId)
-    .filter(({ marketIds }) => !marketId || marketIds.length === 0 || marketIds.includes(marketId))
+    .filter(document => !marketId || appliesToMarket(document, marketId))
     .filter(document => normalizeSearchText(document.title).includes(query))
     .sort((first, second) => first.title.localeCompare(second.title));
 }

@@ -1,6 +1,7 @@
 import { buildExecution, buildObjective } from '../../../testing/execution';
 import { buildAccount, buildMarket } from '../../../testing/records';
-import { countProgress, getPhase, listLatestExecutions, listMarketObjectives } from './objectives';
+import { getPhase, listLatestExecutions, listMarketObjectives } from './objectives';
+import { countProgress, listAccountProgress } from './progress';
 
 const chicago = buildMarket({ timeZone: 'America/Chicago' });
 const madrid = buildMarket({ timeZone: 'Europe/Madrid' });
@@ -46,7 +47,7 @@ test('progress counts only active accounts in the objective’s markets', () => 
     buildExecution({ objectiveId: objective.id, accountId: id }),
   );
 
-  expect(countProgress(objective, accounts, executions)).toEqual({
+  expect(countProgress(listAccountProgress(objective, accounts, executions))).toEqual({
     accountCount: 1,
     doneCount: 1,
     failedCount: 0,

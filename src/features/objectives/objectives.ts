@@ -1,11 +1,9 @@
-import type { ObjectiveProgress } from '../../services/generatedApi';
 import type { RecordOf } from '../../sync';
 import { toPlainDate, toZonedDate, type PlainDate } from '../../utils/plainDates';
 import { appliesToMarket } from '../interactions/interactions';
 
 export type Objective = RecordOf<'objectives'>;
 export type Execution = RecordOf<'objectiveExecutions'>;
-export type ProgressCounts = Omit<ObjectiveProgress, 'objectiveId'>;
 type Market = RecordOf<'markets'>;
 
 export const EVIDENCE_TYPES = ['photo', 'yes_no', 'number'] as const;
@@ -48,36 +46,4 @@ export function listLatestExecutions(executions: readonly Execution[]): Executio
   );
   const entries = oldestFirst.map(each => [`${each.objectiveId}/${each.accountId}`, each] as const);
   return [...new Map(entries).values()];
-}
-
-export function countProgress(
-  objective: Objective,
-  accounts: readonly RecordOf<'accounts'>[],
-  latestExecutions: readonly Execution[],
-): ProgressCounts {
-  const accountIds = new Set(
-    accounts
-      .filter(account => !account.archived && appliesToMarket(objective, account.marketId))
-      .map(account => account.id),
-  );
-  const executions = latestExecutions.filter(
-    execution => execution.objectiveId === objective.id && accountIds.has(execution.accountId),
-  );
-  const doneCount = executions.filter(execution => execution.status === 'done').length;
-  return { accountCount: accountIds.size, doneCount, failedCount: executions.length - doneCount };
-}
-
-export function sumProgress(counts: readonly ProgressCounts[]): ProgressCounts {
-  return counts.reduce(
-    (sum, each) => ({
-      accountCount: sum.accountCount + each.accountCount,
-      doneCount: sum.doneCount + each.doneCount,
-      failedCount: sum.failedCount + each.failedCount,
-    }),
-    { accountCount: 0, doneCount: 0, failedCount: 0 },
-  );
-}
-
-export function getDoneRatio({ doneCount, accountCount }: ProgressCounts): number {
-  return accountCount === 0 ? 0 : doneCount / accountCount;
 }

@@ -60,14 +60,14 @@ export const documents = {
     kind: 'Type',
     markets: 'Markets',
     marketsHint: 'People in these markets are notified.',
-    offline: 'You can save this when you are back online.',
     upload: 'Upload',
     uploading: 'Uploading',
     uploaded: 'Document uploaded',
     saved: 'Document saved',
   },
-  delete: {
-    title: 'Delete {{title}}?',
+  deletion: {
+    label: 'Delete document',
+    title: 'Delete “{{title}}”?',
     message: 'It is removed from every device. Past visits still show that it was presented.',
     done: 'Document deleted',
   },

@@ -85,6 +85,8 @@ export const objectives = {
     remaining: 'To go',
     failed_one: 'tried and failed',
     failed_other: 'tried and failed',
+    rep: 'Rep',
+    allReps: 'All reps',
     byRep: 'By rep',
     byAccount: 'By account',
     unassigned: 'No owner',
@@ -116,7 +118,7 @@ export const objectives = {
   },
   deletion: {
     label: 'Delete objective',
-    title: 'Delete this objective?',
+    title: 'Delete “{{title}}”?',
     message: 'It disappears for everyone. This cannot be undone.',
     done: 'Objective deleted',
   },

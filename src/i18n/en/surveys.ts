@@ -82,7 +82,7 @@ export const surveys = {
   },
   deletion: {
     label: 'Delete survey',
-    title: 'Delete this survey?',
+    title: 'Delete “{{title}}”?',
     message: 'It disappears for everyone. This cannot be undone.',
     done: 'Survey deleted',
   },

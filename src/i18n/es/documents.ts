@@ -63,14 +63,14 @@ export const documents: typeof english = {
     kind: 'Tipo',
     markets: 'Mercados',
     marketsHint: 'Se avisa a las personas de estos mercados.',
-    offline: 'Podrás guardarlo cuando vuelvas a tener conexión.',
     upload: 'Subir',
     uploading: 'Subiendo',
     uploaded: 'Documento subido',
     saved: 'Documento guardado',
   },
-  delete: {
-    title: '¿Eliminar {{title}}?',
+  deletion: {
+    label: 'Eliminar documento',
+    title: '¿Eliminar «{{title}}»?',
     message:
       'Se quita de todos los dispositivos. Las visitas pasadas seguirán indicando que se presentó.',
     done: 'Documento eliminado',

@@ -87,6 +87,8 @@ export const objectives: typeof english = {
     remaining: 'Faltan',
     failed_one: 'intento fallido',
     failed_other: 'intentos fallidos',
+    rep: 'Vendedor',
+    allReps: 'Todos los vendedores',
     byRep: 'Por vendedor',
     byAccount: 'Por cuenta',
     unassigned: 'Sin responsable',
@@ -118,7 +120,7 @@ export const objectives: typeof english = {
   },
   deletion: {
     label: 'Eliminar objetivo',
-    title: '¿Eliminar este objetivo?',
+    title: '¿Eliminar «{{title}}»?',
     message: 'Desaparecerá para todos. No se puede deshacer.',
     done: 'Objetivo eliminado',
   },

@@ -84,7 +84,7 @@ export const surveys: typeof english = {
   },
   deletion: {
     label: 'Eliminar encuesta',
-    title: '¿Eliminar esta encuesta?',
+    title: '¿Eliminar «{{title}}»?',
     message: 'Desaparecerá para todos. No se puede deshacer.',
     done: 'Encuesta eliminada',
   },

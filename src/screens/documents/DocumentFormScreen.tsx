@@ -4,14 +4,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
   Card,
   FormMultiSelectField,
   FormSegmentedField,
   FormSelectField,
   FormTextField,
-  Notice,
-  Screen,
   useDiscardGuard,
   useToast,
 } from '../../components';
@@ -23,14 +20,17 @@ import {
   uploadDocument,
   type DocumentFormValues,
 } from '../../features/documents/documentForm';
-import { DOCUMENT_KINDS } from '../../features/documents/documents';
+import { DOCUMENT_KINDS, type SalesDocument } from '../../features/documents/documents';
 import { pickChangedFields } from '../../features/admin/listRows';
-import { useAppDispatch, useIsOnline, useRecord, useSubmission, useSyncRefresh } from '../../hooks';
-import type { ScreenProps } from '../../navigation';
+import { useAppDispatch, useRecord, useRecordOptions, useSubmission, useSyncRefresh } from '../../hooks';
+import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { usePlatform, type LocalFile } from '../../platform';
 import { useUpdateDocumentMutation } from '../../services/generatedApi';
+import { EditorScreen } from '../editors/EditorScreen';
 import { DocumentFileField } from './components/DocumentFileField';
-import { useNamedOptions } from './useDocumentLabels';
+import { MissingDocumentScreen } from './components/MissingDocumentScreen';
+
+type DocumentFileError = 'fileRequired' | 'fileTooLarge' | 'fileUnreadable';
 
 const NEW_DOCUMENT: DocumentFormValues = {
   title: '',
@@ -40,20 +40,19 @@ const NEW_DOCUMENT: DocumentFormValues = {
 };
 
 /** Uploads a document or edits its details. Online only. */
-export function DocumentFormScreen({ navigation, route }: ScreenProps<'DocumentForm'>) {
+function DocumentForm({ document }: { document: SalesDocument | undefined }) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const isOnline = useIsOnline();
   const refreshRecords = useSyncRefresh();
   const { documentPicker, random } = usePlatform();
-  const document = useRecord('documents', route.params?.documentId);
-  const supplierOptions = useNamedOptions('suppliers');
-  const marketOptions = useNamedOptions('markets');
+  const supplierOptions = useRecordOptions('suppliers', [document?.supplierId ?? null]);
+  const marketOptions = useRecordOptions('markets', document?.marketIds);
   const [updateDocument] = useUpdateDocumentMutation();
   const { submit, isSubmitting, errorMessage } = useSubmission();
   const [upload, setUpload] = useState<{ id: string; file: LocalFile } | null>(null);
-  const [fileError, setFileError] = useState<string | null>(null);
+  const [fileError, setFileError] = useState<DocumentFileError | null>(null);
   const [progress, setProgress] = useState(0);
   const { control, formState, getValues, handleSubmit, setValue } = useForm<DocumentFormValues>({
     resolver: zodResolver(documentFormSchema),
@@ -67,7 +66,7 @@ export function DocumentFormScreen({ navigation, route }: ScreenProps<'DocumentF
       return;
     }
     if (file.sizeBytes > MAX_DOCUMENT_BYTES) {
-      setFileError(t('documents.form.fileTooLarge'));
+      setFileError('fileTooLarge');
       return;
     }
     setFileError(null);
@@ -94,33 +93,22 @@ export function DocumentFormScreen({ navigation, route }: ScreenProps<'DocumentF
   }
 
   function submitForm() {
-    setFileError(document || upload ? null : t('documents.form.fileRequired'));
+    setFileError(document || upload ? null : 'fileRequired');
     handleSubmit(values => submit(() => saveDocument(values)))();
   }
 
   return (
-    <Screen
+    <EditorScreen
       title={t(document ? 'documents.form.editTitle' : 'documents.form.newTitle')}
-      footer={
-        <Button
-          label={t(document ? 'common.actions.save' : 'documents.form.upload')}
-          className="flex-1"
-          isLoading={isSubmitting}
-          isDisabled={!isOnline}
-          onPress={submitForm}
-        />
-      }
+      submitLabel={document ? undefined : t('documents.form.upload')}
+      status={{ submit: submitForm, isSubmitting, errorMessage }}
     >
-      {!isOnline && (
-        <Notice tone="warning" icon="cloud-off-outline" message={t('documents.form.offline')} />
-      )}
-      {errorMessage && <Notice tone="danger" message={errorMessage} />}
       {!document && (
         <DocumentFileField
           file={upload?.file ?? null}
-          error={fileError}
+          error={fileError && t(`documents.form.${fileError}`)}
           progress={isSubmitting ? progress : null}
-          onPress={() => chooseFile().catch(() => setFileError(t('documents.form.fileUnreadable')))}
+          onPress={() => chooseFile().catch(() => setFileError('fileUnreadable'))}
         />
       )}
       <Card>
@@ -151,6 +139,12 @@ export function DocumentFormScreen({ navigation, route }: ScreenProps<'DocumentF
           options={marketOptions}
         />
       </Card>
-    </Screen>
+    </EditorScreen>
   );
+}
+
+export function DocumentFormScreen({ route }: ScreenProps<'DocumentForm'>) {
+  const documentId = route.params?.documentId;
+  const document = useRecord('documents', documentId);
+  return documentId && !document ? <MissingDocumentScreen /> : <DocumentForm document={document} />;
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, EmptyState, ErrorState, Hero, Screen, Text } from '../../components';
+import { Button, ErrorState, Hero, Screen, Text } from '../../components';
 import { getDocumentFile } from '../../features/documents/documentFiles';
 import type { SalesDocument } from '../../features/documents/documents';
 import { useRemoteFile } from '../../features/downloads/useRemoteFile';
@@ -12,8 +12,9 @@ import type { ScreenProps } from '../../navigation';
 import { DocumentAdminMenu } from './components/DocumentAdminMenu';
 import { DocumentPages, PageControls } from './components/DocumentPages';
 import { DownloadState } from './components/DownloadState';
+import { MissingDocumentScreen } from './components/MissingDocumentScreen';
 import { Presentation } from './components/Presentation';
-import { useDocumentSummary } from './useDocumentLabels';
+import { useDocumentSummary } from './useDocumentSummary';
 
 function DocumentViewer({ document }: { document: SalesDocument }) {
   const { t } = useTranslation();
@@ -56,6 +57,7 @@ function DocumentViewer({ document }: { document: SalesDocument }) {
       title={t(`documents.kinds.${document.kind}`)}
       hero={<Hero title={document.title} subtitle={summary} />}
       actions={user.isAdmin && <DocumentAdminMenu document={document} />}
+      width="wide"
       isScrollable={false}
       footer={
         uri !== undefined && (
@@ -76,23 +78,11 @@ function DocumentViewer({ document }: { document: SalesDocument }) {
   );
 }
 
-export function DocumentViewerScreen({ navigation, route }: ScreenProps<'DocumentViewer'>) {
-  const { t } = useTranslation();
+export function DocumentViewerScreen({ route }: ScreenProps<'DocumentViewer'>) {
   const document = useRecord('documents', route.params.documentId);
-  if (document && !document.archived) {
-    return <DocumentViewer key={document.id} document={document} />;
-  }
-  return (
-    <Screen title={t('documents.title')}>
-      <EmptyState
-        icon="file-remove-outline"
-        title={t('documents.viewer.missingTitle')}
-        message={t('documents.viewer.missingMessage')}
-        action={{
-          label: t('documents.viewer.seeDocuments'),
-          onPress: () => navigation.popTo('Documents'),
-        }}
-      />
-    </Screen>
+  return document && !document.archived ? (
+    <DocumentViewer key={document.id} document={document} />
+  ) : (
+    <MissingDocumentScreen />
   );
 }

@@ -7,10 +7,9 @@ import {
   filterDocuments,
   type DocumentFilter,
 } from '../../features/documents/documents';
-import { useCurrentUser, useRecords, useSyncRefresh } from '../../hooks';
+import { useCurrentUser, useRecordOptions, useRecords, useSyncRefresh } from '../../hooks';
 import type { ScreenProps } from '../../navigation';
 import { DocumentSection } from './components/DocumentSection';
-import { useNamedOptions } from './useDocumentLabels';
 
 export function DocumentsScreen({ navigation, route }: ScreenProps<'Documents'>) {
   const { t } = useTranslation();
@@ -19,10 +18,9 @@ export function DocumentsScreen({ navigation, route }: ScreenProps<'Documents'>)
   const [filter, setFilter] = useState<DocumentFilter>({ marketId: route.params?.marketId });
   const allDocuments = filterDocuments(useRecords('documents'), {});
   const documents = filterDocuments(allDocuments, filter);
-  const marketOptions = useNamedOptions('markets');
-  const supplierOptions = useNamedOptions('suppliers').filter(option =>
-    allDocuments.some(document => document.supplierId === option.value),
-  );
+  const marketOptions = useRecordOptions('markets', [filter.marketId ?? null]);
+  const supplierIds = allDocuments.map(document => document.supplierId);
+  const supplierOptions = useRecordOptions('suppliers', supplierIds).filter(option => supplierIds.includes(option.value));
   const upload = {
     label: t('documents.upload'),
     onPress: () => navigation.navigate('DocumentForm'),
@@ -52,7 +50,7 @@ export function DocumentsScreen({ navigation, route }: ScreenProps<'Documents'>)
         value={filter.searchText ?? ''}
         onChangeText={searchText => setFilter({ ...filter, searchText })}
       />
-      <ChipRow>
+      <ChipRow isWrapping>
         <SelectChip
           label={t('documents.supplier')}
           emptyLabel={t('documents.allSuppliers')}

@@ -77,3 +77,12 @@ test('a visit expects an objective that failed earlier, but not one that is done
   expect(screen.getByText('Reach four facings')).toBeOnTheScreen();
   expect(screen.getByText('0 of 1')).toBeOnTheScreen();
 });
+
+test('the answer no asks for the reason at once', async () => {
+  await renderVisit([buildObjective({ evidence: 'yes_no' })]);
+  await pressButton('Objectives');
+
+  await userEvent.press(await screen.findByRole('radio', { name: 'No' }));
+
+  expect(await screen.findByText('What got in the way?')).toBeOnTheScreen();
+});

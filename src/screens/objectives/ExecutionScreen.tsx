@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Hero, RowGroup, Screen, Text, useToast } from '../../components';
+import { Button, Hero, RowGroup, Screen, useToast } from '../../components';
 import type { Account } from '../../features/accounts/types';
 import {
   getInteractionFields,
@@ -25,7 +25,7 @@ import { EvidenceInput } from './components/EvidenceInput';
 import { ExecutionRow } from './components/ExecutionRow';
 import { FailureSheet } from './components/FailureSheet';
 import { MissingObjectiveScreen } from './components/MissingObjectiveScreen';
-import { ObjectiveTags } from './components/ObjectiveTags';
+import { ObjectiveBrief } from './components/ObjectiveBrief';
 import { useAccountObjectives } from './useObjectives';
 
 interface ExecutionFormProps {
@@ -54,7 +54,12 @@ function ExecutionForm({ objectiveId, interaction, account }: ExecutionFormProps
 
   const { objective, execution: previousExecution } = item;
   const problem = findEvidenceProblem(objective, draft);
-  const changeDraft = (changes: Partial<ExecutionDraft>) => setDraft({ ...draft, ...changes });
+
+  function changeDraft(changes: Partial<ExecutionDraft>) {
+    setDraft({ ...draft, ...changes });
+    // The answer no can only be saved as a failure, so the reason is the next step.
+    if (objective.evidence === 'yes_no' && changes.value === 'no') setIsFailureOpen(true);
+  }
 
   async function saveExecution(status: Execution['status']) {
     const execution = {
@@ -72,6 +77,7 @@ function ExecutionForm({ objectiveId, interaction, account }: ExecutionFormProps
     showToast({ message: t(`objectives.execution.saved.${status}`) });
   }
 
+  const markDone = () => (problem ? setIsSubmitted(true) : runAction(() => saveExecution('done')));
   return (
     <Screen
       title={t('objectives.objective')}
@@ -87,18 +93,13 @@ function ExecutionForm({ objectiveId, interaction, account }: ExecutionFormProps
             icon="check"
             label={t('objectives.execution.markDone')}
             isLoading={isRunning && !isFailureOpen}
-            onPress={() =>
-              problem ? setIsSubmitted(true) : runAction(() => saveExecution('done'))
-            }
+            onPress={markDone}
             className="flex-1"
           />
         </>
       }
     >
-      <Card>
-        {!!objective.description && <Text>{objective.description}</Text>}
-        <ObjectiveTags objective={objective} />
-      </Card>
+      <ObjectiveBrief objective={objective} />
       {previousExecution && (
         <RowGroup>
           <ExecutionRow title={t('objectives.execution.previous')} execution={previousExecution} />
@@ -110,6 +111,7 @@ function ExecutionForm({ objectiveId, interaction, account }: ExecutionFormProps
         draft={draft}
         error={isSubmitted && problem ? t(`objectives.execution.problems.${problem}`) : undefined}
         onChange={changeDraft}
+        onSubmitEditing={markDone}
       />
       {isFailureOpen && (
         <FailureSheet

@@ -2,12 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ListRow, RowGroup, SectionTitle, StatCard, type StatDetail } from '../../components';
-import {
-  getDoneRatio,
-  sumProgress,
-  type Objective,
-  type ProgressCounts,
-} from '../../features/objectives/objectives';
+import type { Objective } from '../../features/objectives/objectives';
+import { getDoneRatio, sumProgress, type ProgressCounts } from '../../features/objectives/progress';
 import { useToday } from '../../hooks';
 import { useFormatters } from '../../i18n';
 import { useAppNavigation, useOpenSection } from '../../navigation';

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,9 +10,7 @@ import {
   FormSegmentedField,
   FormSelectField,
   FormTextField,
-  Screen,
   Text,
-  useDiscardGuard,
 } from '../../components';
 import {
   getObjectiveFormValues,
@@ -21,66 +18,50 @@ import {
 } from '../../features/objectives/objectiveForm';
 import { EVIDENCE_TYPES, type Objective } from '../../features/objectives/objectives';
 import { useRecord, useRecordOptions, useToday } from '../../hooks';
-import { useAppNavigation, type ScreenProps } from '../../navigation';
-import { usePlatform } from '../../platform';
+import type { ScreenProps } from '../../navigation';
 import {
   useCreateObjectiveMutation,
   useDeleteObjectiveMutation,
   useUpdateObjectiveMutation,
 } from '../../services/generatedApi';
-import { useAdminForm } from '../admin/useAdminForm';
-import {
-  EditorDeleteButton,
-  EditorNotices,
-  EditorSaveButton,
-} from '../interactions/editorControls';
+import { DeleteButton } from '../editors/DeleteButton';
+import { EditorScreen } from '../editors/EditorScreen';
+import { useEditorForm } from '../editors/useEditorForm';
 import { MissingObjectiveScreen } from './components/MissingObjectiveScreen';
 
 function ObjectiveForm({ objective }: { objective: Objective | undefined }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { random } = usePlatform();
-  // One id for every attempt, so that a retry after a lost response creates no second objective.
-  const [newId] = useState(() => random.createUuid());
   const supplierOptions = useRecordOptions('suppliers', [objective?.supplierId ?? null]);
   const marketOptions = useRecordOptions('markets', objective?.marketIds);
   const [createObjective] = useCreateObjectiveMutation();
   const [updateObjective] = useUpdateObjectiveMutation();
   const [deleteObjective] = useDeleteObjectiveMutation();
-  const { control, status } = useAdminForm({
+  const { control, status, closeEditor } = useEditorForm({
     schema: objectiveFormSchema,
     defaultValues: getObjectiveFormValues(objective, useToday()),
-    save: values =>
+    save: (values, newId) =>
       objective
         ? updateObjective({ objectiveId: objective.id, objectiveUpdate: values })
         : createObjective({ 'Idempotency-Key': newId, objectiveCreate: { id: newId, ...values } }),
     successMessage: t('objectives.form.saved'),
-    onSaved: () => {
-      disableDiscardGuard();
-      navigation.goBack();
-    },
   });
-  const disableDiscardGuard: () => void = useDiscardGuard(status.isDirty);
   const evidence = useWatch({ control, name: 'evidence' });
 
   return (
-    <Screen
+    <EditorScreen
       title={t(objective ? 'objectives.form.editTitle' : 'objectives.form.newTitle')}
-      actions={
+      status={status}
+      headerActions={
         objective && (
-          <EditorDeleteButton
+          <DeleteButton
             area="objectives"
+            title={objective.title}
             deleteRecord={() => deleteObjective({ objectiveId: objective.id })}
-            onDeleted={() => {
-              disableDiscardGuard();
-              navigation.popToTop();
-            }}
+            onDeleted={() => closeEditor(2)}
           />
         )
       }
-      footer={<EditorSaveButton status={status} />}
     >
-      <EditorNotices status={status} />
       <Card>
         <FormTextField
           control={control}
@@ -151,7 +132,7 @@ function ObjectiveForm({ objective }: { objective: Objective | undefined }) {
           ))}
         </View>
       </Card>
-    </Screen>
+    </EditorScreen>
   );
 }
 

@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, Hero, IconButton, QueryState, Screen, Text } from '../../components';
+import { Hero, IconButton, Screen } from '../../components';
 import type { Objective } from '../../features/objectives/objectives';
 import { useCurrentUser, useRecord } from '../../hooks';
 import { useFormatters } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { hasAccess } from '../../navigation/access';
-import { useListOwnerProgressQuery } from '../../services/generatedApi';
 import { useLiveTag } from '../interactions/useLiveTag';
 import { useMarketNames } from '../interactions/useMarketNames';
 import { MissingObjectiveScreen } from './components/MissingObjectiveScreen';
-import { ObjectiveTags } from './components/ObjectiveTags';
-import { ProgressReview } from './components/ProgressReview';
+import { OrgProgress } from './progress/OrgProgress';
+import { RepProgress } from './progress/RepProgress';
 
 function ObjectiveDetail({ objective }: { objective: Objective }) {
   const { id: objectiveId, startDate, endDate } = objective;
@@ -21,13 +20,6 @@ function ObjectiveDetail({ objective }: { objective: Objective }) {
   const isManager = hasAccess(useCurrentUser(), 'managers');
   const getMarketNames = useMarketNames();
   const refreshObjectives = useLiveTag('objectives');
-  const query = useListOwnerProgressQuery({ objectiveId });
-  const brief = (
-    <Card>
-      {!!objective.description && <Text>{objective.description}</Text>}
-      <ObjectiveTags objective={objective} />
-    </Card>
-  );
   return (
     <Screen
       title={t('objectives.objective')}
@@ -50,14 +42,7 @@ function ObjectiveDetail({ objective }: { objective: Objective }) {
       }
       onRefresh={refreshObjectives}
     >
-      {!query.currentData && brief}
-      <QueryState query={query} isCompact>
-        {({ items }) => (
-          <ProgressReview objectiveId={objectiveId} owners={items}>
-            {brief}
-          </ProgressReview>
-        )}
-      </QueryState>
+      {isManager ? <OrgProgress objective={objective} /> : <RepProgress objective={objective} />}
     </Screen>
   );
 }

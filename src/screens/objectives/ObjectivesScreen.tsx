@@ -7,8 +7,8 @@ import {
   PHASES,
   type Objective,
   type Phase,
-  type ProgressCounts,
 } from '../../features/objectives/objectives';
+import type { ProgressCounts } from '../../features/objectives/progress';
 import { useCurrentUser } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
 import { hasAccess } from '../../navigation/access';

@@ -4,15 +4,14 @@ import { useMemo } from 'react';
 import type { Account } from '../../features/accounts/types';
 import {
   compareByEndDate,
-  countProgress,
   getPhase,
   listLatestExecutions,
   listMarketObjectives,
   type Execution,
   type Objective,
   type Phase,
-  type ProgressCounts,
 } from '../../features/objectives/objectives';
+import { countProgress, listAccountProgress, type ProgressCounts } from '../../features/objectives/progress';
 import { useCurrentUser, useMergedRecords, useNow, useRecord, useRecords } from '../../hooks';
 import { hasAccess } from '../../navigation/access';
 import {
@@ -79,9 +78,8 @@ export function useProgressById(objectives: Objective[]): ReadonlyMap<string, Pr
   );
   return useMemo(() => {
     if (isManager) return new Map(data?.items.map(item => [item.objectiveId, item]));
-    const latestExecutions = listLatestExecutions(executions);
     return new Map(
-      objectives.map(each => [each.id, countProgress(each, accounts, latestExecutions)]),
+      objectives.map(each => [each.id, countProgress(listAccountProgress(each, accounts, executions))]),
     );
   }, [accounts, data, executions, isManager, objectives]);
 }

@@ -5,7 +5,7 @@ import { Card, ListRow, RowGroup, SectionTitle } from '../../../components';
 import type { SalesDocument } from '../../../features/documents/documents';
 import { useAppNavigation } from '../../../navigation';
 import { useBreakpoint } from '../../../theme';
-import { useDocumentSummary } from '../useDocumentLabels';
+import { useDocumentSummary } from '../useDocumentSummary';
 import { DocumentCover } from './DocumentCover';
 import { DownloadControl } from './DownloadControl';
 

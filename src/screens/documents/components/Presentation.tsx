@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 
 import { FullScreenLayer } from '../../../components';
 import { useSession } from '../../../context/SessionContext';
@@ -34,12 +35,16 @@ export function Presentation({ visit, onClose, ...pagesProps }: PresentationProp
   return (
     <FullScreenLayer
       title={document.title}
-      actions={<PageControls {...pagesProps} isOnDark />}
       isBarFloating
       isBarHidden={isBarHidden}
       onClose={onClose}
     >
       <DocumentPages {...pagesProps} onPress={() => setIsBarHidden(!isBarHidden)} />
+      {!isBarHidden && (
+        <View className="absolute bottom-4 self-center rounded-full bg-scrim/80">
+          <PageControls {...pagesProps} isOnDark />
+        </View>
+      )}
     </FullScreenLayer>
   );
 }

@@ -13,6 +13,7 @@ interface EvidenceInputProps {
   draft: ExecutionDraft;
   error: string | undefined;
   onChange: (changes: Partial<ExecutionDraft>) => void;
+  onSubmitEditing: () => void;
 }
 
 export function EvidenceInput({
@@ -21,6 +22,7 @@ export function EvidenceInput({
   draft,
   error,
   onChange,
+  onSubmitEditing,
 }: EvidenceInputProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
@@ -70,6 +72,8 @@ export function EvidenceInput({
           value={draft.value}
           onChangeText={value => onChange({ value })}
           inputMode="decimal"
+ returnKeyType="done"
+ onSubmitEditing={onSubmitEditing}
         />
       );
   }

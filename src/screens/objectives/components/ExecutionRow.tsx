@@ -44,7 +44,7 @@ export function ExecutionRow({ execution, title, onPress }: ExecutionRowProps) {
         )
       }
     >
-      <View className="mt-1 flex-row gap-1.5">
+      <View className="mt-1 flex-row flex-wrap gap-1.5">
         <Tag tone={tone} label={t(`objectives.status.${status}`)} />
         {!!valueLabel && <Tag label={t('objectives.recordedValue', { value: valueLabel })} />}
       </View>

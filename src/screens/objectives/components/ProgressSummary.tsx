@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ProgressBar, Text } from '../../../components';
-import { getDoneRatio, type ProgressCounts } from '../../../features/objectives/objectives';
+import { getDoneRatio, type ProgressCounts } from '../../../features/objectives/progress';
 import { useFormatters } from '../../../i18n';
 
 export function ProgressSummary({ counts }: { counts: ProgressCounts }) {

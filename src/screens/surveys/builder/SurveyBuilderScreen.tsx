@@ -10,89 +10,70 @@ import {
   FormSwitchField,
   FormTextField,
   Notice,
-  Screen,
   SectionTitle,
-  useDiscardGuard,
 } from '../../../components';
 import { getSurveyFormValues, surveyFormSchema } from '../../../features/surveys/surveyForm';
 import type { Survey } from '../../../features/surveys/surveys';
 import { useRecord, useRecordOptions } from '../../../hooks';
-import { useAppNavigation, type ScreenProps } from '../../../navigation';
-import { usePlatform } from '../../../platform';
+import type { ScreenProps } from '../../../navigation';
 import {
   useCreateSurveyMutation,
   useDeleteSurveyMutation,
   useUpdateSurveyMutation,
 } from '../../../services/generatedApi';
-import { useAdminForm } from '../../admin/useAdminForm';
-import {
-  EditorDeleteButton,
-  EditorNotices,
-  EditorSaveButton,
-} from '../../interactions/editorControls';
+import { DeleteButton } from '../../editors/DeleteButton';
+import { EditorScreen } from '../../editors/EditorScreen';
+import { useEditorForm } from '../../editors/useEditorForm';
 import { MissingSurveyScreen } from '../MissingSurveyScreen';
 import { QuestionList } from './QuestionList';
 import { SurveyPreview } from './SurveyPreview';
 
 function SurveyBuilder({ survey }: { survey: Survey | undefined }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { random } = usePlatform();
-  // One id for every attempt, so that a retry after a lost response creates no second survey.
-  const [newId] = useState(() => random.createUuid());
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   const marketOptions = useRecordOptions('markets', survey?.marketIds);
   const [createSurvey] = useCreateSurveyMutation();
   const [updateSurvey] = useUpdateSurveyMutation();
   const [deleteSurvey] = useDeleteSurveyMutation();
-  const { control, status } = useAdminForm({
+  const { control, status, closeEditor } = useEditorForm({
     schema: surveyFormSchema,
     defaultValues: getSurveyFormValues(survey),
-    save: values =>
+    save: (values, newId) =>
       survey
         ? updateSurvey({ surveyId: survey.id, surveyUpdate: values })
         : createSurvey({ 'Idempotency-Key': newId, surveyCreate: { id: newId, ...values } }),
     successMessage: t('surveys.builder.saved'),
-    onSaved: closeBuilder,
   });
-  const disableDiscardGuard = useDiscardGuard(status.isDirty);
   const { field, fieldState } = useController({ control, name: 'questions' });
   const questions = field.value;
-
-  function closeBuilder(): void {
-    disableDiscardGuard();
-    navigation.goBack();
-  }
 
   if (isPreviewOpen) {
     return <SurveyPreview questions={questions} onClose={() => setIsPreviewOpen(false)} />;
   }
   return (
-    <Screen
+    <EditorScreen
       title={t(survey ? 'surveys.builder.editTitle' : 'surveys.builder.newTitle')}
-      actions={
+      status={status}
+      headerActions={
         survey && (
-          <EditorDeleteButton
+          <DeleteButton
             area="surveys"
+            title={survey.title}
             deleteRecord={() => deleteSurvey({ surveyId: survey.id })}
-            onDeleted={closeBuilder}
+            onDeleted={closeEditor}
           />
         )
       }
-      footer={
-        <>
-          <Button
-            variant="secondary"
-            icon="eye-outline"
-            label={t('surveys.builder.preview')}
-            isDisabled={questions.length === 0}
-            onPress={() => setIsPreviewOpen(true)}
-          />
-          <EditorSaveButton status={status} />
-        </>
+      secondaryAction={
+        <Button
+          variant="secondary"
+          icon="eye-outline"
+          label={t('surveys.builder.preview')}
+          isDisabled={questions.length === 0}
+          onPress={() => setIsPreviewOpen(true)}
+        />
       }
     >
-      <EditorNotices status={status} />
       <Card>
         <FormTextField control={control} name="title" label={t('surveys.builder.title')} />
       </Card>
@@ -133,7 +114,7 @@ function SurveyBuilder({ survey }: { survey: Survey | undefined }) {
           hint={t('surveys.builder.activeHint')}
         />
       </Card>
-    </Screen>
+    </EditorScreen>
   );
 }
 

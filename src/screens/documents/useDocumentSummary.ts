@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Option } from '../../components';
 import { isPdf, type SalesDocument } from '../../features/documents/documents';
-import { useRecord, useRecords } from '../../hooks';
+import { useRecord } from '../../hooks';
 import { useFormatters } from '../../i18n';
 
 /** Returns, for example, "Solano Spirits · 5 pages · 1.2 MB". */
@@ -14,10 +13,4 @@ export function useDocumentSummary(document: SalesDocument): string {
     ? t('documents.pageCount', { count: document.pageCount })
     : t('documents.image');
   return [supplier?.name, length, formatFileSize(document.sizeBytes)].filter(Boolean).join(' · ');
-}
-
-export function useNamedOptions(collection: 'suppliers' | 'markets'): Option[] {
-  return useRecords(collection)
-    .map(({ id, name }) => ({ value: id, label: name }))
-    .sort((first, second) => first.label.localeCompare(second.label));
 }
