@@ -2,7 +2,7 @@ export { createRecord, deleteRecord, updateRecord, type RecordChange } from './c
 export { saveDraft, selectDraft } from './drafts';
 export { enqueueWrite } from './enqueueWrite';
 export type { Collection, RecordOf } from './records';
-export { discardWrite, resolveToExistingRecord, retryWrite } from './repairWrites';
+export { discardWrite, resolveToExistingRecord, retryWrite, withdrawWrite } from './repairWrites';
 export * from './selectors';
 export { realtimeEventReceived, syncRequested } from './syncSlice';
 export { findOrphanedWrites } from './writeOrder';

@@ -19,17 +19,36 @@ export function retryWrite(writeId: string, edit = (write: QueuedWrite) => write
     });
 }
 
+/** Removes the writes that `selectRemoved` picks from the stored queue, and their files. */
+function removeWrites(selectRemoved: (writes: QueuedWrite[]) => QueuedWrite[]): SyncThunk {
+  return async (dispatch, getState, { syncStorage, platform }) => {
+    let removedWrites: QueuedWrite[] = [];
+    await syncStorage.commit({ dispatch, getState }, ({ writes }) => {
+      removedWrites = selectRemoved(writes);
+      return { removedWriteIds: removedWrites.map(({ id }) => id) };
+    });
+    await removeUploadFiles(removedWrites, platform.files);
+  };
+}
+
 /** Removes a rejected write, with the writes that need a record that it creates. */
 export function discardWrite(writeId: string): SyncThunk {
-  return async (dispatch, getState, { syncStorage, platform }) => {
-    let discardedWrites: QueuedWrite[] = [];
-    await syncStorage.commit({ dispatch, getState }, ({ writes }) => {
-      const write = findRejectedWrite(writes, writeId);
-      discardedWrites = write ? [write, ...findOrphanedWrites(writes, write)] : [];
-      return { removedWriteIds: discardedWrites.map(({ id }) => id) };
-    });
-    await removeUploadFiles(discardedWrites, platform.files);
-  };
+  return removeWrites(writes => {
+    const write = findRejectedWrite(writes, writeId);
+    return write ? [write, ...findOrphanedWrites(writes, write)] : [];
+  });
+}
+
+/** Removes an unsent write, unless another queued write needs a record that it creates. */
+export function withdrawWrite(writeId: string): SyncThunk {
+  return removeWrites(writes =>
+    writes.filter(
+      write =>
+        write.id === writeId &&
+        write.status !== 'accepted' &&
+        findOrphanedWrites(writes, write).length === 0,
+    ),
+  );
 }
 
 /**

@@ -1,3 +1,4 @@
+import { buildExecution } from '../../../testing/execution';
 import { buildAccount } from '../../../testing/records';
 import {
   getStore,
@@ -5,10 +6,12 @@ import {
   startTestSession,
   type TestSession,
 } from '../../../testing/testSession';
+import { enqueueWrite } from '../../sync';
 import { drainQueue } from '../../sync/drainQueue';
 import { selectFileKey } from '../downloads/downloads';
+import { buildExecutionWrite } from '../objectives/executions';
 import { getPhotoPath, MAX_CACHED_PHOTO_COUNT, prunePhotoCache } from './photoFiles';
-import { addEvidencePhoto, selectPhotoUploadStatus } from './photoUploads';
+import { addEvidencePhoto, releaseEvidencePhoto, selectPhotoUploadStatus } from './photoUploads';
 
 const account = buildAccount();
 const storePhoto = jest.fn(() => ({ status: 201 }));
@@ -73,4 +76,14 @@ it('keeps only unsent photos when the cache is full', async () => {
   await session.store.dispatch(prunePhotoCache());
 
   expect(await files.listKeys(getKey('photos'))).toEqual([getKey(getPhotoPath(unsentId, 'full'))]);
+});
+
+it('keeps the upload of a released photo that a queued record names', async () => {
+  const photoId = await addPhoto();
+  const execution = buildExecution({ photoId });
+  await session.store.dispatch(enqueueWrite(buildExecutionWrite(execution, execution.userId)));
+
+  await session.store.dispatch(releaseEvidencePhoto(photoId));
+
+  expect(selectPhotoUploadStatus(session.store.getState(), photoId)).toBe('waiting');
 });

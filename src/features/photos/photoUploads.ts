@@ -2,7 +2,13 @@ import type { LocalFile } from '../../platform';
 import { ApiRequestError } from '../../services/apiError';
 import type { EvidencePhotoCreate } from '../../services/generatedApi';
 import type { AppThunk, RootState } from '../../store';
-import { enqueueWrite, selectIsOnline, selectWrites, type RecordChange } from '../../sync';
+import {
+  enqueueWrite,
+  selectIsOnline,
+  selectWrites,
+  withdrawWrite,
+  type RecordChange,
+} from '../../sync';
 import { selectFileKey } from '../downloads/downloads';
 import { getPhotoPath } from './photoFiles';
 
@@ -72,6 +78,16 @@ export function selectPhotoUpload(state: RootState, id: string) {
   return selectWrites(state).find(
     write => write.subject.id === id && 'upload' in write.request && write.status !== 'accepted',
   );
+}
+
+/** Cancels the upload of a photo that its form no longer holds, unless a queued record names it. */
+export function releaseEvidencePhoto(id: string): AppThunk {
+  return async (dispatch, getState) => {
+    const upload = selectPhotoUpload(getState(), id);
+    if (upload) {
+      await dispatch(withdrawWrite(upload.id));
+    }
+  };
 }
 
 export function selectPhotoUploadStatus(state: RootState, id: string): PhotoUploadStatus {

@@ -8,7 +8,15 @@ export const photos = {
     unavailableTitle: 'The camera is not available',
     libraryInstead: 'You can use a photo from your library instead.',
   },
-  field: { add: 'Add a photo', retake: 'Retake', photoOf: 'Photo: {{label}}' },
+  zoom: 'Zoom in or out',
+  field: {
+    remove: 'Remove photo',
+    removeTitle: 'Remove this photo?',
+    removeMessage: 'You cannot get it back, but you can take another.',
+    add: 'Add a photo',
+    retake: 'Retake',
+    photoOf: 'Photo: {{label}}',
+  },
   upload: {
     waiting: 'Uploads when online',
     uploading: 'Uploading',

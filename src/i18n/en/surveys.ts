@@ -90,7 +90,7 @@ export const surveys = {
     responses: 'Responses',
     reps_one: 'rep',
     reps_other: 'reps',
-    latest: 'Last {{date}}',
+    latest: 'Latest {{date}}',
     accounts: 'Accounts',
     eligible: 'of {{total}} in its markets',
     answerCount_one: '{{formattedCount}} answer',

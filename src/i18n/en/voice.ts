@@ -5,6 +5,7 @@ export const voice = {
   listening: 'Listening…',
   stopHint: 'Tap stop when you have finished',
   transcribing: 'Turning your words into text…',
+  denied: 'The microphone is not available. Type your note instead.',
   failures: {
     noSpeech: 'We did not hear anything. Type your note instead.',
     offline: 'Dictation needs a connection on this device. Type your note instead.',

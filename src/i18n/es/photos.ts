@@ -10,7 +10,15 @@ export const photos: typeof english = {
     unavailableTitle: 'La cámara no está disponible',
     libraryInstead: 'Puedes usar una foto de tu galería.',
   },
-  field: { add: 'Agregar una foto', retake: 'Repetir', photoOf: 'Foto: {{label}}' },
+  zoom: 'Acercar o alejar',
+  field: {
+    remove: 'Quitar la foto',
+    removeTitle: '¿Quitar esta foto?',
+    removeMessage: 'No podrás recuperarla, pero puedes tomar otra.',
+    add: 'Agregar una foto',
+    retake: 'Repetir',
+    photoOf: 'Foto: {{label}}',
+  },
   upload: {
     waiting: 'Se subirá con conexión',
     uploading: 'Subiendo',

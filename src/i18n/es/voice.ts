@@ -7,6 +7,7 @@ export const voice: typeof english = {
   listening: 'Escuchando…',
   stopHint: 'Toca detener cuando termines',
   transcribing: 'Convirtiendo tus palabras en texto…',
+  denied: 'El micrófono no está disponible. Escribe tu nota.',
   failures: {
     noSpeech: 'No escuchamos nada. Escribe tu nota.',
     offline: 'En este dispositivo el dictado necesita conexión. Escribe tu nota.',

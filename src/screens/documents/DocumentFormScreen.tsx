@@ -22,7 +22,13 @@ import {
 } from '../../features/documents/documentForm';
 import { DOCUMENT_KINDS, type SalesDocument } from '../../features/documents/documents';
 import { pickChangedFields } from '../../features/admin/listRows';
-import { useAppDispatch, useRecord, useRecordOptions, useSubmission, useSyncRefresh } from '../../hooks';
+import {
+  useAppDispatch,
+  useRecord,
+  useRecordOptions,
+  useSubmission,
+  useSyncRefresh,
+} from '../../hooks';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { usePlatform, type LocalFile } from '../../platform';
 import { useUpdateDocumentMutation } from '../../services/generatedApi';

@@ -20,7 +20,9 @@ export function DocumentsScreen({ navigation, route }: ScreenProps<'Documents'>)
   const documents = filterDocuments(allDocuments, filter);
   const marketOptions = useRecordOptions('markets', [filter.marketId ?? null]);
   const supplierIds = allDocuments.map(document => document.supplierId);
-  const supplierOptions = useRecordOptions('suppliers', supplierIds).filter(option => supplierIds.includes(option.value));
+  const supplierOptions = useRecordOptions('suppliers', supplierIds).filter(option =>
+    supplierIds.includes(option.value),
+  );
   const upload = {
     label: t('documents.upload'),
     onPress: () => navigation.navigate('DocumentForm'),

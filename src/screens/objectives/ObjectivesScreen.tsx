@@ -3,11 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, EmptyState, Fab, IconTile, Screen, SegmentedControl, Text } from '../../components';
-import {
-  PHASES,
-  type Objective,
-  type Phase,
-} from '../../features/objectives/objectives';
+import { PHASES, type Objective, type Phase } from '../../features/objectives/objectives';
 import type { ProgressCounts } from '../../features/objectives/progress';
 import { useCurrentUser } from '../../hooks';
 import { useAppNavigation } from '../../navigation';

@@ -11,7 +11,11 @@ import {
   type Objective,
   type Phase,
 } from '../../features/objectives/objectives';
-import { countProgress, listAccountProgress, type ProgressCounts } from '../../features/objectives/progress';
+import {
+  countProgress,
+  listAccountProgress,
+  type ProgressCounts,
+} from '../../features/objectives/progress';
 import { useCurrentUser, useMergedRecords, useNow, useRecord, useRecords } from '../../hooks';
 import { hasAccess } from '../../navigation/access';
 import {
@@ -79,7 +83,10 @@ export function useProgressById(objectives: Objective[]): ReadonlyMap<string, Pr
   return useMemo(() => {
     if (isManager) return new Map(data?.items.map(item => [item.objectiveId, item]));
     return new Map(
-      objectives.map(each => [each.id, countProgress(listAccountProgress(each, accounts, executions))]),
+      objectives.map(each => [
+        each.id,
+        countProgress(listAccountProgress(each, accounts, executions)),
+      ]),
     );
   }, [accounts, data, executions, isManager, objectives]);
 }

@@ -14,7 +14,7 @@ import {
 import { MAX_PHOTO_DIMENSION } from '../../features/photos/photoFiles';
 import { useErrorMessage, usePermission } from '../../hooks';
 import { usePlatform, type LocalFile, type ViewfinderHandle } from '../../platform';
-import { useTheme } from '../../theme';
+import { useBreakpoint, useTheme } from '../../theme';
 
 interface CameraSheetProps {
   isOpen: boolean;
@@ -55,6 +55,7 @@ function OpenCameraSheet(props: CameraSheetProps) {
   const { title, hint, children, onClose } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isMedium } = useBreakpoint();
   const { camera, device, photoLibrary } = usePlatform();
   const { status, requestPermission } = usePermission(camera.permission);
   const { runCapture, isBusy } = useCaptureAction(props);
@@ -122,7 +123,7 @@ function OpenCameraSheet(props: CameraSheetProps) {
             {hint}
           </Text>
         )}
-        {children && <View className="max-w-full self-center">{children}</View>}
+        {children && <View className={isMedium ? 'self-center' : undefined}>{children}</View>}
         <View className="flex-row items-center justify-center gap-12">
           <View className="rounded-full bg-on-brand/15">
             <IconButton

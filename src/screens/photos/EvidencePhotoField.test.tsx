@@ -93,3 +93,27 @@ it('downloads a photo again after a failure', async () => {
 
   expect(await screen.findByRole('button', PHOTO_BUTTON)).toBeOnTheScreen();
 });
+
+it('uploads only the last of two photos taken offline', async () => {
+  const { getQueuedRequests, setOnline } = await renderScreen(<Form />);
+  await act(async () => setOnline(false));
+  await takePhoto();
+  const [firstUpload] = getQueuedRequests();
+
+  await pressButton('Retake');
+  await pressButton('Take photo');
+
+  await waitFor(() => expect(getQueuedRequests()).not.toContainEqual(firstUpload));
+  expect(getQueuedRequests()).toHaveLength(1);
+});
+
+it('uploads nothing for a photo that was removed offline', async () => {
+  const { getQueuedRequests, setOnline } = await renderScreen(<Form />);
+  await act(async () => setOnline(false));
+  await takePhoto();
+
+  await pressButton('Remove');
+  await pressButton('Remove photo');
+
+  await waitFor(() => expect(getQueuedRequests()).toEqual([]));
+});

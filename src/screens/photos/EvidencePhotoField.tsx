@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Button, FieldError, IconTile, joinClasses, Text } from '../../components';
-import { addEvidencePhoto } from '../../features/photos/photoUploads';
+import { Button, FieldError, IconTile, joinClasses, Text, useConfirm } from '../../components';
+import { addEvidencePhoto, releaseEvidencePhoto } from '../../features/photos/photoUploads';
 import { useAppDispatch } from '../../hooks';
+import { usePlatform } from '../../platform';
 import { CameraSheet } from './CameraSheet';
 import { EvidenceThumbnail } from './EvidenceThumbnail';
 import { usePhotoUploadState } from './usePhotoUploadState';
@@ -29,8 +30,25 @@ export function EvidencePhotoField(props: EvidencePhotoFieldProps) {
   const { accountId, label, value, onChange, hasError } = props;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const { crashReporter } = usePlatform();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const openCamera = () => setIsCameraOpen(true);
+
+  function replacePhoto(photoId: string | null) {
+    onChange(photoId);
+    if (value) dispatch(releaseEvidencePhoto(value)).catch(crashReporter.recordError);
+  }
+
+  async function confirmRemoval() {
+    const isConfirmed = await confirm({
+      title: t('photos.field.removeTitle'),
+      message: t('photos.field.removeMessage'),
+      confirmLabel: t('photos.field.remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) replacePhoto(null);
+  }
 
   return (
     <View className="gap-2">
@@ -57,7 +75,7 @@ export function EvidencePhotoField(props: EvidencePhotoFieldProps) {
               size="medium"
               icon="trash-can-outline"
               label={t('common.actions.remove')}
-              onPress={() => onChange(null)}
+              onPress={confirmRemoval}
             />
           </View>
         </>
@@ -85,7 +103,7 @@ export function EvidencePhotoField(props: EvidencePhotoFieldProps) {
         isOpen={isCameraOpen}
         title={label}
         onClose={() => setIsCameraOpen(false)}
-        onCapture={async file => onChange(await dispatch(addEvidencePhoto(accountId, file)))}
+        onCapture={async file => replacePhoto(await dispatch(addEvidencePhoto(accountId, file)))}
       />
     </View>
   );

@@ -23,11 +23,9 @@ export function EvidenceThumbnail(props: EvidenceThumbnailProps) {
       <Photo {...photo} variant={variant} className={className} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <FullScreenLayer title={label} onClose={() => setIsOpen(false)}>
-          <Photo {...photo} resizeMode="contain" className="flex-1" style={TRANSPARENT} />
+          <Photo {...photo} isZoomable className="flex-1" />
         </FullScreenLayer>
       )}
     </>
   );
 }
-
-const TRANSPARENT = { backgroundColor: 'transparent' };

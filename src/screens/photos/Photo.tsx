@@ -10,6 +10,7 @@ import {
 } from '../../features/photos/photoFiles';
 import { useIsOnline } from '../../hooks';
 import { usePhotoUploadState } from './usePhotoUploadState';
+import { ZoomableImage } from './ZoomableImage';
 
 const UPLOAD_BADGES = {
   waiting: { icon: 'cloud-off-outline', tone: 'warning' },
@@ -17,12 +18,14 @@ const UPLOAD_BADGES = {
   rejected: { icon: 'refresh', tone: 'danger' },
 } as const;
 
-interface PhotoProps extends PhotoSource, Pick<ViewProps, 'className' | 'style' | 'children'> {
+interface PhotoProps extends PhotoSource, Pick<ViewProps, 'className'> {
   accessibilityLabel: string;
   variant?: PhotoVariant;
-  resizeMode?: 'cover' | 'contain' | 'stretch';
+  resizeMode?: 'cover' | 'contain';
   /** False hides the upload badge, for a caller that shows the state itself. */
   hasUploadBadge?: boolean;
+  /** Shows the whole photo with zoom controls, in place of `resizeMode` and `onPress`. */
+  isZoomable?: boolean;
   onPress?: () => void;
 }
 
@@ -72,6 +75,9 @@ export function Photo(props: PhotoProps) {
   const uri = fullUri ?? requested.uri;
 
   function renderContent() {
+    if (uri !== undefined && props.isZoomable) {
+      return <ZoomableImage uri={uri} label={props.accessibilityLabel} />;
+    }
     if (uri !== undefined) {
       return (
         <Pressable
@@ -107,13 +113,12 @@ export function Photo(props: PhotoProps) {
   return (
     <View
       className={joinClasses(
-        'items-center justify-center overflow-hidden bg-elevated',
+        'items-center justify-center overflow-hidden',
+        !(props.isZoomable && uri) && 'bg-elevated',
         props.className,
       )}
-      style={props.style}
     >
       {renderContent()}
-      {props.children}
       {hasUploadBadge && <UploadBadge id={id} isCompact={variant === 'thumbnail'} />}
     </View>
   );

@@ -3,3 +3,4 @@ export { EvidencePhotoField } from './EvidencePhotoField';
 export { EvidenceThumbnail } from './EvidenceThumbnail';
 export { Photo } from './Photo';
 export { usePhotoUploadState } from './usePhotoUploadState';
+export { OVERSAMPLING, ZoomableImage, type Size } from './ZoomableImage';

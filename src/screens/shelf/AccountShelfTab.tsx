@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import {
   BarList,
@@ -25,6 +26,8 @@ import { useAccountPhotos, useCatalog } from './useShelfPhotos';
 
 const TREND_PHOTO_COUNT = 8;
 const PHOTO_PAGE_SIZE = 6;
+/** Side by side where both fit. */
+const CHART_CARD_CLASSES = 'shrink grow basis-[340px]';
 
 /** `photos` are counted photos of one section, newest first. */
 function SectionShares({ photos }: { photos: ShelfPhoto[] }) {
@@ -45,39 +48,45 @@ function SectionShares({ photos }: { photos: ShelfPhoto[] }) {
         brandStyles={brandStyles}
         change={computeShareChange(latest, photos, catalog)}
       />
-      <Card title={t('shelf.account.byBrand')} caption={formatDate(latest.takenAt)}>
-        <BarList
-          items={brands.map(({ brand, share, ownership }) => ({
-            label:
-              ownership === 'competitor'
-                ? `${brand} · ${t('shelf.result.competitor')}`
-                : brandStyles.getName(brand),
-            value: share,
-            formattedValue: formatPercent(share),
-            color: brandStyles.getColor(brand),
-          }))}
-        />
-      </Card>
-      <Card title={t('shelf.account.trend')}>
-        {trendPhotos.length > 1 ? (
-          <LineChart
-            accessibilityLabel={t('shelf.account.trend')}
-            labels={trendPhotos.map(photo => formatDate(photo.takenAt, 'short'))}
-            series={[
-              {
-                label: t('shelf.result.ourShare'),
-                values: trendPhotos.map(
-                  photo => summarizeShelf(photo.detections, catalog).ourShare,
-                ),
-              },
-            ]}
-            formatValue={value => formatPercent(value)}
-            height={170}
+      <View className="flex-row flex-wrap gap-3">
+        <Card
+          className={CHART_CARD_CLASSES}
+          title={t('shelf.account.byBrand')}
+          caption={formatDate(latest.takenAt)}
+        >
+          <BarList
+            items={brands.map(({ brand, share, ownership }) => ({
+              label:
+                ownership === 'competitor'
+                  ? `${brand} · ${t('shelf.result.competitor')}`
+                  : brandStyles.getName(brand),
+              value: share,
+              formattedValue: formatPercent(share),
+              color: brandStyles.getColor(brand),
+            }))}
           />
-        ) : (
-          <Text variant="secondary">{t('shelf.account.trendHint')}</Text>
-        )}
-      </Card>
+        </Card>
+        <Card className={CHART_CARD_CLASSES} title={t('shelf.account.trend')}>
+          {trendPhotos.length > 1 ? (
+            <LineChart
+              accessibilityLabel={t('shelf.account.trend')}
+              labels={trendPhotos.map(photo => formatDate(photo.takenAt, 'short'))}
+              series={[
+                {
+                  label: t('shelf.result.ourShare'),
+                  values: trendPhotos.map(
+                    photo => summarizeShelf(photo.detections, catalog).ourShare,
+                  ),
+                },
+              ]}
+              formatValue={value => formatPercent(value)}
+              height={170}
+            />
+          ) : (
+            <Text variant="secondary">{t('shelf.account.trendHint')}</Text>
+          )}
+        </Card>
+      </View>
     </>
   );
 }

@@ -8,6 +8,7 @@ import { getShelfPhotoSource } from '../../features/shelf/writes';
 import { useFormatters } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { Photo } from '../photos';
+import { STATUS_TONES } from './statusTones';
 import { useCatalog, usePhotoStatus } from './useShelfPhotos';
 
 function PhotoRow({ photo }: { photo: ShelfPhoto }) {
@@ -25,8 +26,7 @@ function PhotoRow({ photo }: { photo: ShelfPhoto }) {
 
   function renderTag() {
     if (status !== 'done') {
-      const tone = status === 'failed' ? 'danger' : 'primary';
-      return <Tag label={t(`shelf.statuses.${status}`)} tone={tone} />;
+      return <Tag label={t(`shelf.statuses.${status}`)} tone={STATUS_TONES[status]} />;
     }
     return photo.detections.some(needsCheck) ? (
       <Tag label={t('shelf.result.check')} tone="warning" />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Card, Tag, Text } from '../../components';
 import {
@@ -23,6 +23,18 @@ function ChangeTag({ change }: { change: number }) {
   );
 }
 
+function CheckTag({ count, onPress }: { count: number; onPress?: () => void }) {
+  const { t } = useTranslation();
+  const label = t('shelf.result.toCheck', { count });
+  if (!onPress) return <Tag tone="warning" label={label} />;
+  // The padding makes a 44 dp target, and the margin keeps it out of the layout.
+  return (
+    <Pressable role="button" className="-m-3 p-3 active:opacity-60" onPress={onPress}>
+      <Tag tone="warning" icon="eye-outline" label={label} />
+    </Pressable>
+  );
+}
+
 interface ShareCardProps {
   summary: ShelfSummary;
   /** The segments of the bar, in order. */
@@ -30,9 +42,11 @@ interface ShareCardProps {
   brandStyles: BrandStyles;
   /** Percentage points gained since the previous visit; null without one. */
   change: number | null;
+  /** Makes the count of uncertain facings a button. */
+  onCheck?: () => void;
 }
 
-export function ShareCard({ summary, brands, brandStyles, change }: ShareCardProps) {
+export function ShareCard({ summary, brands, brandStyles, change, onCheck }: ShareCardProps) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const { ourShare, ourFacings, totalFacings } = summary;
@@ -53,9 +67,7 @@ export function ShareCard({ summary, brands, brandStyles, change }: ShareCardPro
         </View>
         <View className="items-end gap-1">
           {change !== null && <ChangeTag change={change} />}
-          {checkCount > 0 && (
-            <Tag tone="warning" label={t('shelf.result.toCheck', { count: checkCount })} />
-          )}
+          {checkCount > 0 && <CheckTag count={checkCount} onPress={onCheck} />}
         </View>
       </View>
       <View aria-hidden className="h-2.5 flex-row gap-0.5">

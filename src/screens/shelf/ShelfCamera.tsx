@@ -19,17 +19,20 @@ export function ShelfCamera({ visit, onClose, onQueued }: ShelfCameraProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const photos = useRecords('shelfPhotos');
-  const [section, setSection] = useState(() => findLastSection(photos, visit.userId));
+  const [lastSection] = useState(() => findLastSection(photos, visit.userId));
+  const [section, setSection] = useState(lastSection);
+  // The row scrolls on a phone, so the preselected section comes first.
+  const sections = [lastSection, ...SHELF_SECTIONS.filter(value => value !== lastSection)];
   return (
     <CameraSheet
       isOpen
-      title={t('shelf.photos.emptyTitle')}
+      title={t('shelf.photos.cameraTitle')}
       hint={t('shelf.photos.framingHint')}
       onClose={onClose}
       onCapture={async file => onQueued(await dispatch(addShelfPhoto(visit, section, file)))}
     >
-      <ChipRow isWrapping>
-        {SHELF_SECTIONS.map(value => (
+      <ChipRow>
+        {sections.map(value => (
           <Chip
             key={value}
             label={t(`shelf.sections.${value}`)}

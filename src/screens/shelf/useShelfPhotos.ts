@@ -2,6 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 
 import { sortNewestFirst } from '../../features/shelf/history';
+import { selectShelfPhotoStatus, type ShelfPhotoStatus } from '../../features/shelf/status';
 import type { Catalog, ShelfPhoto } from '../../features/shelf/types';
 import {
   useAppDispatch,
@@ -14,7 +15,6 @@ import {
 } from '../../hooks';
 import { useGetPhotoQuery, useListPhotosQuery } from '../../services/generatedApi';
 import { selectUnsyncedIds, syncRequested } from '../../sync';
-import { usePhotoUploadState } from '../photos';
 
 const POLL_INTERVAL_MS = 3000;
 const HISTORY_LIMIT = 60;
@@ -46,11 +46,10 @@ export function useShelfPhoto(photoId: string) {
 }
 
 /** Returns the photo's status, and polls during its analysis in case the WebSocket is down. */
-export function usePhotoStatus(photo: ShelfPhoto): ShelfPhoto['status'] {
+export function usePhotoStatus(photo: ShelfPhoto): ShelfPhotoStatus {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
-  const isUploaded = usePhotoUploadState(photo.id).status === 'uploaded';
-  const status = photo.status === 'uploading' && isUploaded ? 'analysing' : photo.status;
+  const status = useAppSelector(state => selectShelfPhotoStatus(state, photo));
   // Until a retry reaches the server, a poll would only return the previous result.
   const hasUnsentWrite = useAppSelector(state => selectUnsyncedIds(state).has(photo.id));
   const { currentData, fulfilledTimeStamp } = useGetPhotoQuery(

@@ -2,18 +2,22 @@ import { useTranslation } from 'react-i18next';
 
 import type { TagProps } from '../../components';
 import { summarizeShelf } from '../../features/shelf/shares';
+import { selectShelfPhotoStatus } from '../../features/shelf/status';
+import { useAppSelector } from '../../hooks';
 import { useFormatters } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import type { VisitProps, VisitTask } from '../visits/VisitTask';
+import { STATUS_TONES } from './statusTones';
 import { useCatalog, useVisitPhotos } from './useShelfPhotos';
 
-const STATUS_TONES = {
-  failed: 'danger',
-  uploading: 'primary',
-  analysing: 'primary',
-  done: 'success',
-} as const;
-const STATUSES_BY_URGENCY = ['failed', 'uploading', 'analysing', 'done'] as const;
+const STATUSES_BY_URGENCY = [
+  'rejected',
+  'failed',
+  'waiting',
+  'uploading',
+  'analysing',
+  'done',
+] as const;
 
 export function useShelfTask({ visit }: VisitProps): VisitTask {
   const { t } = useTranslation();
@@ -22,14 +26,19 @@ export function useShelfTask({ visit }: VisitProps): VisitTask {
   const photos = useVisitPhotos(visit.id);
   const detections = photos.flatMap(photo => photo.detections);
   const { ourShare } = summarizeShelf(detections, useCatalog());
-  const status = STATUSES_BY_URGENCY.find(value => photos.some(photo => photo.status === value));
+  const status = useAppSelector(state =>
+    STATUSES_BY_URGENCY.find(value =>
+      photos.some(photo => selectShelfPhotoStatus(state, photo) === value),
+    ),
+  );
   const tag: TagProps | undefined = status && {
     label: t(`shelf.statuses.${status}`),
     tone: STATUS_TONES[status],
   };
   const details = [t('shelf.photos.count', { count: photos.length })];
-  if (ourShare !== null)
+  if (ourShare !== null) {
     details.push(t('shelf.photos.ourShare', { share: formatPercent(ourShare) }));
+  }
 
   return {
     title: t('shelf.photos.title'),

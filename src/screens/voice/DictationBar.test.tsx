@@ -42,6 +42,15 @@ it('hides the button once the permission is denied', async () => {
   expect(screen.queryByRole('button', { name: 'Dictate' })).toBeNull();
 });
 
+it('says why the button went when the prompt is refused', async () => {
+  const { platform } = await renderEditor();
+  platform.state.permissions.microphone.promptResult = 'denied';
+
+  await pressButton('Dictate');
+
+  expect(await screen.findByText(/^The microphone is not available/)).toBeOnTheScreen();
+});
+
 it('appends two sentences with a pause between them to the existing text', async () => {
   const { platform } = await renderEditor();
   await userEvent.paste(screen.getByLabelText('Note'), 'Met Marta.');

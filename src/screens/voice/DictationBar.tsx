@@ -1,13 +1,23 @@
+import moment from 'moment';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { IconButton, Text } from '../../components';
+import { useNow } from '../../hooks';
 import { useTheme } from '../../theme';
 import { useVoiceInput, type VoiceState } from './useVoiceInput';
 
 interface DictationBarProps {
   /** Called once per finished utterance; the caller appends `text` to the note. */
   onText: (text: string) => void;
+}
+
+/** The time since it was mounted. */
+function ElapsedTime() {
+  const nowMs = useNow(1000);
+  const [startMs] = useState(nowMs);
+  return <Text variant="secondary">{moment.utc(nowMs - startMs).format('m:ss')}</Text>;
 }
 
 function VoiceStatus({ state }: { state: VoiceState }) {
@@ -27,6 +37,7 @@ function VoiceStatus({ state }: { state: VoiceState }) {
             <Text variant="secondaryStrong" color="danger">
               {t('voice.listening')}
             </Text>
+            <ElapsedTime />
           </View>
           <Text variant="secondary" numberOfLines={2} ellipsizeMode="head">
             {(state.phase === 'dictating' && state.partialText) || t('voice.stopHint')}

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 're
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
+import { useToast } from '../../components';
 import {
   getDictationLocale,
   MAX_RECORDING_SECONDS,
@@ -26,7 +27,9 @@ const FAILURE_BY_ERROR_CODE: Record<string, VoiceFailure | undefined> = {
 
 /** Turns speech into text: on the device where it can, else by recording for the server. */
 export function useVoiceInput(onText: (text: string) => void) {
-  const { language } = useTranslation().i18n;
+  const { t, i18n } = useTranslation();
+  const { language } = i18n;
+  const showToast = useToast();
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const { microphone, device } = usePlatform();
@@ -107,6 +110,7 @@ export function useVoiceInput(onText: (text: string) => void) {
     setState({ phase: 'starting' });
     if ((await requestPermission()) !== 'granted') {
       setState({ phase: 'idle' });
+      showToast({ tone: 'warning', message: t('voice.denied') });
       return;
     }
     const { dictation } = microphone;

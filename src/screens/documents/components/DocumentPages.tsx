@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Image, Pressable, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { IconButton, Text } from '../../../components';
 import { isPdf, type SalesDocument } from '../../../features/documents/documents';
 import { usePlatform } from '../../../platform';
 import { useTheme } from '../../../theme';
+import { ZoomableImage } from '../../photos';
 
 export interface PagingProps {
   document: SalesDocument;
@@ -27,20 +28,14 @@ export function DocumentPages({ document, ...props }: DocumentPagesProps) {
 
   if (!isPdf(document)) {
     return (
-      <Pressable
-        role="img"
-        aria-label={document.title}
-        tabIndex={-1}
-        className="flex-1"
-        onPress={props.onPress}
-      >
-        <Image
-          source={{ uri: props.uri }}
-          resizeMode="contain"
-          style={StyleSheet.absoluteFill}
+      <View className="flex-1">
+        <ZoomableImage
+          uri={props.uri}
+          label={document.title}
+          onTap={props.onPress}
           onError={props.onError}
         />
-      </Pressable>
+      </View>
     );
   }
   return (

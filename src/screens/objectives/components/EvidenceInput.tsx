@@ -72,8 +72,8 @@ export function EvidenceInput({
           value={draft.value}
           onChangeText={value => onChange({ value })}
           inputMode="decimal"
- returnKeyType="done"
- onSubmitEditing={onSubmitEditing}
+          returnKeyType="done"
+          onSubmitEditing={onSubmitEditing}
         />
       );
   }

@@ -41,4 +41,3 @@ export function ProgressStats({ total }: { total: ProgressCounts }) {
     </View>
   );
 }
-

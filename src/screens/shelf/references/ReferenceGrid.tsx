@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, IconButton, QueryState, Text, useConfirm } from '../../../components';
+import { IconButton, QueryState, Text, useConfirm } from '../../../components';
 import { useReferencePagesInfiniteQuery } from '../../../features/shelf/referencesApi';
 import { useAction } from '../../../hooks';
 import {
   useDeleteProductReferenceMutation,
   type ProductReferenceRead,
 } from '../../../services/generatedApi';
+import { LoadMoreButton } from '../../interactions/LoadMoreButton';
 import { Photo } from '../../photos';
 
 function ReferenceTile({ reference, number }: { reference: ProductReferenceRead; number: number }) {
@@ -64,7 +65,6 @@ interface ReferenceGridProps {
 }
 
 export function ReferenceGrid({ productId, emptyState }: ReferenceGridProps) {
-  const { t } = useTranslation();
   const query = useReferencePagesInfiniteQuery({ productId });
   return (
     <QueryState query={query} isCompact>
@@ -78,14 +78,7 @@ export function ReferenceGrid({ productId, emptyState }: ReferenceGridProps) {
                 <ReferenceTile key={reference.id} reference={reference} number={index + 1} />
               ))}
             </View>
-            {query.hasNextPage && (
-              <Button
-                variant="text"
-                label={t('common.actions.loadMore')}
-                isLoading={query.isFetchingNextPage}
-                onPress={query.fetchNextPage}
-              />
-            )}
+            <LoadMoreButton query={query} />
           </>
         );
       }}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { Card, EmptyState, ListRow, SkeletonList } from '../../../components';
-import type { ShelfPhoto } from '../../../features/shelf/types';
+import type { ShelfPhotoStatus } from '../../../features/shelf/status';
 import { useIsOnline } from '../../../hooks';
 import { useAppNavigation } from '../../../navigation';
 import { useTheme } from '../../../theme';
@@ -10,7 +10,7 @@ import { usePhotoUploadState } from '../../photos';
 
 interface AnalysisStateProps {
   photoId: string;
-  status: ShelfPhoto['status'];
+  status: ShelfPhotoStatus;
   /** Omitted when the user may only read. */
   onRetry?: () => void;
 }
@@ -23,7 +23,7 @@ export function AnalysisState({ photoId, status, onRetry }: AnalysisStateProps) 
   const isOnline = useIsOnline();
   const upload = usePhotoUploadState(photoId);
 
-  if (upload.status === 'rejected') {
+  if (status === 'rejected') {
     return (
       <EmptyState
         icon="alert-circle-outline"
@@ -60,7 +60,7 @@ export function AnalysisState({ photoId, status, onRetry }: AnalysisStateProps) 
       />
     );
   }
-  if (!isOnline) {
+  if (status === 'waiting' || !isOnline) {
     return (
       <EmptyState
         icon="cloud-off-outline"

@@ -1,14 +1,12 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import { findFacingAt, type Facing } from '../../../features/shelf/facings';
 import { needsCheck } from '../../../features/shelf/shares';
 import type { Detection, ShelfPhoto } from '../../../features/shelf/types';
 import { getShelfPhotoSource } from '../../../features/shelf/writes';
-import { Photo } from '../../photos';
-import { OVERSAMPLING, ZoomableView, type Size } from './ZoomableView';
+import { OVERSAMPLING, Photo, ZoomableImage, type Size } from '../../photos';
 
 const MAX_STROKE_WIDTH = 1.75 * OVERSAMPLING;
 
@@ -50,55 +48,44 @@ export function AnnotatedPhoto({
   onPressFacing,
 }: AnnotatedPhotoProps) {
   const { t } = useTranslation();
-  const [frame, setFrame] = useState<Size>();
   const label = t('shelf.photos.label', { section: t(`shelf.sections.${photo.section}`) });
 
-  function renderContent() {
-    // The photo's size is unknown until the server has it.
-    if (!uri || !frame || photo.width === 0) {
-      return (
+  const renderBoxes = (size: Size) => (
+    <Svg {...size} aria-hidden testID="facing-boxes" style={StyleSheet.absoluteFill}>
+      {facings.map(facing => (
+        <FacingBox
+          key={facing.key}
+          facing={facing}
+          size={size}
+          color={getColor(facing.detection)}
+        />
+      ))}
+    </Svg>
+  );
+
+  // The photo's size is unknown until the server has it.
+  return (
+    <View className="flex-1 bg-scrim">
+      {uri && photo.width > 0 ? (
+        <ZoomableImage
+          uri={uri}
+          label={label}
+          aspectRatio={photo.width / photo.height}
+          renderOverlay={renderBoxes}
+          onTap={(x, y) => {
+            const facing = findFacingAt(facings, x, y);
+            if (facing) onPressFacing?.(facing);
+          }}
+        />
+      ) : (
         <Photo
           {...getShelfPhotoSource(photo.id)}
+          isZoomable
           accessibilityLabel={label}
-          resizeMode="contain"
           hasUploadBadge={false}
           className="flex-1"
-          style={uri ? styles.transparent : undefined}
         />
-      );
-    }
-    const scale = Math.min(frame.width / photo.width, frame.height / photo.height);
-    const content = { width: photo.width * scale, height: photo.height * scale };
-    const size = { width: content.width * OVERSAMPLING, height: content.height * OVERSAMPLING };
-    return (
-      <ZoomableView
-        frame={frame}
-        content={content}
-        onTap={(x, y) => {
-          const facing = findFacingAt(facings, x, y);
-          if (facing) onPressFacing?.(facing);
-        }}
-      >
-        <Image accessible source={{ uri }} aria-label={label} style={StyleSheet.absoluteFill} />
-        <Svg {...size} aria-hidden testID="facing-boxes" style={StyleSheet.absoluteFill}>
-          {facings.map(facing => (
-            <FacingBox
-              key={facing.key}
-              facing={facing}
-              size={size}
-              color={getColor(facing.detection)}
-            />
-          ))}
-        </Svg>
-      </ZoomableView>
-    );
-  }
-
-  return (
-    <View className="flex-1 bg-scrim" onLayout={event => setFrame(event.nativeEvent.layout)}>
-      {renderContent()}
+      )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({ transparent: { backgroundColor: 'transparent' } });

@@ -113,3 +113,11 @@ it("shows a colleague's photo without controls", async () => {
   expect(screen.getByTestId('brand-Solano')).toHaveTextContent(/4 facings/);
   expect(screen.queryByRole('button', { name: 'Increase Solano facings' })).toBeNull();
 });
+
+it('opens the uncertain facings from their count', async () => {
+  await renderResult();
+
+  await pressButton('3 to check');
+
+  expect(await screen.findAllByRole('checkbox')).toHaveLength(3);
+});

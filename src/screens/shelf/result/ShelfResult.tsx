@@ -1,29 +1,29 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, RowGroup, Screen, Text, useDiscardGuard, useToast } from '../../../components';
+import { RowGroup, Screen, Text, useDiscardGuard } from '../../../components';
 import { useRemoteFile } from '../../../features/downloads/useRemoteFile';
 import { getPhotoFile } from '../../../features/photos/photoFiles';
 import { setBrandFacings } from '../../../features/shelf/corrections';
 import { listFacings } from '../../../features/shelf/facings';
 import { computeShareChange } from '../../../features/shelf/history';
-import { getBrand, type BrandShare } from '../../../features/shelf/shares';
+import { getBrand, needsCheck, type BrandShare } from '../../../features/shelf/shares';
 import { UNKNOWN_BRAND, type Detection, type ShelfPhoto } from '../../../features/shelf/types';
 import { getShelfPhotoSource, restartAnalysis } from '../../../features/shelf/writes';
-import { useAction, useCurrentUser, useEnqueueWrite, useRecord } from '../../../hooks';
+import { useCurrentUser, useEnqueueWrite, useRecord } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
-import { hasAccess, useAppNavigation } from '../../../navigation';
+import { hasAccess } from '../../../navigation';
 import { ShareCard } from '../ShareCard';
 import { useBrandStyles } from '../useBrandStyles';
 import { useAccountPhotos, usePhotoStatus } from '../useShelfPhotos';
-import { AddBrandSheet } from './AddBrandSheet';
 import { AnalysisState } from './AnalysisState';
 import { AnnotatedPhoto } from './AnnotatedPhoto';
 import { BrandRow } from './BrandRow';
 import { ResultActions } from './ResultActions';
+import { ResultFooter } from './ResultFooter';
 import { ResultLayout } from './ResultLayout';
 import { ReviewSheet, type Review } from './ReviewSheet';
-import { useShelfEditor, type ShelfEditor } from './useShelfEditor';
+import { useShelfEditor } from './useShelfEditor';
 
 const DEFAULT_ASPECT_RATIO = 3 / 2;
 
@@ -40,36 +40,6 @@ function PhotoCaption({ photo }: { photo: ShelfPhoto }) {
     <Text variant="caption" className="text-center">
       {parts.filter(Boolean).join(' · ')}
     </Text>
-  );
-}
-
-function ResultFooter({ editor }: { editor: ShelfEditor }) {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const showToast = useToast();
-  const { runAction } = useAction();
-  const [isAddingBrand, setIsAddingBrand] = useState(false);
-
-  async function saveCounts() {
-    if (await editor.saveEdits()) showToast({ message: t('shelf.result.saved') });
-  }
-
-  return (
-    <>
-      <Button
-        variant="secondary"
-        icon="plus"
-        label={t('shelf.result.addBrand')}
-        accessibilityLabel={t('shelf.result.addBrandLabel')}
-        onPress={() => setIsAddingBrand(true)}
-      />
-      <Button
-        label={t(editor.isDirty ? 'shelf.result.save' : 'common.actions.done')}
-        className="flex-1"
-        onPress={() => (editor.isDirty ? runAction(saveCounts) : navigation.goBack())}
-      />
-      {isAddingBrand && <AddBrandSheet editor={editor} onClose={() => setIsAddingBrand(false)} />}
-    </>
   );
 }
 
@@ -100,6 +70,11 @@ export function ShelfResult({ photo }: { photo: ShelfPhoto }) {
     setReview({ brand, facings, initialSelection });
   }
 
+  function reviewUncertainRuns() {
+    const runs = brands.find(brand => brand.needsCheck)?.detections.filter(needsCheck) ?? [];
+    if (listFacings(runs).length > 0) reviewRuns(runs);
+  }
+
   function renderBrand(brandShare: BrandShare) {
     const runs = brandShare.detections;
     return (
@@ -118,9 +93,10 @@ export function ShelfResult({ photo }: { photo: ShelfPhoto }) {
   return (
     <Screen
       title={t('shelf.result.title')}
+      width="wide"
       isScrollable={false}
       actions={isPermitted && <ResultActions photo={photo} editor={editor} />}
-      footer={canEdit && <ResultFooter editor={editor} />}
+      footer={isPermitted && <ResultFooter editor={editor} canEdit={canEdit} />}
     >
       <ResultLayout
         aspectRatio={aspectRatio}
@@ -141,6 +117,7 @@ export function ShelfResult({ photo }: { photo: ShelfPhoto }) {
               brands={brands}
               brandStyles={brandStyles}
               change={computeShareChange({ ...photo, detections }, photos, catalog)}
+              onCheck={canEdit ? reviewUncertainRuns : undefined}
             />
             <RowGroup>{brands.map(renderBrand)}</RowGroup>
             {canEdit && listFacings(detections).length > 0 && (

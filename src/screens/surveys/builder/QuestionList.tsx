@@ -5,6 +5,7 @@ import { ActionMenu, Button, Card, ListRow, useToast, type MenuAction } from '..
 import { DragHandle, SortableList } from '../../../components/SortableList';
 import { MAX_QUESTION_COUNT } from '../../../features/surveys/surveyForm';
 import type { Question } from '../../../features/surveys/surveys';
+import { useBreakpoint } from '../../../theme';
 import { moveItem } from '../../../utils/moveItem';
 import { QUESTION_ICONS } from '../questionIcons';
 import { QuestionSheet } from './QuestionSheet';
@@ -19,6 +20,7 @@ interface QuestionListProps {
 /** Questions reorder by dragging, or through their menu for keyboards and screen readers. */
 export function QuestionList({ questions, onChange }: QuestionListProps) {
   const { t } = useTranslation();
+  const { isMedium } = useBreakpoint();
   const showToast = useToast();
   // `questions.length` stands for a new question.
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
@@ -58,7 +60,7 @@ export function QuestionList({ questions, onChange }: QuestionListProps) {
     return (
       <Card isPadded={false}>
         <ListRow
-          icon={QUESTION_ICONS[type]}
+          icon={isMedium ? QUESTION_ICONS[type] : undefined}
           title={`${index + 1}. ${text}`}
           subtitle={`${t(`surveys.types.${type}`)} · ${t(required ? 'surveys.required' : 'common.optional')}`}
           onPress={() => setEditedIndex(index)}

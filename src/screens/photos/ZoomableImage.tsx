@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { IconButton } from '../../../components';
+import { IconButton } from '../../components';
 
 const MAX_ZOOM = 6;
 const BUTTON_ZOOM = 2.5;
@@ -16,13 +16,16 @@ export interface Size {
   height: number;
 }
 
-interface ZoomableViewProps {
-  frame: Size;
-  /** The content's size in dp before zooming. It fits inside `frame`. */
-  content: Size;
-  /** `x` and `y` are fractions of the content. */
-  onTap: (x: number, y: number) => void;
-  children: ReactNode;
+interface ZoomableImageProps {
+  uri: string;
+  label: string;
+  /** Required for `renderOverlay` and the position of `onTap` to match the image. */
+  aspectRatio?: number;
+  /** `x` and `y` are fractions of the image. */
+  onTap?: (x: number, y: number) => void;
+  onError?: () => void;
+  /** Draws over the image. `size` includes `OVERSAMPLING`. */
+  renderOverlay?: (size: Size) => ReactNode;
 }
 
 /** Keeps content of `contentLength` covering the frame, or centered if it is smaller. */
@@ -32,8 +35,18 @@ function clampOffset(offset: number, contentLength: number, frameLength: number)
   return Math.min(Math.max(offset, -limit), limit);
 }
 
-export function ZoomableView({ frame, content, onTap, children }: ZoomableViewProps) {
+function fitContent(frame: Size, aspectRatio: number | undefined): Size {
+  if (aspectRatio === undefined) return frame;
+  const width = Math.min(frame.width, frame.height * aspectRatio);
+  return { width, height: width / aspectRatio };
+}
+
+/** Fills its parent with an image that zooms by pinch or button, and pans by drag. */
+export function ZoomableImage(props: ZoomableImageProps) {
+  const { uri, label, aspectRatio, onTap, onError, renderOverlay } = props;
   const { t } = useTranslation();
+  const [frame, setFrame] = useState<Size>({ width: 0, height: 0 });
+  const content = fitContent(frame, aspectRatio);
   const zoom = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
@@ -62,7 +75,7 @@ export function ZoomableView({ frame, content, onTap, children }: ZoomableViewPr
   const tap = Gesture.Tap()
     .runOnJS(true)
     .onEnd(({ x, y }) =>
-      onTap(
+      onTap?.(
         0.5 + (x - frame.width / 2 - offsetX.get()) / (content.width * zoom.get()),
         0.5 + (y - frame.height / 2 - offsetY.get()) / (content.height * zoom.get()),
       ),
@@ -79,15 +92,37 @@ export function ZoomableView({ frame, content, onTap, children }: ZoomableViewPr
   return (
     <>
       <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pinch, pan), tap)}>
-        <View collapsable={false} testID="zoom-frame" style={styles.frame}>
-          <Animated.View style={[size, transform]}>{children}</Animated.View>
+        <View
+          accessible
+          role="img"
+          aria-label={label}
+          collapsable={false}
+          testID="zoom-frame"
+          style={styles.frame}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setFrame({ width: layout.width, height: layout.height })
+          }
+        >
+          <Animated.View style={[size, transform]}>
+            {frame.width > 0 && (
+              <>
+                <Image
+                  source={{ uri }}
+                  resizeMode="contain"
+                  style={StyleSheet.absoluteFill}
+                  onError={onError}
+                />
+                {renderOverlay?.(size)}
+              </>
+            )}
+          </Animated.View>
         </View>
       </GestureDetector>
       <View className="absolute bottom-2 right-2 rounded-field bg-scrim/60">
         <IconButton
           variant="header"
           icon="magnify-plus-outline"
-          accessibilityLabel={t('shelf.result.zoom')}
+          accessibilityLabel={t('photos.zoom')}
           onPress={toggleZoom}
         />
       </View>
@@ -96,5 +131,10 @@ export function ZoomableView({ frame, content, onTap, children }: ZoomableViewPr
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  frame: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
 });
