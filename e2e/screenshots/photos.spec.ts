@@ -1,18 +1,9 @@
-import type { Page } from '@playwright/test';
-import { expect, getButton, signIn } from '../support';
+import { createTestOrg, expect, getButton } from '../support';
 import { test } from '../support/screenshots';
-import { createTestOrg } from '../support/testOrg';
-
-async function openCamera(page: Page) {
-  const org = await createTestOrg();
-  const account = await org.createAccount();
-  await signIn(page, org.users.field, `/accounts/${account.id}`);
-  await getButton(page, 'Start visit').click();
-  await getButton(page, /^Shelf photos/).click();
-}
+import { openShelfCamera } from '../support/shelf';
 
 test('camera', async ({ page, capture }) => {
-  await openCamera(page);
+  await openShelfCamera(page, await createTestOrg());
   await expect(page.getByRole('dialog').getByRole('button', { name: 'Take photo' })).toBeEnabled();
   await capture('camera');
 });
@@ -20,6 +11,8 @@ test('camera', async ({ page, capture }) => {
 test('camera denied', async ({ page, context, capture }) => {
   await context.grantPermissions([]);
   await page.addInitScript('localStorage.setItem("dev.camera", "device")');
-  await openCamera(page);
+  await openShelfCamera(page, await createTestOrg());
   await capture('camera-denied');
+  await getButton(page, 'Close').click();
+  await capture('shelf-photos-empty');
 });

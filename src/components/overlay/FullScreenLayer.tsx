@@ -13,13 +13,11 @@ interface FullScreenLayerProps {
   /** Draws the title bar over `children` instead of above them. */
   isBarFloating?: boolean;
   isBarHidden?: boolean;
-  /** Content at the right of the title bar. */
-  actions?: ReactNode;
 }
 
 /** A dark layer over the whole window, for the camera, a photo or a presentation. */
 export function FullScreenLayer(props: FullScreenLayerProps) {
-  const { title, onClose, children, isBarFloating, isBarHidden, actions } = props;
+  const { title, onClose, children, isBarFloating, isBarHidden } = props;
   const { t } = useTranslation();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const padding = {
@@ -54,7 +52,6 @@ export function FullScreenLayer(props: FullScreenLayerProps) {
               >
                 {title}
               </Text>
-              {actions}
             </View>
           )}
           {children}

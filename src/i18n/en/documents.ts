@@ -66,7 +66,6 @@ export const documents = {
     saved: 'Document saved',
   },
   deletion: {
-    label: 'Delete document',
     title: 'Delete “{{title}}”?',
     message: 'It is removed from every device. Past visits still show that it was presented.',
     done: 'Document deleted',

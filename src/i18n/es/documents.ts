@@ -69,7 +69,6 @@ export const documents: typeof english = {
     saved: 'Documento guardado',
   },
   deletion: {
-    label: 'Eliminar documento',
     title: '¿Eliminar «{{title}}»?',
     message:
       'Se quita de todos los dispositivos. Las visitas pasadas seguirán indicando que se presentó.',

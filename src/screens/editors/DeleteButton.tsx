@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components';
 import { useRecordDeletion, type RecordDeletion } from './useRecordDeletion';
 
-export function DeleteButton(deletion: RecordDeletion) {
+export function DeleteButton(deletion: RecordDeletion & { area: 'objectives' | 'surveys' }) {
   const { t } = useTranslation();
   const startDeletion = useRecordDeletion();
   return (

@@ -1,8 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Card, EmptyState, Fab, IconTile, Screen, SegmentedControl, Text } from '../../components';
+import {
+  Card,
+  EmptyState,
+  Fab,
+  Fade,
+  IconTile,
+  Screen,
+  SegmentedControl,
+  Text,
+} from '../../components';
 import { PHASES, type Objective, type Phase } from '../../features/objectives/objectives';
 import type { ProgressCounts } from '../../features/objectives/progress';
 import { useCurrentUser } from '../../hooks';
@@ -86,10 +95,12 @@ export function ObjectivesScreen() {
         <View className="-m-1.5 flex-row flex-wrap">
           {objectives.map(objective => (
             <View key={objective.id} className={isMedium ? 'w-1/2 p-1.5' : 'w-full p-1.5'}>
-              <ObjectiveCard
-                objective={objective}
-                counts={phase === 'scheduled' ? undefined : progressById.get(objective.id)}
-              />
+              <Fade style={styles.card}>
+                <ObjectiveCard
+                  objective={objective}
+                  counts={phase === 'scheduled' ? undefined : progressById.get(objective.id)}
+                />
+              </Fade>
             </View>
           ))}
         </View>
@@ -97,3 +108,5 @@ export function ObjectivesScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ card: { flexGrow: 1 } });

@@ -23,7 +23,7 @@ export function DocumentAdminMenu({ document }: { document: SalesDocument }) {
           onPress: () => navigation.navigate('DocumentForm', { documentId }),
         },
         {
-          label: t('documents.deletion.label'),
+          label: t('common.actions.delete'),
           icon: 'trash-can-outline',
           isDestructive: true,
           onPress: () =>

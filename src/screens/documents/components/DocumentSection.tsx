@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
-import { Card, ListRow, RowGroup, SectionTitle } from '../../../components';
+import { Card, Fade, ListRow, RowGroup, SectionTitle } from '../../../components';
 import type { SalesDocument } from '../../../features/documents/documents';
 import { useAppNavigation } from '../../../navigation';
 import { useBreakpoint } from '../../../theme';
@@ -60,7 +60,9 @@ export function DocumentSection({ kind, documents }: DocumentSectionProps) {
         <View className="-m-1.5 flex-row flex-wrap">
           {documents.map(document => (
             <View key={document.id} className={`p-1.5 ${columnClassName}`}>
-              <DocumentItem document={document} />
+              <Fade style={styles.card}>
+                <DocumentItem document={document} />
+              </Fade>
             </View>
           ))}
         </View>
@@ -74,3 +76,5 @@ export function DocumentSection({ kind, documents }: DocumentSectionProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ card: { flexGrow: 1 } });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, FieldError, joinClasses, Screen, Tag, Text } from '../../../components';
+import { Button, Fade, FieldError, joinClasses, Screen, Tag, Text } from '../../../components';
 import { findAnswerProblem, isAnswered, type SurveyDraft } from '../../../features/surveys/answers';
 import type { Question } from '../../../features/surveys/surveys';
 import { AnswerInput } from './AnswerInput';
@@ -110,24 +110,29 @@ export function SurveyRunner(props: SurveyRunnerProps) {
           />
         ))}
       </View>
-      <Text role="heading" variant="title" className="mt-2">
-        {question.text}
-      </Text>
-      {question.type === 'multi_choice' && (
-        <Text variant="secondary">{t('surveys.runner.chooseAll')}</Text>
-      )}
-      {visibleProblem && <FieldError message={t(`surveys.runner.problems.${visibleProblem}`)} />}
-      <AnswerInput
-        key={question.id}
-        question={question}
-        answer={answers[question.id]}
-        accountId={props.accountId}
-        hasError={!!visibleProblem}
-        onChange={answer =>
-          onDraftChange({ questionIndex, answers: { ...answers, [question.id]: answer } })
-        }
-        onSubmitEditing={goForward}
-      />
+      <Fade key={question.id} offset={8}>
+        <View className="gap-3">
+          <Text role="heading" variant="title" className="mt-2">
+            {question.text}
+          </Text>
+          {question.type === 'multi_choice' && (
+            <Text variant="secondary">{t('surveys.runner.chooseAll')}</Text>
+          )}
+          {visibleProblem && (
+            <FieldError message={t(`surveys.runner.problems.${visibleProblem}`)} />
+          )}
+          <AnswerInput
+            question={question}
+            answer={answers[question.id]}
+            accountId={props.accountId}
+            hasError={!!visibleProblem}
+            onChange={answer =>
+              onDraftChange({ questionIndex, answers: { ...answers, [question.id]: answer } })
+            }
+            onSubmitEditing={goForward}
+          />
+        </View>
+      </Fade>
     </Screen>
   );
 }
