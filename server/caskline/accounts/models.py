@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from caskline.core.models import ChangeTracked, OrgRecord, Timestamped, build_change_index
@@ -41,6 +41,16 @@ class Account(ChangeTracked, Timestamped, OrgRecord):
         UniqueConstraint("org_id", "duplicate_key"),
         Index(None, "org_id", "sort_name", "id"),
         Index(None, "org_id", "external_id"),
+        # Counts of active accounts read only this index, and exclusions only the next.
+        Index(
+            None,
+            "org_id",
+            "market_id",
+            "owner_user_id",
+            "id",
+            postgresql_where=text("NOT archived"),
+        ),
+        Index(None, "id", postgresql_where=text("archived")),
         build_search_index(),
         build_change_index(),
     )

@@ -14,6 +14,18 @@ from caskline.core.settings import DatabaseSettings, load_settings
 
 POOL_SIZE = 10
 CONNECT_TIMEOUT_SECONDS = 5
+SESSION_SETTINGS = {
+    "timezone": "UTC",
+    # Compiling a query, or starting parallel workers, takes longer than most queries run.
+    "jit": "off",
+    "max_parallel_workers_per_gather": 0,
+    # The default assumes spinning disks.
+    "random_page_cost": 1.1,
+    # The default spills a hash of 50,000 accounts to a temporary file.
+    "work_mem": "32MB",
+    # Exports read their cursors to the end, so a plan that only starts quickly is no use.
+    "cursor_tuple_fraction": 1,
+}
 
 
 def get_database_url() -> URL:
@@ -31,8 +43,7 @@ def get_engine() -> Engine:
         hide_parameters=True,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            # Exports read their cursors to the end, so a plan that only starts quickly is no use.
-            "options": "-c timezone=UTC -c jit=off -c cursor_tuple_fraction=1",
+            "options": " ".join(f"-c {name}={value}" for name, value in SESSION_SETTINGS.items()),
         },
     )
 

@@ -6,7 +6,7 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 import numpy as np
-from sqlalchemy import Select, text
+from sqlalchemy import Select
 from sqlalchemy.orm import Session
 
 from caskline.core.database import begin_transaction
@@ -17,12 +17,6 @@ CountStatement = Select[*tuple[Any, ...]]
 
 # Fewer than the pool's overflow, so these connections never keep a request from getting one.
 MAX_CONCURRENT_QUERIES = 5
-# PostgreSQL's defaults assume spinning disks, spill a hash of 50,000 accounts to a temporary file,
-# and start parallel workers that cost more than one market's query. These last one transaction.
-PLANNER_SETTINGS = text("""
-    SELECT set_config('random_page_cost', '1.1', true), set_config('work_mem', '32MB', true),
-        set_config('max_parallel_workers_per_gather', '0', true)
-""")
 
 executor = ThreadPoolExecutor(MAX_CONCURRENT_QUERIES, thread_name_prefix="report-query")
 
@@ -30,7 +24,6 @@ executor = ThreadPoolExecutor(MAX_CONCURRENT_QUERIES, thread_name_prefix="report
 def start_query(query: Callable[[Session], ResultT]) -> Future[ResultT]:
     def run_query() -> ResultT:
         with begin_transaction() as session:
-            session.execute(PLANNER_SETTINGS)
             return query(session)
 
     return executor.submit(run_query)

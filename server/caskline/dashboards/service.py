@@ -15,7 +15,7 @@ from caskline.dashboards.measures import activity, objectives, sales_rankings
 from caskline.dashboards.measures.sales import SalesScan
 from caskline.dashboards.measures.shelves import ShelfScan
 from caskline.dashboards.measures.visits import VisitScan
-from caskline.dashboards.queries import PLANNER_SETTINGS, start_query
+from caskline.dashboards.queries import start_query
 from caskline.dashboards.rollups import refresh_rollups
 from caskline.dashboards.schemas import (
     UNASSIGNED,
@@ -81,7 +81,6 @@ class ReportBuilder:
         refresh_rollups(session, scope.org_id)
         # The scans on other connections must see the rebuilt rollups.
         session.commit()
-        session.execute(PLANNER_SETTINGS)
 
     def build_overview(self) -> OverviewReport:
         shelf_scan = start_query(lambda session: ShelfScan(replace(self.context, session=session)))

@@ -34,6 +34,7 @@ class Insight(Timestamped, AccountRecord):
     __table_args__ = (
         UniqueConstraint("account_id", "code", "fingerprint"),
         Index(None, "org_id", "status", "score"),
+        Index(None, "org_id", "status", "account_id", "code"),
         Index(None, "org_id", "resolved_at", postgresql_where=text("resolved_at IS NOT NULL")),
     )
 

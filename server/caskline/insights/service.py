@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select
+from sqlalchemy import ColumnElement, delete, exists, func, select
 from sqlalchemy.orm import Session
 
 from caskline.accounts.models import Account
@@ -14,7 +14,7 @@ from caskline.insights.schemas import InsightCount, InsightFilter, InsightQuery,
 
 
 def list_insights(session: Session, scope: Scope, query: InsightQuery) -> Page[InsightRead]:
-    statement = select(Insight).join(Account).where(*_build_conditions(scope, query))
+    statement = select(Insight).where(*_build_conditions(scope, query))
     if query.code:
         statement = statement.where(Insight.code == query.code)
     sort_key = Insight.score if query.status is InsightStatus.NEW else Insight.resolved_at
@@ -26,7 +26,6 @@ def list_insights(session: Session, scope: Scope, query: InsightQuery) -> Page[I
 def count_insights(session: Session, scope: Scope, filters: InsightFilter) -> list[InsightCount]:
     rows = session.execute(
         select(Insight.code, func.count())
-        .join(Account)
         .where(*_build_conditions(scope, filters))
         .group_by(Insight.code)
         .order_by(Insight.code)
@@ -61,13 +60,18 @@ def _build_conditions(scope: Scope, filters: InsightFilter) -> list[ColumnElemen
         (Account.market_id, filters.market_id),
         (Account.owner_user_id, filters.owner_user_id),
     ]
-    return [
-        Insight.org_id == scope.org_id,
-        Insight.status == filters.status,
-        filter_visible_accounts(scope),
-        ~Account.archived,
-        *(column == value for column, value in optional_filters if value is not None),
-    ]
+    account_filters = [column == value for column, value in optional_filters if value is not None]
+    if scope.is_manager and not account_filters:
+        # Excluding the few archived accounts is faster than joining all the others.
+        is_listed = ~exists().where(Account.id == Insight.account_id, Account.archived)
+    else:
+        is_listed = exists().where(
+            Account.id == Insight.account_id,
+            filter_visible_accounts(scope),
+            ~Account.archived,
+            *account_filters,
+        )
+    return [Insight.org_id == scope.org_id, Insight.status == filters.status, is_listed]
 
 
 def _delete_surplus_insights(session: Session, account_id: UUID) -> None:

@@ -45,7 +45,7 @@ class ObjectiveExecution(ChangeTracked, AccountRecord):
     __tablename__ = "objective_executions"
     __table_args__ = (
         CheckConstraint("num_nonnulls(visit_id, call_id) = 1", name="visit_or_call"),
-        Index(None, "objective_id", "account_id", "executed_at"),
+        Index(None, "objective_id", "account_id", "executed_at", "id", "status"),
         Index(None, "account_id"),
         Index(None, "org_id", "executed_at"),
         build_change_index(),

@@ -1,6 +1,10 @@
 """Response counts and a breakdown per question, over every version of a survey."""
 
-from sqlalchemy import CTE, Date, Select, cast, func, literal_column, select
+from itertools import chain
+from typing import Any
+
+from sqlalchemy import CTE, JSON, ColumnElement, Date, Select, case, cast, func, select
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import Session
 
 from caskline.accounts.models import Account
@@ -10,8 +14,6 @@ from caskline.orgs.models import Market
 from caskline.surveys.models import QuestionType, Survey, SurveyResponse
 from caskline.surveys.responses import IS_SUBMITTED
 from caskline.surveys.schemas import (
-    NumberSummary,
-    OptionCount,
     Question,
     QuestionBreakdown,
     RecentAnswer,
@@ -27,11 +29,17 @@ def select_responses(
     scope: Scope, survey: Survey, query: SurveyReportQuery
 ) -> Select[SurveyResponse]:
     """Select the matching responses, joined to their `Account` and `Market`."""
+    # PostgreSQL skips an outer join whose columns are unused, as they are for the whole org.
     responses = (
         select(SurveyResponse)
-        .join(Account, Account.id == SurveyResponse.account_id)
-        .join(Market, Market.id == Account.market_id)
-        .where(SurveyResponse.survey_id == survey.id, IS_SUBMITTED, filter_visible_accounts(scope))
+        .outerjoin(Account, Account.id == SurveyResponse.account_id)
+        .outerjoin(Market, Market.id == Account.market_id)
+        .where(
+            SurveyResponse.org_id == scope.org_id,
+            SurveyResponse.survey_id == survey.id,
+            IS_SUBMITTED,
+            scope.filter_market(Account.market_id),
+        )
     )
     local_date = cast(func.timezone(Market.time_zone, SurveyResponse.submitted_at), Date)
     if query.market_id is not None:
@@ -47,32 +55,39 @@ def build_report(
     session: Session, scope: Scope, survey: Survey, query: SurveyReportQuery
 ) -> SurveyReport:
     responses = select_responses(scope, survey, query).add_columns(Account.name).cte()
-    totals = session.execute(
+    questions = merge_question_versions(survey)
+    # One pass over the responses yields the totals and the figures of every question.
+    row = session.execute(
         select(
             func.count().label("response_count"),
             func.count(responses.c.user_id.distinct()).label("rep_count"),
             func.count(responses.c.account_id.distinct()).label("account_count"),
             func.max(responses.c.submitted_at).label("last_submitted_at"),
+            func.array_to_json(
+                array([_aggregate_answers(responses, survey, each) for each in questions]),
+                type_=JSON,
+            ).label("figures"),
         )
     ).one()
-    question_id = func.jsonb_object_keys(responses.c.answers).label("question_id")
-    answer_counts = dict(
-        session.execute(select(question_id, func.count()).group_by("question_id")).all()
-    )
     current_ids = {question["id"] for question in survey.questions}
-    breakdowns = [
-        QuestionBreakdown(
-            question=question,
-            is_removed=question.id not in current_ids,
-            answer_count=answer_counts.get(question.id, 0),
-        )
-        for question in merge_question_versions(survey)
-        if question.id in current_ids or question.id in answer_counts
-    ]
-    for breakdown in breakdowns:
-        _add_details(session, responses, breakdown)
+    breakdowns = []
+    for question, figures in zip(questions, row.figures, strict=True):
+        is_removed = question.id not in current_ids
+        breakdown = QuestionBreakdown(question=question, is_removed=is_removed, **figures)
+        breakdown.option_counts = [
+            each
+            for each in breakdown.option_counts
+            if each.count or each.option in question.options
+        ]
+        if breakdown.answer_count and question.type in (QuestionType.TEXT, QuestionType.PHOTO):
+            breakdown.recent_answers = _list_recent_answers(session, responses, question)
+        if breakdown.answer_count or not is_removed:
+            breakdowns.append(breakdown)
     return SurveyReport(
-        **totals._asdict(),
+        response_count=row.response_count,
+        rep_count=row.rep_count,
+        account_count=row.account_count,
+        last_submitted_at=row.last_submitted_at,
         eligible_account_count=_count_eligible_accounts(session, scope, survey, query),
         questions=breakdowns,
     )
@@ -89,38 +104,49 @@ def _count_eligible_accounts(
     return session.execute(accounts).scalar_one()
 
 
-def _add_details(session: Session, responses: CTE, breakdown: QuestionBreakdown) -> None:
-    question = breakdown.question
-    if breakdown.answer_count == 0:
-        return
+def _aggregate_answers(responses: CTE, survey: Survey, question: Question) -> ColumnElement[Any]:
+    """Return a JSON object with the counted fields of the question's QuestionBreakdown."""
+    answer = responses.c.answers[question.id]
+    answer_count = func.count().filter(responses.c.answers.has_key(question.id))
+    details: dict[str, object] = {}
     if question.type.has_options:
-        breakdown.option_counts = _count_options(session, responses, question)
+        # `has_key` matches a string as well as an element of an array.
+        details["option_counts"] = func.array_to_json(
+            array(
+                [
+                    _build_object(option=option, count=func.count().filter(answer.has_key(option)))
+                    for option in _list_all_options(survey, question)
+                ]
+            )
+        )
     elif question.type is QuestionType.NUMBER:
-        breakdown.number_summary = _summarize_numbers(session, responses, question)
-    else:
-        breakdown.recent_answers = _list_recent_answers(session, responses, question)
-
-
-def _count_options(session: Session, responses: CTE, question: Question) -> list[OptionCount]:
-    """Return the current options in order, then chosen options that have since been removed."""
-    # `$[*]` yields each element of an array, and a scalar as it is.
-    option = func.jsonb_path_query(responses.c.answers[question.id], literal_column("'$[*]'"))
-    chosen_counts = session.execute(
-        select(option.label("option"), func.count()).group_by("option").order_by("option")
-    ).all()
-    counts = dict.fromkeys(question.options, 0) | dict(chosen_counts)
-    return [OptionCount(option=text, count=count) for text, count in counts.items()]
-
-
-def _summarize_numbers(session: Session, responses: CTE, question: Question) -> NumberSummary:
-    number = responses.c.answers[question.id].as_float()
-    summary = select(
-        func.min(number).label("minimum"),
-        func.percentile_cont(0.5).within_group(number).label("median"),
-        func.avg(number).label("mean"),
-        func.max(number).label("maximum"),
+        number = answer.as_float()
+        details["number_summary"] = _build_object(
+            minimum=func.min(number),
+            median=func.percentile_cont(0.5).within_group(number),
+            mean=func.avg(number),
+            maximum=func.max(number),
+        )
+    return case(
+        (answer_count == 0, _build_object(answer_count=0)),
+        else_=_build_object(answer_count=answer_count, **details),
     )
-    return NumberSummary.model_validate(session.execute(summary).one())
+
+
+def _build_object(**fields: object) -> ColumnElement[Any]:
+    return func.json_build_object(*chain.from_iterable(fields.items()))
+
+
+def _list_all_options(survey: Survey, question: Question) -> list[str]:
+    """Return the current options in order, then those that only earlier versions had."""
+    options = {
+        option
+        for version in survey.versions
+        for each in version.questions
+        if each["id"] == question.id
+        for option in each["options"]
+    }
+    return [*question.options, *sorted(options - set(question.options))]
 
 
 def _list_recent_answers(
