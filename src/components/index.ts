@@ -6,6 +6,7 @@ export * from './charts/BarChart';
 export * from './charts/BarList';
 export * from './charts/LineChart';
 export * from './Chip';
+export * from './Columns';
 export * from './createLazyComponent';
 export * from './DetailList';
 export * from './EmptyState';

@@ -1,7 +1,7 @@
 import { createRecord, updateRecord, type Write } from '../../sync';
 import type { FollowUp, PhoneCall } from './types';
 
-export function buildCallWrite(call: PhoneCall): Write {
+export function buildCreateCallWrite(call: PhoneCall): Write {
   const { id, accountId, contactId, outcome, calledAt, durationSeconds, note } = call;
   return {
     endpoint: 'createPhoneCall',
@@ -21,7 +21,7 @@ export function buildCallNoteWrite(callId: string, text: string): Write {
   };
 }
 
-export function buildFollowUpWrite(followUp: FollowUp): Write {
+export function buildCreateFollowUpWrite(followUp: FollowUp): Write {
   const { id, accountId, dueDate, text } = followUp;
   return {
     endpoint: 'createFollowUp',
@@ -31,10 +31,13 @@ export function buildFollowUpWrite(followUp: FollowUp): Write {
 }
 
 /** A null `completedAt` reopens the follow-up. */
-export function buildFollowUpCompletionWrite(id: string, completedAt: string | null): Write {
+export function buildUpdateFollowUpWrite(
+  followUpId: string,
+  fields: Partial<Pick<FollowUp, 'dueDate' | 'text' | 'completedAt'>>,
+): Write {
   return {
     endpoint: 'updateFollowUp',
-    args: { followUpId: id, followUpUpdate: { completedAt } },
-    changes: [updateRecord('followUps', id, { completedAt })],
+    args: { followUpId, followUpUpdate: fields },
+    changes: [updateRecord('followUps', followUpId, fields)],
   };
 }

@@ -5,6 +5,7 @@ import {
   enqueueWrite,
   saveDraft,
   selectDraft,
+  updateRecord,
   type RecordOf,
   type Write,
 } from '../../sync';
@@ -19,6 +20,13 @@ export const MAX_NOTE_LENGTH = 10_000;
 
 export function getNoteDraftKey({ accountId, visitId }: NoteTarget): string {
   return visitId ? `note/visit/${visitId}` : `note/account/${accountId}`;
+}
+
+/** Returns `notes` oldest first. */
+export function sortNotes(notes: readonly Note[]): Note[] {
+  return [...notes].sort(
+    (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
+  );
 }
 
 /** Adds a dictated utterance after the draft's current text. */
@@ -57,6 +65,14 @@ export function submitNoteDraft(target: NoteTarget): AppThunk<Promise<void>> {
       );
     }
     await dispatch(saveDraft(key, undefined));
+  };
+}
+
+export function buildUpdateNoteWrite(noteId: string, text: string): Write {
+  return {
+    endpoint: 'updateNote',
+    args: { noteId, noteUpdate: { text } },
+    changes: [updateRecord('notes', noteId, { text })],
   };
 }
 

@@ -34,12 +34,13 @@ export function getStopStatus({ date, completedVisit }: Stop, today: PlainDate) 
   return date < today ? 'missed' : 'upcoming';
 }
 
-/** Returns the account's stops from `today` on that are not visited yet, earliest first. */
-export function listUpcomingStops(plan: Plan, accountId: string, today: PlainDate): Stop[] {
+/** Returns the account's stops from `firstDate` on that are not visited yet, earliest first. */
+export function listUpcomingStops(plan: Plan, accountId: string, firstDate: PlainDate): Stop[] {
   return Object.keys(plan)
+    .filter(date => date >= firstDate)
     .sort()
     .flatMap(date => getDayStops(plan, date))
-    .filter(stop => stop.accountId === accountId && getStopStatus(stop, today) === 'upcoming');
+    .filter(stop => stop.accountId === accountId && !stop.completedVisit);
 }
 
 function findCompletedVisit(stop: RecordOf<'plannedVisits'>, visits: RecordOf<'visits'>[] = []) {
@@ -80,6 +81,20 @@ export const selectPlan = createSelector(
     return plan;
   },
 );
+
+/** Returns the user's completed visits on `date` that no stop of that day covers, oldest first. */
+export function listUnplannedVisits(
+  visits: readonly RecordOf<'visits'>[],
+  plan: Plan,
+  userId: string,
+  date: PlainDate,
+) {
+  const stops = getDayStops(plan, date);
+  return visits
+    .filter(visit => visit.userId === userId && visit.status === 'completed')
+    .filter(visit => !hasStopAt(stops, visit.accountId) && toPlainDate(visit.checkInAt) === date)
+    .sort((first, second) => Date.parse(first.checkInAt) - Date.parse(second.checkInAt));
+}
 
 export function selectDayNote(state: SyncRootState, date: PlainDate) {
   return selectRecords(state, 'dayNotes').find(note => note.date === date);

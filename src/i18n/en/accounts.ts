@@ -99,6 +99,7 @@ export const accounts = {
     everyDays_other: 'Every {{count}} days',
     archivedNotice: 'This account is archived. It is hidden from lists, the map and plans.',
   },
+  nextSteps: { title: 'Next steps', visit: 'Visit {{date}}' },
   actions: {
     edit: 'Edit account',
     archive: 'Archive account',
@@ -156,6 +157,10 @@ export const accounts = {
     delete: 'Delete note',
     deleteTitle: 'Delete this note?',
     deleteMessage: 'The note is removed for everyone on your team.',
+    actions: 'Note actions',
+    edit: 'Edit note',
+    latest: 'Latest note',
+    previous: 'Last time',
     voiceLabel: 'Voice note',
     placeholder: 'What did you agree? What comes next?',
     save: 'Save note',

@@ -1,6 +1,7 @@
 export const calls = {
   title: 'Calls',
   call: 'Call',
+  dial: 'Call',
   views: { toCall: 'To call', followUps: 'Follow-ups', calledToday: 'Called today' },
   outcomes: {
     connected: 'Spoke',
@@ -25,6 +26,10 @@ export const calls = {
   },
   log: {
     title: 'Log the call',
+    short: 'Log call',
+    add: 'Log a call',
+    addHint: 'For a call that you took or made elsewhere.',
+    unlogged: 'Call not logged yet',
     withAccount: 'Log a call with {{name}}',
     outcomeRequired: 'Choose how the call went.',
     save: 'Save call',
@@ -32,15 +37,20 @@ export const calls = {
     openTasks: 'Objectives and surveys',
   },
   followUps: {
-    label: 'Follow up',
+    label: 'Follow-up',
+    add: 'Add follow-up',
+    when: 'When',
+    save: 'Save follow-up',
+    saved: 'Follow-up set for {{day}}.',
+    untitled: 'Get in touch',
     presets: { tomorrow: 'Tomorrow', nextWeek: 'In a week', twoWeeks: 'In two weeks' },
     date: 'Follow-up date',
     text: 'Remind me to',
     summary: '{{text}} · due {{date}}',
-    complete: 'Mark the follow-up at {{name}} as done',
+    complete: 'Mark the follow-up as done: {{name}}',
     completed: 'Follow-up done.',
     emptyTitle: 'No open follow-ups',
-    emptyMessage: 'Set one when you log a call.',
+    emptyMessage: 'Set one on an account, or when you log a call.',
   },
   detail: { noNote: 'No note was written.', missingTitle: 'Call not available' },
 };

@@ -14,6 +14,8 @@ export const home = {
     progress: '{{done}} of {{total}}',
     title: 'Today’s visits',
     openPlan: 'Open plan',
+    noPlan: 'Nothing planned',
+    unplanned: 'Unplanned',
     nextStop: 'Next stop',
     empty: 'No visits planned today',
   },

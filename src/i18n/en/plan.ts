@@ -46,6 +46,7 @@ export const plan = {
   add: {
     title: 'Add accounts',
     toDay: 'Add accounts to {{day}}',
+    short: 'Plan',
     toPlan: 'Add to plan',
     added: 'Planned for {{day}}.',
     freeSlots_one: 'Room for {{count}} more',

@@ -25,10 +25,22 @@ export const visits = {
     usePosition: 'Use my position for this account',
     pinMoved: 'The pin of this account is now where you checked in.',
   },
-  overnight: {
+  leftOpen: {
     title: 'This visit is still open',
     message: 'You checked in {{date}}. Check out, or abandon it from the menu.',
   },
+  duration: {
+    title: 'How long did the visit take?',
+    message: 'It has been open since {{time}}.',
+    choices: {
+      quarterHour: 'About 15 minutes',
+      halfHour: 'About 30 minutes',
+      oneHour: 'About an hour',
+      twoHours: 'About two hours',
+      now: 'I am leaving now',
+    },
+  },
+  planNote: 'From your plan',
   actions: {
     viewAccount: 'View account',
     abandon: 'Abandon visit',
@@ -57,6 +69,5 @@ export const visits = {
     status: 'Status',
     notes: 'Notes',
     missingTitle: 'Visit not available',
-    missingMessage: 'It was removed, or it is outside your markets.',
   },
 };

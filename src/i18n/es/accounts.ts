@@ -101,6 +101,7 @@ export const accounts: typeof english = {
     everyDays_other: 'Cada {{count}} días',
     archivedNotice: 'Esta cuenta está archivada. No aparece en listas, mapa ni planes.',
   },
+  nextSteps: { title: 'Próximos pasos', visit: 'Visita {{date}}' },
   actions: {
     edit: 'Editar cuenta',
     archive: 'Archivar cuenta',
@@ -158,6 +159,10 @@ export const accounts: typeof english = {
     delete: 'Eliminar nota',
     deleteTitle: '¿Eliminar esta nota?',
     deleteMessage: 'La nota se elimina para todo tu equipo.',
+    actions: 'Acciones de la nota',
+    edit: 'Editar nota',
+    latest: 'Última nota',
+    previous: 'La última vez',
     voiceLabel: 'Nota de voz',
     placeholder: '¿Qué acordaron? ¿Qué sigue?',
     save: 'Guardar nota',

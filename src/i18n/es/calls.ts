@@ -3,6 +3,7 @@ import type { calls as english } from '../en/calls';
 export const calls: typeof english = {
   title: 'Llamadas',
   call: 'Llamada',
+  dial: 'Llamar',
   views: { toCall: 'Por llamar', followUps: 'Seguimientos', calledToday: 'Hechas hoy' },
   outcomes: {
     connected: 'Hablamos',
@@ -27,6 +28,10 @@ export const calls: typeof english = {
   },
   log: {
     title: 'Registrar la llamada',
+    short: 'Registrar',
+    add: 'Registrar una llamada',
+    addHint: 'Para una llamada que recibiste o hiciste por otro medio.',
+    unlogged: 'Llamada sin registrar',
     withAccount: 'Registrar una llamada con {{name}}',
     outcomeRequired: 'Elige cómo fue la llamada.',
     save: 'Guardar llamada',
@@ -35,14 +40,19 @@ export const calls: typeof english = {
   },
   followUps: {
     label: 'Seguimiento',
+    add: 'Seguimiento',
+    when: 'Cuándo',
+    save: 'Guardar seguimiento',
+    saved: 'Seguimiento para el {{day}}.',
+    untitled: 'Retomar el contacto',
     presets: { tomorrow: 'Mañana', nextWeek: 'En una semana', twoWeeks: 'En dos semanas' },
     date: 'Fecha del seguimiento',
     text: 'Recordarme',
     summary: '{{text}} · {{date}}',
-    complete: 'Marcar como hecho el seguimiento de {{name}}',
+    complete: 'Marcar el seguimiento como hecho: {{name}}',
     completed: 'Seguimiento hecho.',
     emptyTitle: 'No hay seguimientos abiertos',
-    emptyMessage: 'Crea uno al registrar una llamada.',
+    emptyMessage: 'Crea uno en una cuenta o al registrar una llamada.',
   },
   detail: { noNote: 'No se escribió ninguna nota.', missingTitle: 'Llamada no disponible' },
 };

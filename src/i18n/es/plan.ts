@@ -48,6 +48,7 @@ export const plan: typeof english = {
   add: {
     title: 'Añadir cuentas',
     toDay: 'Añadir cuentas al {{day}}',
+    short: 'Planificar',
     toPlan: 'Añadir al plan',
     added: 'Planificada para el {{day}}.',
     freeSlots_one: 'Cabe {{count}} más',

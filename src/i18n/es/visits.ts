@@ -29,10 +29,22 @@ export const visits: typeof english = {
     usePosition: 'Usar mi posición para esta cuenta',
     pinMoved: 'La cuenta ahora está ubicada donde registraste tu entrada.',
   },
-  overnight: {
+  leftOpen: {
     title: 'Esta visita sigue abierta',
     message: 'Registraste tu entrada {{date}}. Registra la salida o abandónala desde el menú.',
   },
+  duration: {
+    title: '¿Cuánto duró la visita?',
+    message: 'Sigue abierta desde el {{time}}',
+    choices: {
+      quarterHour: 'Unos 15 minutos',
+      halfHour: 'Unos 30 minutos',
+      oneHour: 'Una hora',
+      twoHours: 'Unas dos horas',
+      now: 'Me voy ahora',
+    },
+  },
+  planNote: 'De tu plan',
   actions: {
     viewAccount: 'Ver cuenta',
     abandon: 'Abandonar visita',
@@ -61,6 +73,5 @@ export const visits: typeof english = {
     status: 'Estado',
     notes: 'Notas',
     missingTitle: 'Visita no disponible',
-    missingMessage: 'Se eliminó o está fuera de tus mercados.',
   },
 };

@@ -1,13 +1,11 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { pressButton } from '../../../testing/pressButton';
 import { buildAccount, buildContact, buildFollowUp } from '../../../testing/records';
 import { renderApp } from '../../../testing/renderApp';
 import { listOpenFollowUps } from '../../features/calls/followUps';
 import { selectRecords } from '../../sync';
-
-const pressButton = async (name: string | RegExp) =>
-  fireEventAsync.press(await screen.findByRole('button', { name }));
 
 const chooseOutcome = (name: RegExp) => fireEventAsync.press(screen.getByRole('radio', { name }));
 
@@ -85,4 +83,40 @@ test('a logged call opens from the calls of today', async () => {
   await pressButton(/Took an order/);
 
   expect(await screen.findByText('Four cases')).toBeOnTheScreen();
+});
+
+test('a closed log reopens with its note', async () => {
+  await startCall();
+  await fireEventAsync.changeText(screen.getByLabelText('Note'), 'Four cases');
+  await pressButton('Close');
+
+  await pressButton(/Call not logged yet/);
+
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Four cases');
+});
+
+test('a discarded call is not offered again', async () => {
+  await startCall();
+
+  await pressButton('Discard');
+
+  expect(screen.queryByText('Call not logged yet')).toBeNull();
+});
+
+test('a saved call is not offered again', async () => {
+  await startCall();
+  await chooseOutcome(/Spoke/);
+
+  await pressButton('Save call');
+
+  expect(screen.queryByText('Call not logged yet')).toBeNull();
+});
+
+test('a call that the server does not have is not available', async () => {
+  await renderApp({
+    path: 'calls/unknown',
+    handlers: { 'GET /phone-calls/:id': () => ({ status: 404, body: { code: 'not_found' } }) },
+  });
+
+  expect(await screen.findByText('Call not available')).toBeOnTheScreen();
 });

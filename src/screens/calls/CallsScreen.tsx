@@ -8,9 +8,10 @@ import { useRecords, useSyncRefresh } from '../../hooks';
 import type { ScreenProps } from '../../navigation';
 import { SPLIT_BREAKPOINT } from '../../theme';
 import { SelectedAccount } from '../accounts/detail/SelectedAccount';
+import { FollowUpRows } from '../followUps/FollowUpRows';
 import { CallListRows } from './components/CallListRows';
-import { FollowUpRows } from './components/FollowUpRows';
 import { LoggedCallRows } from './components/LoggedCallRows';
+import { UnloggedCalls } from './components/UnloggedCalls';
 import { useCallList } from './useCallList';
 
 const VIEWS = ['toCall', 'followUps', 'calledToday'] as const;
@@ -23,7 +24,12 @@ export function CallsScreen({ navigation, route }: ScreenProps<'Calls'>) {
   const followUps = listOpenFollowUps(useRecords('followUps'));
   const [view, setView] = useState<(typeof VIEWS)[number]>('toCall');
 
-  const selectedAccountId = route.params?.accountId ?? entries[0]?.account.id;
+  const chosenAccountId = route.params?.accountId;
+  const isChosenCalled = callsToday.some(call => call.accountId === chosenAccountId);
+  // The pane moves on to the top of the call list once the chosen account leaves that list.
+  const selectedAccountId =
+    (view === 'toCall' && isChosenCalled ? undefined : chosenAccountId) ?? entries[0]?.account.id;
+  const highlightedAccountId = hasPane ? selectedAccountId : undefined;
   const counts = {
     toCall: entries.length,
     followUps: followUps.length,
@@ -50,16 +56,22 @@ export function CallsScreen({ navigation, route }: ScreenProps<'Calls'>) {
                 />
               ))}
             </ChipRow>
+            <UnloggedCalls />
             {view === 'toCall' && (
               <CallListRows
                 entries={entries}
-                selectedAccountId={hasPane ? selectedAccountId : undefined}
+                selectedAccountId={highlightedAccountId}
                 onOpen={openAccount}
+                onCall={hasPane ? openAccount : undefined}
               />
             )}
             {view === 'followUps' &&
               (followUps.length > 0 ? (
-                <FollowUpRows followUps={followUps} onOpen={openAccount} />
+                <FollowUpRows
+                  followUps={followUps}
+                  selectedAccountId={highlightedAccountId}
+                  onOpen={openAccount}
+                />
               ) : (
                 <EmptyState
                   isCompact

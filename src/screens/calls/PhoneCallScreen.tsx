@@ -2,18 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Card,
-  DetailList,
-  EmptyState,
-  Hero,
-  QueryState,
-  Screen,
-  SectionTitle,
-  Tag,
-  Text,
-} from '../../components';
+import { Button, Card, DetailList, Hero, Screen, SectionTitle, Tag, Text } from '../../components';
 import type { Account } from '../../features/accounts/types';
 import { buildCallNoteWrite } from '../../features/calls/callWrites';
 import type { PhoneCall } from '../../features/calls/types';
@@ -21,9 +10,9 @@ import { MAX_NOTE_LENGTH } from '../../features/notes/notes';
 import { useCurrentUser, useEnqueueWrite, useRecord } from '../../hooks';
 import { useFormatters } from '../../i18n';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
-import { isRejection, toApiError } from '../../services/apiError';
 import { useGetPhoneCallQuery } from '../../services/generatedApi';
 import { CallTasks } from '../interactions/CallTasks';
+import { UnavailableScreen } from '../interactions/UnavailableScreen';
 import { TextEditSheet } from '../notes/TextEditSheet';
 import { OUTCOME_APPEARANCE } from './outcomeAppearance';
 
@@ -90,24 +79,10 @@ function PhoneCallDetail({ call, account }: { call: PhoneCall; account: Account 
 
 export function PhoneCallScreen({ route }: ScreenProps<'PhoneCall'>) {
   const { callId } = route.params;
-  const { t } = useTranslation();
   const replicatedCall = useRecord('phoneCalls', callId);
   const query = useGetPhoneCallQuery(replicatedCall ? skipToken : { callId });
   const call = replicatedCall ?? query.currentData;
   const account = useRecord('accounts', call?.accountId);
   if (call && account) return <PhoneCallDetail call={call} account={account} />;
-
-  const missingState = (
-    <EmptyState
-      icon="phone-off-outline"
-      title={t('calls.detail.missingTitle')}
-      message={t('accounts.empty.missingMessage')}
-    />
-  );
-  const isMissing = !!call || (!!query.error && isRejection(toApiError(query.error)));
-  return (
-    <Screen title={t('calls.call')}>
-      {isMissing ? missingState : <QueryState query={query}>{() => missingState}</QueryState>}
-    </Screen>
-  );
+  return <UnavailableScreen kind="call" query={call ? null : query} />;
 }

@@ -1,29 +1,32 @@
 import { useState } from 'react';
 
 import type { Contact } from '../../features/accounts/types';
-import type { CallAttempt } from '../../features/calls/logCall';
-import { useExternalApps } from '../../hooks';
+import { saveCallDraft } from '../../features/calls/callDrafts';
+import { useAppDispatch, useExternalApps } from '../../hooks';
 import { LogCallSheet } from './LogCallSheet';
 
 /**
- * `startCall` dials a contact and opens the log sheet; `openCallLog` only opens the sheet.
- * The caller renders `callSheet`.
+ * `startCall` dials a contact and opens the log sheet; `openCallLog` only opens the sheet, on the
+ * account's unlogged call if it has one. The caller renders `callSheet`.
  */
 export function useContactCall() {
+  const dispatch = useAppDispatch();
   const { dialPhone } = useExternalApps();
-  const [attempt, setAttempt] = useState<CallAttempt | null>(null);
+  const [openAccountId, setOpenAccountId] = useState<string | null>(null);
 
-  function openCallLog(accountId: string, contactId: string | null = null) {
-    setAttempt({ accountId, contactId, calledAt: new Date().toISOString() });
+  function openCallLog(accountId: string) {
+    dispatch(saveCallDraft(accountId));
+    setOpenAccountId(accountId);
   }
 
-  function startCall(contact: Contact) {
-    if (contact.phone) dialPhone(contact.phone);
-    openCallLog(contact.accountId, contact.id);
+  function startCall({ id, accountId, phone }: Contact) {
+    dispatch(saveCallDraft(accountId, { contactId: id, calledAt: new Date().toISOString() }));
+    setOpenAccountId(accountId);
+    if (phone) dialPhone(phone);
   }
 
-  const callSheet = attempt && <LogCallSheet attempt={attempt} onClose={() => setAttempt(null)} />;
+  const callSheet = openAccountId && (
+    <LogCallSheet accountId={openAccountId} onClose={() => setOpenAccountId(null)} />
+  );
   return { startCall, openCallLog, callSheet };
 }
-
-export type ContactCall = ReturnType<typeof useContactCall>;

@@ -1,7 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildDayRecords } from '../../../testing/plan';
-import { buildAccount, buildFollowUp, buildVisit } from '../../../testing/records';
+import { buildAccount, buildFollowUp, buildVisit, USER_ID } from '../../../testing/records';
 import { renderApp } from '../../../testing/renderApp';
 import { toPlainDate } from '../../utils/plainDates';
 
@@ -57,4 +57,33 @@ test('the admin of an org with only a market is prompted for accounts next', asy
   expect(await screen.findByRole('button', { name: /Next/ })).toHaveTextContent(
     /Add your accounts/,
   );
+});
+
+test('visited stops follow the remaining ones', async () => {
+  const day = buildToday(['Stop Alpha', 'Stop Bravo']);
+  const visits = [buildVisit({ accountId: day.accounts[0].id, status: 'completed' })];
+
+  await renderApp({ records: { ...day, visits } });
+
+  const titles = await screen.findAllByText(/^Stop /);
+  expect(titles.map(title => title.props.children)).toEqual(['Stop Bravo', 'Stop Alpha']);
+});
+
+test('an unplanned visit counts toward the day', async () => {
+  const { accounts, plannedVisits } = buildToday(['Alpha']);
+  const unplannedAccount = buildAccount();
+  const visits = [buildVisit({ accountId: unplannedAccount.id, status: 'completed' })];
+
+  await renderApp({ records: { accounts: [...accounts, unplannedAccount], plannedVisits, visits } });
+
+  expect(await screen.findByText('1 of 2')).toBeOnTheScreen();
+});
+
+test("today's day note is shown", async () => {
+  const date = toPlainDate(Date.now());
+  const dayNotes = [{ id: 'day-note', userId: USER_ID, date, text: 'Bring rye samples' }];
+
+  await renderApp({ records: { ...buildToday(['Alpha']), dayNotes } });
+
+  expect(await screen.findByText('Bring rye samples')).toBeOnTheScreen();
 });

@@ -1,20 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Hero, Screen } from '../../components';
-import { getDayStops, selectPlan } from '../../features/plan/stops';
-import {
-  useAppDispatch,
-  useAppSelector,
-  useCurrentUser,
-  useNow,
-  useRecords,
-  useSyncRefresh,
-} from '../../hooks';
+import { Column, Columns, Hero, Screen } from '../../components';
+import { useAppDispatch, useCurrentUser, useNow, useRecords, useSyncRefresh } from '../../hooks';
 import { capitalizeFirst, useFormatters } from '../../i18n';
 import { generatedApi } from '../../services/generatedApi';
-import { useBreakpoint } from '../../theme';
-import { toPlainDate } from '../../utils/plainDates';
+import { toPlainDate, type PlainDate } from '../../utils/plainDates';
+import { UnloggedCalls } from '../calls/components/UnloggedCalls';
 import { TopInsights } from '../insights/TopInsights';
 import { ObjectivesStat, OpenObjectives } from '../objectives/HomeObjectives';
 import { AreaLinks } from './components/AreaLinks';
@@ -24,7 +16,9 @@ import { QuickActions } from './components/QuickActions';
 import { SetupPrompts } from './components/SetupPrompts';
 import { TeamHeadline } from './components/TeamHeadline';
 import { CallsTodayStat, TodayCalls } from './components/TodayCalls';
-import { TodayStops, VisitsTodayStat } from './components/TodayStops';
+import { TodayStops } from './components/TodayStops';
+import { VisitsTodayStat } from './components/VisitsTodayStat';
+import { useWorkday } from './useWorkday';
 
 const CLOCK_INTERVAL_MS = 60_000;
 
@@ -35,32 +29,31 @@ function getDayPeriod(nowMs: number) {
 }
 
 /** The sections of the working day, which differ by role. */
-function DaySections({ today }: { today: string }) {
+function DaySections({ today }: { today: PlainDate }) {
   const { role } = useCurrentUser();
-  const { isWide } = useBreakpoint();
-  const stops = getDayStops(useAppSelector(selectPlan), today);
-  const columnClassName = isWide ? 'flex-1 gap-3' : 'gap-3';
+  const workday = useWorkday(today);
+  const hasVisits = workday.stops.length + workday.unplannedVisits.length > 0;
   return (
     <>
       {role === 'executive' && <TeamHeadline />}
-      <View className={isWide ? 'flex-row gap-6' : 'gap-3'}>
-        <View className={columnClassName}>
+      <Columns>
+        <Column>
           {role !== 'executive' && (
             <View className="flex-row flex-wrap gap-3">
-              {role === 'inside' ? <CallsTodayStat /> : <VisitsTodayStat stops={stops} />}
+              {role === 'inside' ? <CallsTodayStat /> : <VisitsTodayStat workday={workday} />}
               <ObjectivesStat />
             </View>
           )}
           {role === 'inside' && <TodayCalls />}
-          <TodayStops stops={stops} today={today} />
+          {(role === 'field' || hasVisits) && <TodayStops workday={workday} />}
           {role !== 'inside' && <DueFollowUps today={today} />}
           {role === 'executive' && <OpenObjectives />}
-        </View>
-        <View className={columnClassName}>
+        </Column>
+        <Column>
           <TopInsights />
           {role !== 'executive' && <OpenObjectives />}
-        </View>
-      </View>
+        </Column>
+      </Columns>
     </>
   );
 }
@@ -93,7 +86,8 @@ export function HomeScreen() {
       fab={!isNewOrg && <QuickActions today={today} />}
       onRefresh={refreshHome}
     >
-      <OpenVisitCard today={today} />
+      <OpenVisitCard nowMs={nowMs} />
+      <UnloggedCalls />
       {user.isAdmin && <SetupPrompts />}
       {!isNewOrg && <DaySections today={today} />}
       <AreaLinks />

@@ -21,7 +21,7 @@ interface StopSheetProps {
 function VisitButton({ stop: { accountId, completedVisit }, onClose }: StopSheetProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { startVisit, startingAccountId, openVisit } = useStartVisit();
+  const { startVisit, isStarting, openVisit } = useStartVisit();
   const isVisiting = openVisit?.accountId === accountId;
   const isDone = completedVisit && !isVisiting;
 
@@ -40,7 +40,7 @@ function VisitButton({ stop: { accountId, completedVisit }, onClose }: StopSheet
       variant={isDone ? 'secondary' : 'primary'}
       icon="map-marker-check"
       label={isDone ? t('plan.stop.viewVisit') : startLabel}
-      isLoading={startingAccountId !== null}
+      isLoading={isStarting}
       onPress={showVisit}
       className="flex-1"
     />

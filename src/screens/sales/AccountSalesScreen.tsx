@@ -1,33 +1,31 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState, Hero, QueryState, Screen, Text } from '../../components';
+import { Column, Columns, EmptyState, Hero, QueryState, Screen, Text } from '../../components';
 import { useRecord } from '../../hooks';
 import { useFormatters } from '../../i18n';
 import type { ScreenProps } from '../../navigation';
 import { useGetAccountSalesQuery, type SalesSummary } from '../../services/generatedApi';
-import { useBreakpoint } from '../../theme';
+import { MissingAccountScreen } from '../accounts/MissingAccountScreen';
 import { MonthlySales } from './MonthlySales';
 import { ProductSalesList } from './ProductSalesList';
 import { AmountStat, CasesStat } from './SalesStats';
 
 function SalesDetails({ summary }: { summary: SalesSummary }) {
   const { t } = useTranslation();
-  const { isWide } = useBreakpoint();
-  const columnClassName = isWide ? 'flex-1 gap-3' : 'gap-3';
   return (
-    <View className={isWide ? 'flex-row items-start gap-6' : 'gap-3'}>
-      <View className={columnClassName}>
+    <Columns>
+      <Column>
         <View className="flex-row flex-wrap gap-3">
           <CasesStat period={summary.recent} />
           <AmountStat period={summary.recent} />
         </View>
         <MonthlySales months={summary.months} />
-      </View>
-      <View className={columnClassName}>
+      </Column>
+      <Column>
         <ProductSalesList products={summary.products} />
         <Text variant="caption">{t('sales.definitions', { count: summary.recent.dayCount })}</Text>
-      </View>
-    </View>
+      </Column>
+    </Columns>
   );
 }
 
@@ -38,18 +36,17 @@ export function AccountSalesScreen({ route }: ScreenProps<'AccountSales'>) {
   const account = useRecord('accounts', accountId);
   const query = useGetAccountSalesQuery({ accountId });
   const throughDate = query.currentData?.summary?.salesThroughDate;
+  if (!account) return <MissingAccountScreen />;
 
   return (
     <Screen
       title={t('sales.title')}
       width="wide"
       hero={
-        account && (
-          <Hero
-            title={account.name}
-            subtitle={throughDate && t('sales.throughDate', { date: formatDate(throughDate) })}
-          />
-        )
+        <Hero
+          title={account.name}
+          subtitle={throughDate && t('sales.throughDate', { date: formatDate(throughDate) })}
+        />
       }
       onRefresh={query.refetch}
     >

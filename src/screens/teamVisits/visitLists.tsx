@@ -12,14 +12,13 @@ import {
   Text,
   type TableColumn,
 } from '../../components';
-import type { Visit } from '../../features/visits/visits';
+import { hasApproximateLocation } from '../../features/accounts/types';
+import { getVisitSeconds, type Visit } from '../../features/visits/visits';
 import { useRecord, useRecordsById } from '../../hooks';
 import { capitalizeFirst, useFormatters } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { toPlainDate } from '../../utils/plainDates';
 import { VisitTag } from '../visits/VisitTag';
-
-const PRECISE_LOCATIONS = ['exact', 'address'];
 
 /** The check-in's distance from the account. A flag against an approximate pin says so. */
 function DistanceTags({ visit: { accountId, distanceM, flagged } }: { visit: Visit }) {
@@ -38,7 +37,7 @@ function DistanceTags({ visit: { accountId, distanceM, flagged } }: { visit: Vis
         icon="flag-outline"
         label={t('teamVisits.flaggedDistance', { distance })}
       />
-      {account && !PRECISE_LOCATIONS.includes(account.locationPrecision) && (
+      {account && hasApproximateLocation(account) && (
         <Tag label={t('accounts.overview.approximatePin')} />
       )}
     </View>
@@ -58,8 +57,10 @@ function useVisitCells() {
   return {
     getAccountName: (visit: Visit) => accountsById[visit.accountId]?.name ?? '',
     getRepName: (visit: Visit) => usersById[visit.userId]?.name ?? '',
-    getDuration: ({ checkInAt, checkOutAt }: Visit) =>
-      checkOutAt ? formatDuration((Date.parse(checkOutAt) - Date.parse(checkInAt)) / 1000) : '',
+    getDuration(visit: Visit) {
+      const seconds = getVisitSeconds(visit);
+      return seconds === null ? '' : formatDuration(seconds);
+    },
     openVisit: (visit: Visit) => navigation.navigate('Visit', { visitId: visit.id }),
   };
 }

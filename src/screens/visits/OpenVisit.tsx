@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import {
   ActionMenu,
   Button,
+  Column,
+  Columns,
   Hero,
-  Notice,
   ProgressBar,
   RowGroup,
   Screen,
@@ -19,13 +20,17 @@ import { endVisit } from '../../features/visits/visits';
 import { useAction, useAppDispatch, useIsOnline, useNow, useRecords } from '../../hooks';
 import { useFormatters } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
+import { NextSteps } from '../accounts/detail/NextSteps';
 import { VisitTalkingPoints } from '../insights/VisitTalkingPoints';
+import { LatestNote } from '../notes/LatestNote';
 import { NoteEditor, useHasNoteDraft } from '../notes/NoteEditor';
 import { SaveNoteButton } from '../notes/SaveNoteButton';
 import { CheckInNotice, useCheckInDistance } from './CheckInNotice';
 import { CheckOutSheet } from './CheckOutSheet';
+import { useCompleteVisit } from './useCompleteVisit';
 import { computeProgress, useVisitTasks } from './useVisitTasks';
 import { VisitNotes } from './VisitNotes';
+import { LeftOpenNotice, PlanNoteNotice } from './VisitReminders';
 import type { VisitProps } from './VisitTask';
 import { VisitTaskRow } from './VisitTaskRow';
 
@@ -48,11 +53,12 @@ function ElapsedTime({ since }: { since: string }) {
 
 export function OpenVisit({ visit, account }: VisitProps) {
   const { t } = useTranslation();
-  const { formatTime, formatRelativeDay } = useFormatters();
+  const { formatTime } = useFormatters();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const showToast = useToast();
+  const completeVisit = useCompleteVisit();
   const isOnline = useIsOnline();
   const { runAction, isRunning } = useAction();
   const [isCheckingOut, setIsCheckingOut] = useState(false);
@@ -64,8 +70,8 @@ export function OpenVisit({ visit, account }: VisitProps) {
   const distance = useCheckInDistance(visit);
   const checkedIn = t('visits.checkedIn', { time: formatTime(visit.checkInAt) });
 
-  async function completeVisit() {
-    await dispatch(endVisit(visit, 'completed'));
+  async function checkOut() {
+    if (!(await completeVisit(visit))) return;
     showToast({
       message: t(isOnline ? 'visits.checkOut.completed' : 'visits.checkOut.completedOffline'),
     });
@@ -88,6 +94,7 @@ export function OpenVisit({ visit, account }: VisitProps) {
   return (
     <Screen
       title={t('visits.title')}
+      width="wide"
       hero={
         <Hero title={account.name} subtitle={`${checkedIn} · ${distance}`}>
           <ProgressBar
@@ -128,27 +135,29 @@ export function OpenVisit({ visit, account }: VisitProps) {
         />
       }
     >
-      {moment(visit.checkInAt).isBefore(moment(), 'day') && (
-        <Notice
-          tone="warning"
-          icon="weather-night"
-          title={t('visits.overnight.title')}
-          message={t('visits.overnight.message', { date: formatRelativeDay(visit.checkInAt) })}
-        />
-      )}
+      <LeftOpenNotice visit={visit} />
       <CheckInNotice visit={visit} account={account} />
-      {tasks.length > 0 && (
-        <RowGroup>
-          {tasks.map(task => (
-            <VisitTaskRow key={task.title} task={task} onPress={task.onPress} />
-          ))}
-        </RowGroup>
-      )}
-      <SectionTitle title={t('accounts.notes.label')} />
-      <NoteEditor target={noteTarget} />
-      {hasNoteDraft && <SaveNoteButton target={noteTarget} variant="secondary" size="medium" />}
-      <VisitNotes notes={notes} />
-      <VisitTalkingPoints visit={visit} account={account} />
+      <Columns>
+        <Column>
+          <PlanNoteNotice visit={visit} />
+          {tasks.length > 0 && (
+            <RowGroup>
+              {tasks.map(task => (
+                <VisitTaskRow key={task.title} task={task} onPress={task.onPress} />
+              ))}
+            </RowGroup>
+          )}
+          <SectionTitle title={t('accounts.notes.label')} />
+          <NoteEditor target={noteTarget} />
+          {hasNoteDraft && <SaveNoteButton target={noteTarget} variant="secondary" size="medium" />}
+          <VisitNotes notes={notes} />
+        </Column>
+        <Column>
+          <VisitTalkingPoints visit={visit} account={account} />
+          <LatestNote accountId={account.id} excludedVisitId={visit.id} />
+          <NextSteps account={account} isVisiting />
+        </Column>
+      </Columns>
       <CheckOutSheet
         isOpen={isCheckingOut}
         onClose={() => setIsCheckingOut(false)}
@@ -156,7 +165,7 @@ export function OpenVisit({ visit, account }: VisitProps) {
         tasks={tasks}
         noteCount={noteCount}
         isCompleting={isRunning}
-        onComplete={() => runAction(completeVisit)}
+        onComplete={() => runAction(checkOut)}
       />
     </Screen>
   );

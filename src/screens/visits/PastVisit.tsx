@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { DetailList, Hero, IconButton, Screen, SectionTitle } from '../../components';
+import { getVisitSeconds } from '../../features/visits/visits';
 import { useMergedRecords, useRecord, useRecords, useSyncRefresh } from '../../hooks';
 import { capitalizeFirst, useFormatters } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
@@ -20,6 +21,7 @@ import type { VisitProps } from './VisitTask';
 export function PastVisit(props: VisitProps) {
   const { visit, account } = props;
   const { checkInAt, checkOutAt } = visit;
+  const seconds = getVisitSeconds(visit);
   const interaction = { accountId: account.id, visitId: visit.id };
   const { t } = useTranslation();
   const { formatDate, formatDateTime, formatDuration } = useFormatters();
@@ -53,11 +55,7 @@ export function PastVisit(props: VisitProps) {
           { label: t('visits.past.rep'), value: rep?.name },
           { label: t('visits.past.checkIn'), value: formatDateTime(checkInAt) },
           { label: t('visits.past.checkOut'), value: checkOutAt && formatDateTime(checkOutAt) },
-          {
-            label: t('visits.past.duration'),
-            value:
-              checkOutAt && formatDuration((Date.parse(checkOutAt) - Date.parse(checkInAt)) / 1000),
-          },
+          { label: t('visits.past.duration'), value: seconds !== null && formatDuration(seconds) },
           { label: t('visits.past.position'), value: distance },
         ]}
       />

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '../../../testing/pressButton';
-import { buildAccount, buildNote, buildVisit } from '../../../testing/records';
+import { buildAccount, buildNote, buildPlannedVisit, buildVisit } from '../../../testing/records';
 import { renderApp } from '../../../testing/renderApp';
 import type { Visit } from '../../features/visits/visits';
 import { selectRecord, selectRecords } from '../../sync';
+import { toPlainDate } from '../../utils/plainDates';
 
 const account = buildAccount({ locationPrecision: 'postal_code' });
 const otherAccount = buildAccount({ name: 'The Copper Still' });
@@ -95,10 +96,60 @@ test('check-out lists what was recorded', async () => {
   expect(screen.getByText('1 note')).toBeOnTheScreen();
 });
 
-test('a visit left open overnight prompts its owner', async () => {
-  await renderVisit({ checkInAt: '2024-03-01T12:00:00Z' });
+describe('a visit left open overnight', () => {
+  async function renderOvernightVisit() {
+    const { store, visit } = await renderVisit({ checkInAt: '2024-03-01T12:00:00Z' });
+    return () => selectRecord(store.getState(), 'visits', visit.id);
+  }
 
-  expect(await screen.findByText('This visit is still open')).toBeOnTheScreen();
+  test('prompts its owner', async () => {
+    await renderOvernightVisit();
+
+    expect(await screen.findByText('This visit is still open')).toBeOnTheScreen();
+  });
+
+  test('ends after the duration that its owner chooses', async () => {
+    const getVisit = await renderOvernightVisit();
+    await pressButton('Check out');
+    await pressButton('Complete visit');
+
+    await pressButton('About 30 minutes');
+
+    expect(getVisit()).toMatchObject({ status: 'completed', checkOutAt: '2024-03-01T12:30:00.000Z' });
+  });
+
+  test('stays open if the question about its duration is dismissed', async () => {
+    const getVisit = await renderOvernightVisit();
+    await pressButton('Check out');
+    await pressButton('Complete visit');
+
+    await pressButton('Close');
+
+    expect(getVisit()?.status).toBe('open');
+  });
+});
+
+test("an open visit shows the note of the day's stop", async () => {
+  const visit = buildVisit({ accountId: account.id });
+  const date = toPlainDate(visit.checkInAt);
+  const plannedVisits = [buildPlannedVisit({ accountId: account.id, date, note: 'Bring rye' })];
+
+  await renderApp({ path: `visits/${visit.id}`, records: { accounts, visits: [visit], plannedVisits } });
+
+  expect(await screen.findByText('Bring rye')).toBeOnTheScreen();
+});
+
+test("an open visit shows the account's previous note", async () => {
+  const visit = buildVisit({ accountId: account.id });
+  const notes = [
+    buildNote({ accountId: account.id, text: 'Older', createdAt: '2024-03-01T12:00:00Z' }),
+    buildNote({ accountId: account.id, text: 'Previous', createdAt: '2024-03-02T12:00:00Z' }),
+  ];
+
+  await renderApp({ path: `visits/${visit.id}`, records: { accounts, visits: [visit], notes } });
+
+  expect(await screen.findByText('Previous')).toBeOnTheScreen();
+  expect(screen.queryByText('Older')).toBeNull();
 });
 
 test('a completed visit shows its notes', async () => {

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useChoice } from '../../components';
@@ -7,10 +6,11 @@ import { useAction, useAppDispatch, useAppSelector, useAppStore } from '../../ho
 import { useFormatters } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import { selectRecord } from '../../sync';
+import { useCompleteVisit } from './useCompleteVisit';
 
 /**
  * `startVisit` checks in and opens the visit screen. It resumes an open visit at the same account,
- * and asks what to do with one elsewhere. `startingAccountId` is set while it waits for a fix.
+ * and asks what to do with one elsewhere. `isStarting` is true while it waits for a fix.
  */
 export function useStartVisit() {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function useStartVisit() {
   const requestChoice = useChoice();
   const openVisit = useAppSelector(selectOpenVisit);
   const { runAction, isRunning } = useAction();
-  const [requestedAccountId, setRequestedAccountId] = useState<string | null>(null);
+  const completeVisit = useCompleteVisit();
 
   const showVisit = (visitId: string) => navigation.navigate('Visit', { visitId });
 
@@ -42,7 +42,6 @@ export function useStartVisit() {
   }
 
   async function openVisitAt(accountId: string) {
-    setRequestedAccountId(accountId);
     const account = selectRecord(store.getState(), 'accounts', accountId);
     if (!account) return navigation.navigate('AccountDetail', { accountId });
     if (openVisit) {
@@ -50,14 +49,15 @@ export function useStartVisit() {
         openVisit.accountId === accountId ? 'resume' : await askAboutOpenVisit(openVisit);
       if (choice === null) return;
       if (choice === 'resume') return showVisit(openVisit.id);
-      await dispatch(endVisit(openVisit, choice));
+      if (choice === 'abandoned') await dispatch(endVisit(openVisit, 'abandoned'));
+      else if (!(await completeVisit(openVisit))) return;
     }
     showVisit(await dispatch(checkIn(account)));
   }
 
   return {
     startVisit: (accountId: string) => runAction(() => openVisitAt(accountId)),
-    startingAccountId: isRunning ? requestedAccountId : null,
+    isStarting: isRunning,
     openVisit,
   };
 }

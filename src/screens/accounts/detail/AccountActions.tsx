@@ -1,11 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenu, Button, IconButton, Sheet } from '../../../components';
+import { ActionMenu, Button, IconButton, Sheet, type MenuAction } from '../../../components';
+import { useCurrentUser } from '../../../hooks';
 import { useAppNavigation } from '../../../navigation';
 import { CallAccountButton } from '../../calls/CallAccountButton';
+import { useContactCall } from '../../calls/useContactCall';
 import { NoteEditor, useHasNoteDraft } from '../../notes/NoteEditor';
 import { SaveNoteButton } from '../../notes/SaveNoteButton';
+import { AddToPlanSheet } from '../../plan/AddToPlanSheet';
 import { useStartVisit } from '../../visits/useStartVisit';
 import { useToggleArchived } from '../useToggleArchived';
 import type { AccountProps } from './AccountProps';
@@ -38,10 +41,11 @@ function NoteButton({ account }: AccountProps) {
   );
 }
 
-/** The buttons of an account's bottom action bar. */
+/** The buttons of an account's bottom action bar. An inside rep's main action is the call. */
 export function AccountFooterActions({ account }: AccountProps) {
   const { t } = useTranslation();
-  const { startVisit, startingAccountId, openVisit } = useStartVisit();
+  const { startVisit, isStarting, openVisit } = useStartVisit();
+  const { role } = useCurrentUser();
   const toggleArchived = useToggleArchived();
   const isVisiting = openVisit?.accountId === account.id;
   if (account.archived && !isVisiting) {
@@ -54,12 +58,28 @@ export function AccountFooterActions({ account }: AccountProps) {
       />
     );
   }
+  if (role === 'inside' && !isVisiting) {
+    return (
+      <>
+        <CallAccountButton account={account} isPrimary />
+        <NoteButton account={account} />
+        <IconButton
+          variant="outline"
+          size="large"
+          icon="map-marker-check-outline"
+          accessibilityLabel={t('visits.start')}
+          isDisabled={isStarting}
+          onPress={() => startVisit(account.id)}
+        />
+      </>
+    );
+  }
   return (
     <>
       <Button
         icon="map-marker-check"
         label={t(isVisiting ? 'visits.resume' : 'visits.start')}
-        isLoading={startingAccountId !== null}
+        isLoading={isStarting}
         onPress={() => startVisit(account.id)}
         className="flex-1"
       />
@@ -76,29 +96,39 @@ export function AccountHeaderActions({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const toggleArchived = useToggleArchived();
-  const editAccount = () => navigation.navigate('AccountForm', { accountId: account.id });
+  const { openCallLog, callSheet } = useContactCall();
+  const [isPlanning, setIsPlanning] = useState(false);
+  const actions: MenuAction[] = [
+    { label: t('plan.add.toPlan'), icon: 'calendar-plus', onPress: () => setIsPlanning(true) },
+    {
+      label: t('calls.log.add'),
+      description: t('calls.log.addHint'),
+      icon: 'phone-log-outline',
+      onPress: () => openCallLog(account.id),
+    },
+    {
+      label: t('accounts.actions.archive'),
+      description: t('accounts.actions.archiveHint'),
+      icon: 'archive-outline',
+      isDestructive: true,
+      onPress: () => toggleArchived(account),
+    },
+  ];
   return (
     <>
       <IconButton
         variant={variant}
         icon="pencil-outline"
         accessibilityLabel={t('accounts.actions.edit')}
-        onPress={editAccount}
+        onPress={() => navigation.navigate('AccountForm', { accountId: account.id })}
       />
-      <ActionMenu
-        variant={variant}
-        title={account.name}
-        actions={[
-          { label: t('accounts.actions.edit'), icon: 'pencil-outline', onPress: editAccount },
-          {
-            label: t(account.archived ? 'accounts.actions.restore' : 'accounts.actions.archive'),
-            description: account.archived ? undefined : t('accounts.actions.archiveHint'),
-            icon: account.archived ? 'archive-arrow-up-outline' : 'archive-outline',
-            isDestructive: !account.archived,
-            onPress: () => toggleArchived(account),
-          },
-        ]}
+      {!account.archived && <ActionMenu variant={variant} title={account.name} actions={actions} />}
+      <AddToPlanSheet
+        accountId={account.id}
+        isOpen={isPlanning}
+        onClose={() => setIsPlanning(false)}
       />
+      {callSheet}
     </>
   );
 }

@@ -1,4 +1,3 @@
-import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Hero, Screen } from '../../../components';
@@ -6,9 +5,9 @@ import { useRecord } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation';
 import { MissingAccountScreen } from '../MissingAccountScreen';
 import { AccountFooterActions, AccountHeaderActions } from './AccountActions';
-import { AccountTabs, useAccountSummary } from './AccountTabs';
+import { AccountTabs, useAccountSummary, type AccountTabsProps } from './AccountTabs';
 
-function AccountDetail({ account, tab, onTabChange }: ComponentProps<typeof AccountTabs>) {
+function AccountDetail({ account, tab, onTabChange }: AccountTabsProps) {
   const { t } = useTranslation();
   const summary = useAccountSummary(account);
   return (

@@ -1,14 +1,11 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { ActionBar, Text } from '../../../components';
 import { AccountFooterActions, AccountHeaderActions } from './AccountActions';
-import type { AccountProps } from './AccountProps';
-import { AccountTabs, useAccountSummary, type AccountTab } from './AccountTabs';
+import { AccountTabs, useAccountSummary, type AccountTabsProps } from './AccountTabs';
 
 /** An account's detail for the area beside a list. Give it the account's id as its `key`. */
-export function AccountPane({ account }: AccountProps) {
-  const [tab, setTab] = useState<AccountTab>('overview');
+export function AccountPane({ account, tab, onTabChange }: AccountTabsProps) {
   const summary = useAccountSummary(account);
   return (
     <View className="flex-1">
@@ -21,7 +18,7 @@ export function AccountPane({ account }: AccountProps) {
         </View>
         <AccountHeaderActions account={account} variant="plain" />
       </View>
-      <AccountTabs account={account} tab={tab} onTabChange={setTab} />
+      <AccountTabs account={account} tab={tab} onTabChange={onTabChange} />
       <ActionBar width="wide">
         <AccountFooterActions account={account} />
       </ActionBar>

@@ -33,7 +33,7 @@ export function useAccountSummary({ channel, tier, lastVisitAt }: Account): stri
   return [t(`common.channels.${channel}`), t('common.tier', { tier }), lastVisit].join(' · ');
 }
 
-interface AccountTabsProps extends AccountProps {
+export interface AccountTabsProps extends AccountProps {
   /** An unknown name, as from an edited URL, shows the overview. */
   tab: string | undefined;
   onTabChange: (tab: AccountTab) => void;

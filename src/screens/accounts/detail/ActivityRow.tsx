@@ -4,13 +4,15 @@ import { useFormatters } from '../../../i18n';
 import type { ActivityItem } from './ActivityItem';
 
 export function ActivityRow({ item }: { item: ActivityItem }) {
-  const { formatDateTime } = useFormatters();
+  const { formatDate, formatTime } = useFormatters();
   const user = useRecord('users', item.userId);
+  // The year is left out: the Activity tab heads each month with it.
+  const time = `${formatDate(item.occurredAt, 'short')}, ${formatTime(item.occurredAt)}`;
   return (
     <ListRow
       {...item.row}
       isTopAligned={!!item.text}
-      subtitle={[formatDateTime(item.occurredAt), user?.name].filter(Boolean).join(' · ')}
+      subtitle={[time, user?.name].filter(Boolean).join(' · ')}
     >
       {!!item.text && (
         <Text selectable className="mt-1">

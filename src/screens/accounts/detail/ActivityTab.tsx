@@ -15,9 +15,8 @@ export function ActivityTab({ account }: AccountProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const isOnline = useIsOnline();
-  const { items, isLoading, error, hasNextPage, fetchNextPage, refetch } = useAccountActivity(
-    account.id,
-  );
+  const { items, isLoading, isFetchingNextPage, error, hasNextPage, fetchNextPage, refetch } =
+    useAccountActivity(account.id);
   const [visibleCount, setVisibleCount] = useState(ROWS_PER_STEP);
 
   const itemsByMonth = new Map<string, ActivityItem[]>();
@@ -54,7 +53,13 @@ export function ActivityTab({ account }: AccountProps) {
         </Fragment>
       ))}
       {(items.length > visibleCount || hasNextPage) && (
-        <Button variant="secondary" label={t('common.actions.loadMore')} onPress={showMore} />
+        <Button
+          variant="secondary"
+          size="medium"
+          label={t('common.actions.loadMore')}
+          isLoading={isFetchingNextPage}
+          onPress={showMore}
+        />
       )}
       {!!error && (
         <Notice

@@ -1,19 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DetailList, Icon, ListRow, RowGroup, SectionTitle, Tag } from '../../../components';
+import {
+  Column,
+  Columns,
+  DetailList,
+  Icon,
+  ListRow,
+  RowGroup,
+  SectionTitle,
+  Tag,
+} from '../../../components';
 import { hasApproximateLocation } from '../../../features/accounts/types';
 import { useExternalApps, useRecord, useRecordsById } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
+import { LatestNote } from '../../notes/LatestNote';
 import { AccountSalesOverview } from '../../sales/AccountSalesOverview';
 import { AccountShelfStat } from '../../shelf/AccountShelfStat';
 import { useVisitStatusContext } from '../useVisitStatusContext';
 import { VisitStatusTag } from '../VisitStatusTag';
 import type { AccountProps } from './AccountProps';
 import { ContactsSection } from './ContactsSection';
-
-// Two columns share a row where both fit, and stack otherwise.
-const COLUMN_CLASSES = 'shrink grow basis-[400px] gap-3';
+import { NextSteps } from './NextSteps';
 
 function AddressCard({ account }: AccountProps) {
   const { t } = useTranslation();
@@ -50,16 +58,18 @@ export function OverviewTab({ account }: AccountProps) {
   const owner = useRecord('users', account.ownerUserId);
   const intervalDays = statusContext.intervalDaysByTier[account.tier];
   return (
-    <View className="flex-row flex-wrap gap-x-6 gap-y-3">
-      <View className={COLUMN_CLASSES}>
+    <Columns>
+      <Column>
         <AccountSalesOverview
           account={account}
           shelfStat={<AccountShelfStat account={account} />}
         />
         <AddressCard account={account} />
-      </View>
-      <View className={COLUMN_CLASSES}>
         <ContactsSection account={account} />
+      </Column>
+      <Column>
+        <NextSteps account={account} />
+        <LatestNote accountId={account.id} />
         <SectionTitle title={t('accounts.overview.details')} />
         <DetailList
           items={[
@@ -84,7 +94,7 @@ export function OverviewTab({ account }: AccountProps) {
             { label: t('accounts.fields.externalId'), value: account.externalId },
           ]}
         />
-      </View>
-    </View>
+      </Column>
+    </Columns>
   );
 }

@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import {
+  useAccountCallsInfiniteQuery,
   useAccountNotesInfiniteQuery,
   useAccountVisitsInfiniteQuery,
 } from '../../../features/accounts/activityApi';
-import type { Visit } from '../../../features/visits/visits';
+import type { PhoneCall } from '../../../features/calls/types';
+import { getVisitSeconds, type Visit } from '../../../features/visits/visits';
 import { useMergedRecords, useRecords } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
-import { useCallActivity } from '../../calls/useCallActivity';
+import { OUTCOME_APPEARANCE } from '../../calls/outcomeAppearance';
 import { useNoteItem } from '../../notes/useNoteItem';
 import { VisitTag } from '../../visits/VisitTag';
 import type { ActivityItem } from './ActivityItem';
@@ -21,6 +23,7 @@ export function useAccountActivity(accountId: string) {
   const createNoteItem = useNoteItem();
   const visitsQuery = useAccountVisitsInfiniteQuery(accountId);
   const notesQuery = useAccountNotesInfiniteQuery(accountId);
+  const callsQuery = useAccountCallsInfiniteQuery(accountId);
   const visits = useMergedRecords(
     'visits',
     useRecords('visits').filter(visit => visit.accountId === accountId),
@@ -31,11 +34,28 @@ export function useAccountActivity(accountId: string) {
     useRecords('notes').filter(note => note.accountId === accountId),
     notesQuery.currentData?.pages.flatMap(page => page.items),
   );
-  const callItems = useCallActivity(accountId);
+  const calls = useMergedRecords(
+    'phoneCalls',
+    useRecords('phoneCalls').filter(call => call.accountId === accountId),
+    callsQuery.currentData?.pages.flatMap(page => page.items),
+  );
+
+  function createCallItem({ id, calledAt, userId, note, outcome }: PhoneCall): ActivityItem {
+    return {
+      id,
+      occurredAt: calledAt,
+      userId,
+      text: note,
+      row: {
+        ...OUTCOME_APPEARANCE[outcome],
+        title: `${t('calls.call')} · ${t(`calls.outcomes.${outcome}`)}`,
+        onPress: () => navigation.navigate('PhoneCall', { callId: id }),
+      },
+    };
+  }
 
   function createVisitItem(visit: Visit): ActivityItem {
-    const seconds =
-      visit.checkOutAt && (Date.parse(visit.checkOutAt) - Date.parse(visit.checkInAt)) / 1000;
+    const seconds = getVisitSeconds(visit);
     return {
       id: visit.id,
       occurredAt: visit.checkInAt,
@@ -51,13 +71,16 @@ export function useAccountActivity(accountId: string) {
     };
   }
 
-  const queries = [visitsQuery, notesQuery];
+  const queries = [visitsQuery, notesQuery, callsQuery];
   return {
-    items: [...visits.map(createVisitItem), ...notes.map(createNoteItem), ...callItems].sort(
-      (first, second) => Date.parse(second.occurredAt) - Date.parse(first.occurredAt),
-    ),
+    items: [
+      ...visits.map(createVisitItem),
+      ...notes.map(createNoteItem),
+      ...calls.map(createCallItem),
+    ].sort((first, second) => Date.parse(second.occurredAt) - Date.parse(first.occurredAt)),
     isLoading: queries.some(query => query.isLoading),
-    error: visitsQuery.error ?? notesQuery.error,
+    error: queries.find(query => query.error)?.error,
+    isFetchingNextPage: queries.some(query => query.isFetchingNextPage),
     hasNextPage: queries.some(query => query.hasNextPage),
     fetchNextPage: () => queries.forEach(query => query.hasNextPage && query.fetchNextPage()),
     refetch: () => queries.forEach(query => query.refetch()),

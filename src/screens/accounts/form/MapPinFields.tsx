@@ -7,7 +7,7 @@ import type {
   AccountFormInput,
   AccountFormValues,
 } from '../../../features/accounts/accountSchemas';
-import { locateForCheckIn } from '../../../features/visits/visits';
+import { requestFix } from '../../../features/visits/visits';
 import { useAction } from '../../../hooks';
 import { usePlatform } from '../../../platform';
 
@@ -29,7 +29,7 @@ export function MapPinFields({
   const { runAction, isRunning } = useAction();
 
   async function fillPosition() {
-    const position = await locateForCheckIn(location);
+    const position = await requestFix(location);
     if (!position) {
       showToast({ tone: 'warning', message: t('map.noPosition') });
       return;

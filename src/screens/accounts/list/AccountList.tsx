@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,8 +13,8 @@ import {
 import type { Account } from '../../../features/accounts/types';
 import type { VisitStatusContext } from '../../../features/accounts/visitStatus';
 import { useSyncRefresh } from '../../../hooks';
-import { useAppNavigation } from '../../../navigation';
 import type { Coordinates } from '../../../platform';
+import { AddToPlanSheet } from '../../plan/AddToPlanSheet';
 import { useToggleArchived } from '../useToggleArchived';
 import { AccountRow } from './AccountRow';
 
@@ -36,44 +36,54 @@ const KEEP_SCROLL_OFFSET = { disabled: true };
 
 export function AccountList({ accounts, searchKey, selectedId, ...rowProps }: AccountListProps) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const [planningAccountId, setPlanningAccountId] = useState<string | null>(null);
   const toggleArchived = useToggleArchived();
   const refreshControl = useRefreshControl(useSyncRefresh());
   const listRef = useRef<VirtualListRef<Account>>(null);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
 
-  const getSwipeActions = (account: Account): SwipeAction[] => [
-    {
-      label: t('common.actions.edit'),
-      icon: 'pencil-outline',
-      onPress: () => navigation.navigate('AccountForm', { accountId: account.id }),
-    },
-    {
-      label: t(
-        account.archived ? 'accounts.actions.restoreShort' : 'accounts.actions.archiveShort',
-      ),
-      icon: account.archived ? 'archive-arrow-up-outline' : 'archive-outline',
-      tone: 'warning',
-      onPress: () => toggleArchived(account),
-    },
-  ];
+  function getSwipeActions(account: Account): SwipeAction[] {
+    const toggle = { tone: 'warning', onPress: () => toggleArchived(account) } as const;
+    if (account.archived) {
+      return [
+        { ...toggle, label: t('accounts.actions.restoreShort'), icon: 'archive-arrow-up-outline' },
+      ];
+    }
+    return [
+      {
+        label: t('plan.add.short'),
+        icon: 'calendar-plus',
+        onPress: () => setPlanningAccountId(account.id),
+      },
+      { ...toggle, label: t('accounts.actions.archiveShort'), icon: 'archive-outline' },
+    ];
+  }
 
   return (
-    <VirtualList
-      ref={listRef}
-      data={accounts}
-      keyExtractor={account => account.id}
-      renderItem={({ item: account }) => (
-        <View className="pb-2.5">
-          <SwipeRow recycleKey={account.id} actions={getSwipeActions(account)}>
-            <AccountRow account={account} isSelected={account.id === selectedId} {...rowProps} />
-          </SwipeRow>
-        </View>
+    <>
+      <VirtualList
+        ref={listRef}
+        data={accounts}
+        keyExtractor={account => account.id}
+        renderItem={({ item: account }) => (
+          <View className="pb-2.5">
+            <SwipeRow recycleKey={account.id} actions={getSwipeActions(account)}>
+              <AccountRow account={account} isSelected={account.id === selectedId} {...rowProps} />
+            </SwipeRow>
+          </View>
+        )}
+        contentContainerStyle={styles.content}
+        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+      />
+      {planningAccountId && (
+        <AddToPlanSheet
+          isOpen
+          accountId={planningAccountId}
+          onClose={() => setPlanningAccountId(null)}
+        />
       )}
-      contentContainerStyle={styles.content}
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-    />
+    </>
   );
 }

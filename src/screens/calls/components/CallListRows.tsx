@@ -1,18 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, IconButton, ListRow, RowGroup, type ListRowProps } from '../../../components';
+import type { Contact } from '../../../features/accounts/types';
 import type { CallListEntry, CallReason } from '../../../features/calls/callList';
 import { useInsightText } from '../../../features/insights/useInsightText';
 import { useFormatters } from '../../../i18n';
 import { useAccountContacts } from '../../accounts/detail/useAccountContacts';
+import { useFollowUpAppearance } from '../../followUps/useFollowUpAppearance';
 import { INSIGHT_STYLES } from '../../insights/insightStyles';
-import { useContactCall, type ContactCall } from '../useContactCall';
-import { useFollowUpAppearance } from './FollowUpRows';
+import { useContactCall } from '../useContactCall';
 
 interface CallListRowsProps {
   entries: CallListEntry[];
   selectedAccountId?: string;
   onOpen: (accountId: string) => void;
+  /** Called when a row's phone button is pressed. */
+  onCall?: (accountId: string) => void;
 }
 
 function useReasonAppearance(reason: CallReason): Pick<ListRowProps, 'icon' | 'tone' | 'subtitle'> {
@@ -40,11 +43,12 @@ function useReasonAppearance(reason: CallReason): Pick<ListRowProps, 'icon' | 't
 }
 
 interface CallRowProps extends CallListEntry, Pick<ListRowProps, 'isSelected' | 'onPress'> {
-  contactCall: ContactCall;
+  /** Receives the contact to dial, or undefined if none has a number. */
+  onCall: (contact: Contact | undefined) => void;
 }
 
 /** The button dials the first contact with a number, so that a call takes one tap. */
-function CallRow({ account, reason, contactCall, ...rowProps }: CallRowProps) {
+function CallRow({ account, reason, onCall, ...rowProps }: CallRowProps) {
   const { t } = useTranslation();
   const contact = useAccountContacts(account).contacts.find(({ phone }) => phone);
   return (
@@ -63,18 +67,23 @@ function CallRow({ account, reason, contactCall, ...rowProps }: CallRowProps) {
               ? t('accounts.contacts.call', { name: contact.name })
               : t('calls.log.withAccount', { name: account.name })
           }
-          onPress={() =>
-            contact ? contactCall.startCall(contact) : contactCall.openCallLog(account.id)
-          }
+          onPress={() => onCall(contact)}
         />
       }
     />
   );
 }
 
-export function CallListRows({ entries, selectedAccountId, onOpen }: CallListRowsProps) {
+export function CallListRows({ entries, selectedAccountId, onOpen, onCall }: CallListRowsProps) {
   const { t } = useTranslation();
-  const contactCall = useContactCall();
+  const { startCall, openCallLog, callSheet } = useContactCall();
+
+  function callAccount(accountId: string, contact: Contact | undefined) {
+    onCall?.(accountId);
+    if (contact) startCall(contact);
+    else openCallLog(accountId);
+  }
+
   return (
     <>
       {entries.length > 0 ? (
@@ -83,7 +92,7 @@ export function CallListRows({ entries, selectedAccountId, onOpen }: CallListRow
             <CallRow
               key={entry.account.id}
               {...entry}
-              contactCall={contactCall}
+              onCall={contact => callAccount(entry.account.id, contact)}
               isSelected={entry.account.id === selectedAccountId}
               onPress={() => onOpen(entry.account.id)}
             />
@@ -98,7 +107,7 @@ export function CallListRows({ entries, selectedAccountId, onOpen }: CallListRow
           message={t('calls.list.emptyMessage')}
         />
       )}
-      {contactCall.callSheet}
+      {callSheet}
     </>
   );
 }

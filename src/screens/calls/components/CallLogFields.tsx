@@ -1,20 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, ChipRow, ChoiceRow, DateField, Field, TextField } from '../../../components';
+import { ChoiceRow, Field, TextField } from '../../../components';
 import { extractDigits } from '../../../features/accounts/accountIndex';
-import { MAX_FOLLOW_UP_TEXT_LENGTH, type CallAttempt } from '../../../features/calls/logCall';
+import { saveCallDraft, type CallDraft } from '../../../features/calls/callDrafts';
 import { CALL_OUTCOMES, isConversation, type CallOutcome } from '../../../features/calls/types';
 import { MAX_NOTE_LENGTH } from '../../../features/notes/notes';
-import { useToday } from '../../../hooks';
-import { addDays } from '../../../utils/plainDates';
-import { useCallDraft } from '../useCallDraft';
+import { useAppDispatch, useReportActivity } from '../../../hooks';
+import { FollowUpFields } from '../../followUps/FollowUpFields';
 
-const FOLLOW_UP_PRESETS = [
-  { name: 'tomorrow', dayCount: 1 },
-  { name: 'nextWeek', dayCount: 7 },
-  { name: 'twoWeeks', dayCount: 14 },
-] as const;
 const MAX_ESTIMATED_MINUTES = 120;
 
 /** Returns the minutes since `calledAt`, or an empty string if they are no plausible call length. */
@@ -23,20 +17,20 @@ function estimateMinutes(calledAt: string): string {
   return minutes >= 1 && minutes <= MAX_ESTIMATED_MINUTES ? String(minutes) : '';
 }
 
-export function CallLogFields({
-  attempt,
-  isSubmitted,
-}: {
-  attempt: CallAttempt;
-  isSubmitted: boolean;
-}) {
+export function CallLogFields({ draft, isSubmitted }: { draft: CallDraft; isSubmitted: boolean }) {
   const { t } = useTranslation();
-  const today = useToday();
-  const { draft, updateDraft } = useCallDraft(attempt.accountId);
+  const dispatch = useAppDispatch();
+  const reportActivity = useReportActivity();
   const isOutcomeMissing = isSubmitted && !draft.outcome;
 
+  function updateDraft(fields: Partial<CallDraft>) {
+    // Typing on a phone's keyboard produces no touch event in the app.
+    reportActivity();
+    dispatch(saveCallDraft(draft.accountId, fields));
+  }
+
   const selectOutcome = (outcome: CallOutcome) =>
-    updateDraft({ outcome, minutes: draft.minutes || estimateMinutes(attempt.calledAt) });
+    updateDraft({ outcome, minutes: draft.minutes || estimateMinutes(draft.calledAt) });
 
   return (
     <>
@@ -71,42 +65,16 @@ export function CallLogFields({
         value={draft.note}
         onChangeText={note => updateDraft({ note })}
       />
-      <Field label={t('calls.followUps.label')}>
-        <ChipRow isWrapping>
-          {FOLLOW_UP_PRESETS.map(({ name, dayCount }) => {
-            const date = addDays(today, dayCount);
-            const isSelected = draft.followUpDate === date;
-            return (
-              <Chip
-                key={name}
-                label={t(`calls.followUps.presets.${name}`)}
-                isSelected={isSelected}
-                onPress={() => updateDraft({ followUpDate: isSelected ? null : date })}
-              />
-            );
-          })}
-        </ChipRow>
-      </Field>
-      {draft.followUpDate && (
-        <>
-          <DateField
-            label={t('calls.followUps.date')}
-            value={draft.followUpDate}
-            minimumDate={today}
-            onChange={followUpDate => updateDraft({ followUpDate })}
-            onClear={() => updateDraft({ followUpDate: null })}
-          />
-          <TextField
-            label={t('calls.followUps.text')}
-            maxLength={MAX_FOLLOW_UP_TEXT_LENGTH}
-            value={draft.followUpText}
-            onChangeText={followUpText => updateDraft({ followUpText })}
-          />
-        </>
-      )}
+      <FollowUpFields
+        label={t('calls.followUps.label')}
+        value={draft.followUp}
+        onChange={followUp => updateDraft({ followUp })}
+        onClear={() => updateDraft({ followUp: null })}
+      />
       {draft.outcome && isConversation(draft.outcome) && (
         <TextField
           label={t('calls.fields.minutes')}
+          placeholder={t('common.optional')}
           keyboardType="number-pad"
           maxLength={3}
           value={draft.minutes}

@@ -5,7 +5,7 @@ import { listDueFollowUps } from '../../../features/calls/followUps';
 import { useRecords } from '../../../hooks';
 import { useAppNavigation } from '../../../navigation';
 import type { PlainDate } from '../../../utils/plainDates';
-import { FollowUpRows } from '../../calls/components/FollowUpRows';
+import { FollowUpRows } from '../../followUps/FollowUpRows';
 
 export function DueFollowUps({ today }: { today: PlainDate }) {
   const { t } = useTranslation();

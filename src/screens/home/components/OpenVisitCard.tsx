@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, IconTile, ListRow } from '../../../components';
-import { selectOpenVisit } from '../../../features/visits/visits';
+import { isLeftOpen, selectOpenVisit } from '../../../features/visits/visits';
 import { useAppSelector, useRecord } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
-import { toPlainDate, type PlainDate } from '../../../utils/plainDates';
 
-/** Resumes the user's open visit, and warns if it was left open overnight. */
-export function OpenVisitCard({ today }: { today: PlainDate }) {
+/** Resumes the user's open visit, and warns if it was left open. */
+export function OpenVisitCard({ nowMs }: { nowMs: number }) {
   const { t } = useTranslation();
   const { formatTime, formatDateTime } = useFormatters();
   const navigation = useAppNavigation();
@@ -16,7 +15,7 @@ export function OpenVisitCard({ today }: { today: PlainDate }) {
   const account = useRecord('accounts', visit?.accountId);
   if (!visit || !account) return null;
 
-  const isStale = toPlainDate(visit.checkInAt) < today;
+  const isStale = isLeftOpen(visit, nowMs);
   const time = isStale ? formatDateTime(visit.checkInAt) : formatTime(visit.checkInAt);
   return (
     <Card isPadded={false}>

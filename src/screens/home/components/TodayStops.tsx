@@ -1,116 +1,60 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import {
-  Button,
-  EmptyState,
-  IconButton,
-  IconTile,
-  ListRow,
-  RowGroup,
-  SectionTitle,
-  StatCard,
-} from '../../../components';
-import { measureStopsM } from '../../../features/plan/dayRoute';
-import type { Stop } from '../../../features/plan/stops';
-import { selectOpenVisit } from '../../../features/visits/visits';
-import { useAppSelector, useExternalApps, usePosition } from '../../../hooks';
+import { EmptyState, ListRow, Notice, RowGroup, SectionTitle } from '../../../components';
+import { selectDayNote, type Stop } from '../../../features/plan/stops';
+import { selectOpenVisit, type Visit } from '../../../features/visits/visits';
+import { useAppSelector, useRecord } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
-import { useOpenSection } from '../../../navigation';
-import { computeDistanceM } from '../../../utils/geo';
-import type { PlainDate } from '../../../utils/plainDates';
-import { CallAccountButton } from '../../calls/CallAccountButton';
+import { useAppNavigation, useOpenSection } from '../../../navigation';
 import { AddStopsSheet } from '../../plan/AddStopsSheet';
 import { StopTile, useStopSummary } from '../../plan/stopAppearance';
 import { StopSheet } from '../../plan/StopSheet';
-import { useStartVisit } from '../../visits/useStartVisit';
+import type { Workday } from '../useWorkday';
+import { NextStop } from './NextStop';
 
-export function VisitsTodayStat({ stops }: { stops: Stop[] }) {
+function UnplannedVisitRow({ visit }: { visit: Visit }) {
   const { t } = useTranslation();
-  const { formatNumber, formatDistance } = useFormatters();
-  const openSection = useOpenSection();
-  const doneCount = stops.filter(stop => stop.completedVisit).length;
+  const { formatTime } = useFormatters();
+  const navigation = useAppNavigation();
+  const account = useRecord('accounts', visit.accountId);
+  const visited = t('plan.stop.visited', { time: formatTime(visit.checkInAt) });
   return (
-    <StatCard
-      label={t('home.visits.label')}
-      icon="map-marker-check-outline"
-      value={t('home.visits.progress', { done: doneCount, total: stops.length })}
-      details={[
-        { value: formatNumber(stops.length - doneCount), label: t('home.toGo') },
-        ...(stops.length > 1 ? [{ value: formatDistance(measureStopsM(stops)) }] : []),
-      ]}
-      onPress={() => openSection('Plan')}
+    <ListRow
+      icon="check"
+      tone="success"
+      title={account?.name ?? t('visits.title')}
+      subtitle={`${visited} · ${t('home.visits.unplanned')}`}
+      onPress={() => navigation.navigate('Visit', { visitId: visit.id })}
     />
   );
 }
 
-interface NextStopProps {
-  stop: Stop;
-  index: number;
-  onOpen: () => void;
-}
-
-function NextStop({ stop, index, onOpen }: NextStopProps) {
-  const { t } = useTranslation();
-  const { formatDistance } = useFormatters();
-  const { position } = usePosition();
-  const { openAddress } = useExternalApps();
-  const { startVisit, startingAccountId } = useStartVisit();
-  const getSummary = useStopSummary(stop.date);
-  const { account } = stop;
-  const distance = position && formatDistance(computeDistanceM(position, account));
-  return (
-    <View className="bg-primary/12">
-      <ListRow
-        overline={[t('home.visits.nextStop'), distance].filter(Boolean).join(' · ')}
-        leading={<IconTile isFilled text={String(index + 1)} />}
-        title={account.name}
-        subtitle={getSummary(stop)}
-        onPress={onOpen}
-      />
-      <View className="flex-row gap-2 px-4 pb-4">
-        <Button
-          size="medium"
-          icon="map-marker-check"
-          label={t('visits.start')}
-          isLoading={startingAccountId !== null}
-          onPress={() => startVisit(account.id)}
-          className="flex-1"
-        />
-        <IconButton
-          variant="outline"
-          icon="directions"
-          accessibilityLabel={t('accounts.overview.openInMaps', { address: account.address })}
-          onPress={() => openAddress(account.address)}
-        />
-        <CallAccountButton account={account} />
-      </View>
-    </View>
-  );
-}
-
-export function TodayStops({ stops, today }: { stops: Stop[]; today: PlainDate }) {
+/** The day's note, its remaining stops, and then the visits that are done. */
+export function TodayStops({ workday: { date, stops, unplannedVisits } }: { workday: Workday }) {
   const { t } = useTranslation();
   const openSection = useOpenSection();
-  const getSummary = useStopSummary(today);
+  const getSummary = useStopSummary(date);
   const openVisit = useAppSelector(selectOpenVisit);
+  const dayNote = useAppSelector(state => selectDayNote(state, date));
   const [isAdding, setIsAdding] = useState(false);
   const [openStopId, setOpenStopId] = useState<string | null>(null);
   const openStop = stops.find(stop => stop.id === openStopId);
-  const nextStop = stops.find(
-    stop =>
-      !stop.completedVisit && !stop.account.archived && stop.accountId !== openVisit?.accountId,
+  const remainingStops = stops.filter(stop => !stop.completedVisit);
+  const visitedStops = stops.filter(stop => stop.completedVisit);
+  const nextStop = remainingStops.find(
+    stop => !stop.account.archived && stop.accountId !== openVisit?.accountId,
   );
 
-  function renderStop(stop: Stop, index: number) {
+  function renderStop(stop: Stop) {
+    const index = stops.indexOf(stop);
     const showStop = () => setOpenStopId(stop.id);
     return stop === nextStop ? (
       <NextStop key={stop.id} stop={stop} index={index} onOpen={showStop} />
     ) : (
       <ListRow
         key={stop.id}
-        leading={<StopTile stop={stop} index={index} today={today} size="medium" />}
+        leading={<StopTile stop={stop} index={index} today={date} size="medium" />}
         title={stop.account.name}
         subtitle={getSummary(stop)}
         onPress={showStop}
@@ -122,10 +66,16 @@ export function TodayStops({ stops, today }: { stops: Stop[]; today: PlainDate }
     <>
       <SectionTitle
         title={t('home.visits.title')}
-        action={{ label: t('home.visits.openPlan'), onPress: () => openSection('Plan') }}
+        action={{ label: t('home.visits.openPlan'), onPress: () => openSection('Plan', { date }) }}
       />
-      {stops.length > 0 ? (
-        <RowGroup>{stops.map(renderStop)}</RowGroup>
+      {dayNote && <Notice tone="gold" icon="note-text-outline" message={dayNote.text} />}
+      {stops.length + unplannedVisits.length > 0 ? (
+        <RowGroup>
+          {[...remainingStops, ...visitedStops].map(renderStop)}
+          {unplannedVisits.map(visit => (
+            <UnplannedVisitRow key={visit.id} visit={visit} />
+          ))}
+        </RowGroup>
       ) : (
         <EmptyState
           isCompact
@@ -134,7 +84,7 @@ export function TodayStops({ stops, today }: { stops: Stop[]; today: PlainDate }
           action={{ label: t('plan.add.title'), onPress: () => setIsAdding(true) }}
         />
       )}
-      {isAdding && <AddStopsSheet date={today} onClose={() => setIsAdding(false)} />}
+      {isAdding && <AddStopsSheet date={date} onClose={() => setIsAdding(false)} />}
       {openStop && <StopSheet stop={openStop} onClose={() => setOpenStopId(null)} />}
     </>
   );
