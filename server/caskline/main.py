@@ -19,6 +19,8 @@ from caskline.domains import import_domain_modules, import_models
 
 # An upload route raises the limit with its own `APIRouter(max_body_size=...)`.
 MAX_JSON_BODY_BYTES = 1024 * 1024
+# At the default of 700, one page of records sets off dozens of collections.
+GC_ALLOCATION_THRESHOLD = 10_000
 
 
 def build_operation_id(route: APIRoute) -> str:
@@ -31,6 +33,7 @@ async def prepare_process(_app: FastAPI) -> AsyncIterator[None]:
         configure_logging()
     # A full collection pauses every request. This exempts the modules and schemas from it.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     yield
 
 

@@ -3,7 +3,7 @@ from dataclasses import asdict, dataclass, field
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import ARRAY, Uuid, any_, delete, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -13,6 +13,7 @@ from caskline.core.pagination import Page, fetch_page
 from caskline.core.scope import Scope
 from caskline.notifications.models import Notification, NotificationType, SubjectType
 from caskline.notifications.schemas import NotificationParams, NotificationQuery, NotificationRead
+from caskline.users.models import User
 
 RETENTION_PERIOD = timedelta(days=90)
 
@@ -37,11 +38,17 @@ def notify_users(
 ) -> None:
     if not user_ids:
         return
+    # INSERT ... SELECT sends `content` once, however many users there are.
+    columns = Notification.__table__.columns
+    values = {name: literal(value, columns[name].type) for name, value in asdict(content).items()}
+    rows = select(func.gen_random_uuid(), User.org_id, User.id, *values.values()).where(
+        User.org_id == org_id, User.id == any_(literal(list(user_ids), ARRAY(Uuid)))
+    )
     created_rows = session.execute(
         insert(Notification)
+        .from_select(["id", "org_id", "user_id", *values], rows)
         .on_conflict_do_nothing(index_elements=["user_id", "deduplication_key"])
-        .returning(Notification.id, Notification.user_id),
-        [{"org_id": org_id, "user_id": user_id, **asdict(content)} for user_id in user_ids],
+        .returning(Notification.id, Notification.user_id)
     ).all()
     event_type = EventType.NOTIFICATION_CREATED
     events = [
