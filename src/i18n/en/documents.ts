@@ -66,7 +66,7 @@ export const documents = {
     saved: 'Document saved',
   },
   deletion: {
-    title: 'Delete “{{title}}”?',
+    title: 'Delete {{title}}?',
     message: 'It is removed from every device. Past visits still show that it was presented.',
     done: 'Document deleted',
   },

@@ -69,7 +69,7 @@ export const documents: typeof english = {
     saved: 'Documento guardado',
   },
   deletion: {
-    title: '¿Eliminar «{{title}}»?',
+    title: '¿Eliminar {{title}}?',
     message:
       'Se quita de todos los dispositivos. Las visitas pasadas seguirán indicando que se presentó.',
     done: 'Documento eliminado',
