@@ -22,16 +22,21 @@ def filter_visible_accounts(scope: Scope) -> ColumnElement[bool]:
 
 def filter_assigned_markets(scope: Scope, model: type[AccountRecord]) -> ColumnElement[bool]:
     """Match rows of accounts in the user's own `marketIds`, for a manager too."""
-    # One primary key lookup per row. A join can take quadratic time for an org that PostgreSQL has
-    # no statistics on yet, which is when its first sync happens.
-    market_id = select(ParentAccount.market_id).where(ParentAccount.id == model.account_id)
-    return market_id.scalar_subquery().in_(sorted(scope.assigned_market_ids))
+    account_ids = select(ParentAccount.id).where(
+        ParentAccount.market_id.in_(sorted(scope.assigned_market_ids))
+    )
+    # IS TRUE makes PostgreSQL hash the ids once. A bare IN becomes a join, which can take quadratic
+    # time for an org without statistics, and that is when its first sync happens.
+    return model.account_id.in_(account_ids).is_(True)
 
 
 def filter_by_account(scope: Scope, model: type[AccountRecord]) -> ColumnElement[bool]:
-    """Match rows of `model` whose account the user can see."""
+    """Match rows of `model` whose account the user can see, with one lookup per row."""
     is_in_org = model.org_id == scope.org_id
-    return is_in_org if scope.is_manager else and_(is_in_org, filter_assigned_markets(scope, model))
+    if scope.is_manager:
+        return is_in_org
+    market_id = select(ParentAccount.market_id).where(ParentAccount.id == model.account_id)
+    return and_(is_in_org, scope.filter_market(market_id.scalar_subquery()))
 
 
 def filter_replicated_activity(
