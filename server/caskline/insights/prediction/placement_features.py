@@ -20,7 +20,7 @@ WARM_UP_DAYS = 30
 CANDIDATE_COUNT = 100
 # Accounts are compared with a sample of this size, which keeps time and memory linear.
 MAX_REFERENCE_ACCOUNT_COUNT = 1500
-SIMILARITY_EXPONENT = 4
+SIMILARITY_EXPONENT = 3
 PEER_COUNT = 10
 # The rule: an account takes a product with this fraction of its neighbours' recent buying.
 RULE_CONVERSION_RATE = 0.3

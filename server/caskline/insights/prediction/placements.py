@@ -1,4 +1,4 @@
-"""The probability that an account starts buying a product in the next 90 days."""
+"""The probability that an account starts buying a product in the next 45 days."""
 
 import numpy as np
 import polars as pl
@@ -11,7 +11,8 @@ from caskline.insights.prediction.regression import (
     predict_probabilities,
 )
 
-HORIZON_DAYS = 90
+# A longer horizon ends the training data earlier, which costs more accuracy than it gains.
+HORIZON_DAYS = 45
 MIN_TRAINING_HISTORY_DAYS = 120
 SNAPSHOT_STEP_DAYS = 45
 MAX_SNAPSHOT_COUNT = 6
