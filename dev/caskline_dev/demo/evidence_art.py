@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 from fastapi import UploadFile
 from PIL import Image, ImageDraw, ImageFont
 
-from caskline.media.files import StoredPhoto, get_thumbnail_path, store_photo
+from caskline.media.files import StoredPhoto, store_photo
 from caskline.media.models import EvidencePhoto
 from caskline_dev.demo.context import Demo
 from caskline_dev.demo.interactions import Interaction
@@ -85,7 +85,6 @@ def add_evidence_photo(demo: Demo, interaction: Interaction, variants: list[Stor
         account_id=interaction.account_id,
         user_id=interaction.user_id,
         image_path=stored_photo.image_path,
-        thumbnail_path=get_thumbnail_path(stored_photo.image_path),
         width=stored_photo.width,
         height=stored_photo.height,
     )

@@ -7,9 +7,12 @@ from caskline.catalog.models import Category
 from caskline.core.names import RecordName
 from caskline.core.schemas import PatchSchema, RequestSchema, ResponseSchema
 
+MAX_SIZE_ML = 1_000_000
+MAX_UNITS_PER_CASE = 1000
+
 ProductText = Annotated[str, Field(min_length=1, max_length=200)]
-SizeMl = Annotated[int, Field(ge=1, le=1_000_000)]
-UnitsPerCase = Annotated[int, Field(ge=1, le=1000)]
+SizeMl = Annotated[int, Field(ge=1, le=MAX_SIZE_ML)]
+UnitsPerCase = Annotated[int, Field(ge=1, le=MAX_UNITS_PER_CASE)]
 ItemCode = Annotated[str, Field(min_length=1, max_length=100)]
 
 

@@ -8,6 +8,7 @@ from pydantic_core import PydanticCustomError
 
 from caskline.accounts.models import Channel, Tier
 from caskline.catalog.models import Category
+from caskline.catalog.schemas import SizeMl, UnitsPerCase
 from caskline.core.schemas import RequestSchema, ResponseSchema
 from caskline.imports.fields import ColumnMapping, ImportField, ImportKind
 from caskline.imports.issues import IssueCode
@@ -41,8 +42,8 @@ class ImportDefaults(RequestSchema):
     channel: Channel
     tier: Tier
     category: Category
-    size_ml: int = Field(ge=1, le=1_000_000)
-    units_per_case: int = Field(ge=1, le=10_000)
+    size_ml: SizeMl
+    units_per_case: UnitsPerCase
 
 
 class ValueMapping(RequestSchema):

@@ -15,6 +15,5 @@ class EvidencePhoto(Timestamped, AccountRecord):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     image_path: Mapped[str]
-    thumbnail_path: Mapped[str]
     width: Mapped[int]
     height: Mapped[int]

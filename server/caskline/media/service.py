@@ -4,7 +4,7 @@ from sqlalchemy.orm import Session
 
 from caskline.accounts.visibility import filter_by_account, get_account
 from caskline.core.scope import Scope, get_scoped_record
-from caskline.media.files import get_thumbnail_path, require_unused_id, store_photo
+from caskline.media.files import require_unused_id, store_photo
 from caskline.media.models import EvidencePhoto
 from caskline.media.schemas import EvidencePhotoCreate
 
@@ -30,7 +30,6 @@ def create_evidence_photo(
         account_id=form.account_id,
         user_id=scope.user_id,
         image_path=stored_photo.image_path,
-        thumbnail_path=get_thumbnail_path(stored_photo.image_path),
         width=stored_photo.width,
         height=stored_photo.height,
     )

@@ -1,4 +1,5 @@
 import datetime
+from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import BigInteger, Index, Integer, PrimaryKeyConstraint
@@ -6,6 +7,14 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from caskline.core.models import Base
+
+
+class LineKeySource(StrEnum):
+    """What a line's key is a hash of. The last two include the content's occurrence number."""
+
+    LINE_ID = "line_id"
+    INVOICE_AND_CONTENT = "invoice"
+    CONTENT = "content"
 
 
 class Depletion(Base):
@@ -25,8 +34,8 @@ class Depletion(Base):
 
     org_id: Mapped[UUID]
     distributor_id: Mapped[UUID]
-    # A 128-bit hash of the line id, or of the line's content and occurrence number.
     line_key: Mapped[UUID]
+    key_source: Mapped[LineKeySource] = mapped_column(server_default=LineKeySource.CONTENT)
     account_id: Mapped[UUID]
     product_id: Mapped[UUID]
     amount_cents: Mapped[int] = mapped_column(BigInteger)

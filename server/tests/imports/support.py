@@ -6,10 +6,19 @@ from uuid import UUID
 
 from fastapi.testclient import TestClient
 from httpx2 import Response
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
 
+from caskline.accounts.models import Account
 from caskline.imports.steps import run_step
+from caskline.sales.models import Depletion
 
 Job = dict[str, Any]
+
+HEADER = "Date,Store Number,Store Name,Address,Item Number,Description,Vendor,Bottles,Amount\n"
+SALE = "2026-03-25,17,Anchor,1 Elm St,400,Old Anvil Rye,Anvil Co,12,240.50\n"
+RETURN = "2026-03-27,17,Anchor,1 Elm St,400,Old Anvil Rye,Anvil Co,-2,(40.08)\n"
+OTHER_SALE = "2026-04-01,18,Beacon,2 Oak St,500,Solano Blanco,Solano,6,99.99\n"
 
 
 @dataclass
@@ -34,6 +43,11 @@ class Importer:
         assert job["status"] == "done", job["problem"]
         return job
 
+    def start_without_running(self, kind: str, content: str) -> Job:
+        job = self.preview(kind, content)
+        self.client.post(f"/imports/{job['id']}/start").raise_for_status()
+        return job
+
     def undo(self, job: Job) -> Job:
         undone = self.post_step(job, "undo")
         assert undone["status"] == "undone", undone["problem"]
@@ -54,3 +68,14 @@ class Importer:
 
 def list_issues(job: Job) -> list[tuple[int, str]]:
     return [(issue["rowNumber"], issue["code"]) for issue in job["summary"]["issues"]]
+
+
+def get_totals(session: Session) -> tuple[int, int, int]:
+    totals = select(func.count(), func.sum(Depletion.units), func.sum(Depletion.amount_cents))
+    line_count, unit_count, amount_cents = session.execute(totals).one()
+    return line_count, unit_count, amount_cents
+
+
+def count_imported_rows(session: Session) -> list[int | None]:
+    models = (Account, Depletion)
+    return [session.scalar(select(func.count()).select_from(model)) for model in models]

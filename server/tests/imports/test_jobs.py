@@ -6,44 +6,21 @@ from uuid import UUID
 
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from caskline.accounts.models import Account
 from caskline.core.clock import get_current_time
 from caskline.core.storage import get_storage
 from caskline.imports import steps
 from caskline.imports.models import ImportJob
 from caskline.imports.service import RUN_STEP_TASK, delete_abandoned_jobs
 from caskline.notifications.models import Notification
-from caskline.sales.models import Depletion
-from tests.imports.support import Importer, Job
-from tests.imports.test_sales_import import HEADER, SALE
+from tests.imports.support import HEADER, SALE, Importer, count_imported_rows
 from tests.spreadsheets.support import build_workbook
 from tests.support.factory import Factory
 from tests.support.jobs import JobQueue
 
 ACCOUNTS = "Name,Address,Type\nAnchor,1 Elm St,Tavern\n,2 Oak St,Tavern\nCellar,3 Ash St,Kiosk"
-
-
-def count_imported_rows(session: Session) -> list[int | None]:
-    return [session.scalar(select(func.count()).select_from(m)) for m in (Account, Depletion)]
-
-
-def start_without_running(importer: Importer) -> Job:
-    job = importer.preview("sales", HEADER + SALE)
-    importer.client.post(f"/imports/{job['id']}/start")
-    return job
-
-
-def kill_step_after_its_writes(job: Job, monkeypatch: pytest.MonkeyPatch) -> None:
-    def exit_process(*_arguments: object) -> None:
-        raise SystemExit
-
-    with monkeypatch.context() as patch:
-        patch.setattr(steps, "notify_success", exit_process)
-        with pytest.raises(SystemExit):
-            steps.run_step(UUID(job["id"]))
 
 
 def test_an_upload_enqueues_its_reading(importer: Importer, jobs: JobQueue) -> None:
@@ -167,18 +144,10 @@ def test_a_failed_import_leaves_no_data(
     assert count_imported_rows(session) == [0, 0]
 
 
-def test_a_killed_import_leaves_no_data(
-    importer: Importer, session: Session, monkeypatch: pytest.MonkeyPatch
-) -> None:
-    kill_step_after_its_writes(start_without_running(importer), monkeypatch)
-
-    assert count_imported_rows(session) == [0, 0]
-
-
 def test_the_sweep_enqueues_a_stalled_import_again(
     importer: Importer, factory: Factory, session: Session, jobs: JobQueue
 ) -> None:
-    job = start_without_running(importer)
+    job = importer.start_without_running("sales", HEADER + SALE)
     queued_at = get_current_time() - timedelta(minutes=2)
     factory.update(session.get_one(ImportJob, job["id"]), queued_at=queued_at)
     jobs.pending.clear()
@@ -187,18 +156,6 @@ def test_the_sweep_enqueues_a_stalled_import_again(
     session.commit()
 
     assert jobs.pending == [(RUN_STEP_TASK, [job["id"]])]
-
-
-def test_an_import_that_keeps_killing_the_worker_fails(
-    importer: Importer, monkeypatch: pytest.MonkeyPatch
-) -> None:
-    job = start_without_running(importer)
-    for _ in range(steps.MAX_ATTEMPT_COUNT):
-        kill_step_after_its_writes(job, monkeypatch)
-
-    steps.run_step(UUID(job["id"]))
-
-    assert importer.get(job)["problem"]["code"] == "import_interrupted"
 
 
 def test_a_repeated_delivery_does_nothing(importer: Importer) -> None:

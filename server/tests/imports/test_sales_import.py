@@ -6,20 +6,17 @@ from caskline.catalog.models import Distributor, Product
 from caskline.core.clock import get_current_time
 from caskline.insights.scheduling import REGENERATE_ORG_TASK
 from caskline.sales.models import Depletion
-from tests.imports.support import Importer, list_issues
+from tests.imports.support import (
+    HEADER,
+    OTHER_SALE,
+    RETURN,
+    SALE,
+    Importer,
+    get_totals,
+    list_issues,
+)
 from tests.support.factory import Factory
 from tests.support.jobs import JobQueue
-
-HEADER = "Date,Store Number,Store Name,Address,Item Number,Description,Vendor,Bottles,Amount\n"
-SALE = "2026-03-25,17,Anchor,1 Elm St,400,Old Anvil Rye,Anvil Co,12,240.50\n"
-RETURN = "2026-03-27,17,Anchor,1 Elm St,400,Old Anvil Rye,Anvil Co,-2,(40.08)\n"
-OTHER_SALE = "2026-04-01,18,Beacon,2 Oak St,500,Solano Blanco,Solano,6,99.99\n"
-
-
-def get_totals(session: Session) -> tuple[int, int, int]:
-    totals = select(func.count(), func.sum(Depletion.units), func.sum(Depletion.amount_cents))
-    line_count, unit_count, amount_cents = session.execute(totals).one()
-    return line_count, unit_count, amount_cents
 
 
 def test_totals_are_net_of_returns_to_the_cent(importer: Importer, session: Session) -> None:
@@ -56,6 +53,14 @@ def test_a_line_id_counts_once_within_a_file(importer: Importer, session: Sessio
     job = importer.run("sales", f"Line ID,{HEADER}L1,{SALE}L1,{SALE}")
 
     assert (get_totals(session)[0], list_issues(job)) == (1, [(3, "repeated_line")])
+
+
+def test_a_line_id_is_unique_across_the_spellings_of_a_distributor(importer: Importer) -> None:
+    lines = f"Prairie Beverage,L1,{SALE}PRAIRIE BEVERAGE,L1,{SALE}"
+
+    job = importer.run("sales", f"Distributor,Line ID,{HEADER}{lines}")
+
+    assert list_issues(job) == [(3, "conflicting_id")]
 
 
 def test_a_known_line_id_with_other_values_is_rejected(

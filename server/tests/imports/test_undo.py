@@ -6,8 +6,7 @@ from caskline.catalog.models import Distributor, Product, Supplier
 from caskline.core.models import Base
 from caskline.imports.models import AccountCode
 from caskline.sales.models import Depletion
-from tests.imports.support import Importer
-from tests.imports.test_sales_import import HEADER, OTHER_SALE, RETURN, SALE
+from tests.imports.support import HEADER, OTHER_SALE, RETURN, SALE, Importer
 from tests.support.factory import Factory
 
 ACCOUNTS = "Name,Address,Contact\nAnchor,1 Elm St,Ana\nBeacon,2 Oak St,Bo"

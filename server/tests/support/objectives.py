@@ -41,7 +41,6 @@ def add_photo(factory: Factory, account: Account) -> EvidencePhoto:
         account_id=account.id,
         user_id=factory.rep.id,
         image_path="photo.jpg",
-        thumbnail_path="photo.thumbnail.jpg",
         width=4,
         height=3,
     )

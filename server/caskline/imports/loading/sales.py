@@ -24,6 +24,7 @@ from caskline.imports.parsing.cells import Issues
 from caskline.imports.parsing.products import ProductValues
 from caskline.imports.parsing.sales import SalesRow
 from caskline.imports.schemas import ChoiceField, ImportSettings
+from caskline.sales.models import LineKeySource
 
 MIN_PRODUCT_SIMILARITY = 70
 
@@ -130,6 +131,9 @@ class SalesLoader:
         issues: Issues,
     ) -> Iterator[StagedLine]:
         occurrences: Counter[bytes] = Counter()
+        # Parsing compares line ids per spelling of a distributor, and two can resolve to one.
+        has_distributor_column = ImportField.DISTRIBUTOR in self._settings.column_fields
+        used_line_ids: set[tuple[str, str]] = set()
         for row in rows:
             distributor_id = self._get_distributor_id(row)
             account_id = account_ids[distributor_id, row.account]
@@ -137,6 +141,14 @@ class SalesLoader:
             if account_id is None or product_id is None:
                 issues.add_error(_build_unmatched_issue(row, is_account=account_id is None))
                 continue
+            if row.line_id and has_distributor_column:
+                if (distributor_id, row.line_id) in used_line_ids:
+                    code = IssueCode.CONFLICTING_ID
+                    issues.add_error(
+                        RowIssue(row.row_number, code, ImportField.LINE_ID, row.line_id)
+                    )
+                    continue
+                used_line_ids.add((distributor_id, row.line_id))
             content = (account_id, product_id, row.date, row.unit_count, row.amount_cents or 0)
             if row.line_id:
                 line_key = _hash_text(f"id:{row.line_id}")
@@ -146,7 +158,13 @@ class SalesLoader:
                 )
                 occurrences[content_key] += 1
                 line_key = _hash_text(f"{content_key.hex()}:{occurrences[content_key]}")
-            yield row.row_number, distributor_id, line_key.hex(), *content
+            yield row.row_number, distributor_id, line_key.hex(), _get_key_source(row), *content
+
+
+def _get_key_source(row: SalesRow) -> str:
+    if row.line_id:
+        return LineKeySource.LINE_ID
+    return LineKeySource.INVOICE_AND_CONTENT if row.invoice_number else LineKeySource.CONTENT
 
 
 def _hash_text(text: str) -> bytes:

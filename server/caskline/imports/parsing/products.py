@@ -5,6 +5,7 @@ from decimal import Decimal
 from functools import cache, partial
 from typing import NamedTuple
 
+from caskline.catalog.schemas import MAX_SIZE_ML, MAX_UNITS_PER_CASE
 from caskline.imports.fields import ImportField
 from caskline.imports.issues import IssueCode
 from caskline.imports.parsing.cells import CellReader
@@ -13,8 +14,6 @@ from caskline.spreadsheets.numbers import DecimalMark, parse_count, parse_number
 from caskline.spreadsheets.text import clean_value, fold_text
 
 MIN_SIZE_ML = 10
-MAX_SIZE_ML = 1_000_000
-MAX_UNITS_PER_CASE = 10_000
 
 _ML_BY_UNIT_PATTERN = {
     r"ml|millilit(er|re)s?": Decimal(1),
