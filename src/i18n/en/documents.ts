@@ -58,7 +58,6 @@ export const documents = {
     title: 'Title',
     titleTooShort: 'Enter at least 2 characters.',
     kind: 'Type',
-    markets: 'Markets',
     marketsHint: 'People in these markets are notified.',
     upload: 'Upload',
     uploading: 'Uploading',

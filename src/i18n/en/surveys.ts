@@ -18,6 +18,8 @@ export const surveys = {
   },
   questionCount_one: '{{count}} question',
   questionCount_other: '{{count}} questions',
+  answeredCount_one: '{{answerCount}} of {{count}} answered',
+  answeredCount_other: '{{answerCount}} of {{count}} answered',
   submittedCount_one: '{{count}} submitted',
   submittedCount_other: '{{count}} submitted',
   missing: {

@@ -61,7 +61,6 @@ export const documents: typeof english = {
     title: 'Título',
     titleTooShort: 'Escribe al menos 2 caracteres.',
     kind: 'Tipo',
-    markets: 'Mercados',
     marketsHint: 'Se avisa a las personas de estos mercados.',
     upload: 'Subir',
     uploading: 'Subiendo',

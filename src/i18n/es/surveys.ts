@@ -20,6 +20,8 @@ export const surveys: typeof english = {
   },
   questionCount_one: '{{count}} pregunta',
   questionCount_other: '{{count}} preguntas',
+  answeredCount_one: '{{answerCount}} de {{count}} respondida',
+  answeredCount_other: '{{answerCount}} de {{count}} respondidas',
   submittedCount_one: '{{count}} enviada',
   submittedCount_other: '{{count}} enviadas',
   missing: {

@@ -5,9 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Card,
-  FormMultiSelectField,
   FormSegmentedField,
-  FormSelectField,
   FormTextField,
   useDiscardGuard,
   useToast,
@@ -22,17 +20,12 @@ import {
 } from '../../features/documents/documentForm';
 import { DOCUMENT_KINDS, type SalesDocument } from '../../features/documents/documents';
 import { pickChangedFields } from '../../features/admin/listRows';
-import {
-  useAppDispatch,
-  useRecord,
-  useRecordOptions,
-  useSubmission,
-  useSyncRefresh,
-} from '../../hooks';
+import { useAppDispatch, useRecord, useSubmission, useSyncRefresh } from '../../hooks';
 import { useAppNavigation, type ScreenProps } from '../../navigation';
 import { usePlatform, type LocalFile } from '../../platform';
 import { useUpdateDocumentMutation } from '../../services/generatedApi';
 import { EditorScreen } from '../editors/EditorScreen';
+import { MarketsField, SupplierField } from '../editors/scopeFields';
 import { DocumentFileField } from './components/DocumentFileField';
 import { MissingDocumentScreen } from './components/MissingDocumentScreen';
 
@@ -53,8 +46,6 @@ function DocumentForm({ document }: { document: SalesDocument | undefined }) {
   const showToast = useToast();
   const refreshRecords = useSyncRefresh();
   const { documentPicker, random } = usePlatform();
-  const supplierOptions = useRecordOptions('suppliers', [document?.supplierId ?? null]);
-  const marketOptions = useRecordOptions('markets', document?.marketIds);
   const [updateDocument] = useUpdateDocumentMutation();
   const { submit, isSubmitting, errorMessage } = useSubmission();
   const [upload, setUpload] = useState<{ id: string; file: LocalFile } | null>(null);
@@ -128,22 +119,8 @@ function DocumentForm({ document }: { document: SalesDocument | undefined }) {
             label: t(`documents.kinds.${kind}`),
           }))}
         />
-        <FormSelectField
-          control={control}
-          name="supplierId"
-          label={t('documents.supplier')}
-          placeholder={t('common.none')}
-          options={supplierOptions}
-          isClearable
-        />
-        <FormMultiSelectField
-          control={control}
-          name="marketIds"
-          label={t('documents.form.markets')}
-          placeholder={t('common.allMarkets')}
-          hint={t('documents.form.marketsHint')}
-          options={marketOptions}
-        />
+        <SupplierField control={control} name="supplierId" />
+        <MarketsField control={control} name="marketIds" hint={t('documents.form.marketsHint')} />
       </Card>
     </EditorScreen>
   );

@@ -6,9 +6,7 @@ import {
   Card,
   Field,
   FormDateField,
-  FormMultiSelectField,
   FormSegmentedField,
-  FormSelectField,
   FormTextField,
   Text,
 } from '../../components';
@@ -17,7 +15,7 @@ import {
   objectiveFormSchema,
 } from '../../features/objectives/objectiveForm';
 import { EVIDENCE_TYPES, type Objective } from '../../features/objectives/objectives';
-import { useRecord, useRecordOptions, useToday } from '../../hooks';
+import { useRecord, useToday } from '../../hooks';
 import type { ScreenProps } from '../../navigation';
 import {
   useCreateObjectiveMutation,
@@ -26,13 +24,12 @@ import {
 } from '../../services/generatedApi';
 import { DeleteButton } from '../editors/DeleteButton';
 import { EditorScreen } from '../editors/EditorScreen';
+import { MarketsField, SupplierField } from '../editors/scopeFields';
 import { useEditorForm } from '../editors/useEditorForm';
 import { MissingObjectiveScreen } from './components/MissingObjectiveScreen';
 
 function ObjectiveForm({ objective }: { objective: Objective | undefined }) {
   const { t } = useTranslation();
-  const supplierOptions = useRecordOptions('suppliers', [objective?.supplierId ?? null]);
-  const marketOptions = useRecordOptions('markets', objective?.marketIds);
   const [createObjective] = useCreateObjectiveMutation();
   const [updateObjective] = useUpdateObjectiveMutation();
   const [deleteObjective] = useDeleteObjectiveMutation();
@@ -76,14 +73,7 @@ function ObjectiveForm({ objective }: { objective: Objective | undefined }) {
           placeholder={t('common.optional')}
           multiline
         />
-        <FormSelectField
-          control={control}
-          name="supplierId"
-          label={t('objectives.form.supplier')}
-          placeholder={t('common.none')}
-          options={supplierOptions}
-          isClearable
-        />
+        <SupplierField control={control} name="supplierId" />
       </Card>
       <Card>
         {objective ? (
@@ -113,13 +103,7 @@ function ObjectiveForm({ objective }: { objective: Objective | undefined }) {
         )}
       </Card>
       <Card>
-        <FormMultiSelectField
-          control={control}
-          name="marketIds"
-          label={t('objectives.form.markets')}
-          placeholder={t('common.allMarkets')}
-          options={marketOptions}
-        />
+        <MarketsField control={control} name="marketIds" />
         <View className="flex-row flex-wrap gap-3">
           {(['startDate', 'endDate'] as const).map(name => (
             <FormDateField

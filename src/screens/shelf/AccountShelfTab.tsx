@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   BarList,
   Button,
   Card,
-  Chip,
-  ChipRow,
+  Column,
+  Columns,
   EmptyState,
   LineChart,
   QueryState,
@@ -20,14 +19,13 @@ import { SHELF_SECTIONS, type ShelfPhoto, type ShelfSection } from '../../featur
 import { useFormatters } from '../../i18n';
 import type { AccountProps } from '../accounts/detail/AccountProps';
 import { PhotoRows } from './PhotoRows';
+import { SectionChips } from './SectionChips';
 import { ShareCard } from './ShareCard';
 import { useBrandStyles } from './useBrandStyles';
 import { useAccountPhotos, useCatalog } from './useShelfPhotos';
 
 const TREND_PHOTO_COUNT = 8;
 const PHOTO_PAGE_SIZE = 6;
-/** Side by side where both fit. */
-const CHART_CARD_CLASSES = 'shrink grow basis-[340px]';
 
 /** `photos` are counted photos of one section, newest first. */
 function SectionShares({ photos }: { photos: ShelfPhoto[] }) {
@@ -48,45 +46,49 @@ function SectionShares({ photos }: { photos: ShelfPhoto[] }) {
         brandStyles={brandStyles}
         change={computeShareChange(latest, photos, catalog)}
       />
-      <View className="flex-row flex-wrap gap-3">
-        <Card
-          className={CHART_CARD_CLASSES}
-          title={t('shelf.account.byBrand')}
-          caption={formatDate(latest.takenAt)}
-        >
-          <BarList
-            items={brands.map(({ brand, share, ownership }) => ({
-              label:
-                ownership === 'competitor'
-                  ? `${brand} · ${t('shelf.result.competitor')}`
-                  : brandStyles.getName(brand),
-              value: share,
-              formattedValue: formatPercent(share),
-              color: brandStyles.getColor(brand),
-            }))}
-          />
-        </Card>
-        <Card className={CHART_CARD_CLASSES} title={t('shelf.account.trend')}>
-          {trendPhotos.length > 1 ? (
-            <LineChart
-              accessibilityLabel={t('shelf.account.trend')}
-              labels={trendPhotos.map(photo => formatDate(photo.takenAt, 'short'))}
-              series={[
-                {
-                  label: t('shelf.result.ourShare'),
-                  values: trendPhotos.map(
-                    photo => summarizeShelf(photo.detections, catalog).ourShare,
-                  ),
-                },
-              ]}
-              formatValue={value => formatPercent(value)}
-              height={170}
+      <Columns>
+        <Column>
+          <Card
+            className="grow"
+            title={t('shelf.account.byBrand')}
+            caption={formatDate(latest.takenAt)}
+          >
+            <BarList
+              items={brands.map(({ brand, share, ownership }) => ({
+                label:
+                  ownership === 'competitor'
+                    ? `${brand} · ${t('shelf.result.competitor')}`
+                    : brandStyles.getName(brand),
+                value: share,
+                formattedValue: formatPercent(share),
+                color: brandStyles.getColor(brand),
+              }))}
             />
-          ) : (
-            <Text variant="secondary">{t('shelf.account.trendHint')}</Text>
-          )}
-        </Card>
-      </View>
+          </Card>
+        </Column>
+        <Column>
+          <Card className="grow" title={t('shelf.account.trend')}>
+            {trendPhotos.length > 1 ? (
+              <LineChart
+                accessibilityLabel={t('shelf.account.trend')}
+                labels={trendPhotos.map(photo => formatDate(photo.takenAt, 'short'))}
+                series={[
+                  {
+                    label: t('shelf.result.ourShare'),
+                    values: trendPhotos.map(
+                      photo => summarizeShelf(photo.detections, catalog).ourShare,
+                    ),
+                  },
+                ]}
+                formatValue={value => formatPercent(value)}
+                height={170}
+              />
+            ) : (
+              <Text variant="secondary">{t('shelf.account.trendHint')}</Text>
+            )}
+          </Card>
+        </Column>
+      </Columns>
     </>
   );
 }
@@ -118,16 +120,7 @@ export function AccountShelfTab({ account }: AccountProps) {
   return (
     <>
       {sections.length > 1 && (
-        <ChipRow>
-          {sections.map(value => (
-            <Chip
-              key={value}
-              label={t(`shelf.sections.${value}`)}
-              isSelected={value === section}
-              onPress={() => setChosenSection(value)}
-            />
-          ))}
-        </ChipRow>
+        <SectionChips sections={sections} value={section} onChange={setChosenSection} />
       )}
       {countedPhotos.length > 0 && <SectionShares photos={countedPhotos} />}
       <SectionTitle title={t('shelf.account.photos')} />

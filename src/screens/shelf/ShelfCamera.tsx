@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipRow } from '../../components';
 import { findLastSection } from '../../features/shelf/history';
 import { SHELF_SECTIONS } from '../../features/shelf/types';
 import { addShelfPhoto } from '../../features/shelf/writes';
 import { useAppDispatch, useRecords } from '../../hooks';
 import type { RecordOf } from '../../sync';
 import { CameraSheet } from '../photos';
+import { SectionChips } from './SectionChips';
 
 interface ShelfCameraProps {
   visit: RecordOf<'visits'>;
@@ -31,16 +31,7 @@ export function ShelfCamera({ visit, onClose, onQueued }: ShelfCameraProps) {
       onClose={onClose}
       onCapture={async file => onQueued(await dispatch(addShelfPhoto(visit, section, file)))}
     >
-      <ChipRow>
-        {sections.map(value => (
-          <Chip
-            key={value}
-            label={t(`shelf.sections.${value}`)}
-            isSelected={value === section}
-            onPress={() => setSection(value)}
-          />
-        ))}
-      </ChipRow>
+      <SectionChips sections={sections} value={section} onChange={setSection} />
     </CameraSheet>
   );
 }

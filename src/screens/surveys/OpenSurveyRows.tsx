@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup, Tag } from '../../components';
 import type { Interaction } from '../../features/interactions/interactions';
 import { useAppNavigation } from '../../navigation';
-import { SURVEY_STATUS_TONES, type SurveyChecklistItem } from './useSurveyChecklist';
+import {
+  SURVEY_STATUS_TONES,
+  useDraftAnswerCounts,
+  type SurveyChecklistItem,
+} from './useSurveyChecklist';
 
 interface OpenSurveyRowsProps {
   interaction: Interaction;
@@ -13,6 +17,7 @@ interface OpenSurveyRowsProps {
 export function OpenSurveyRows({ interaction, items }: OpenSurveyRowsProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const answerCounts = useDraftAnswerCounts(interaction);
   return (
     <RowGroup>
       {items.map(({ survey, status }) => (
@@ -20,7 +25,10 @@ export function OpenSurveyRows({ interaction, items }: OpenSurveyRowsProps) {
           key={survey.id}
           icon="clipboard-list-outline"
           title={survey.title}
-          subtitle={t('surveys.questionCount', { count: survey.questions.length })}
+          subtitle={t(status === 'draft' ? 'surveys.answeredCount' : 'surveys.questionCount', {
+            answerCount: answerCounts[survey.id],
+            count: survey.questions.length,
+          })}
           trailing={
             <Tag tone={SURVEY_STATUS_TONES[status]} label={t(`surveys.status.${status}`)} />
           }

@@ -25,6 +25,7 @@ import {
 } from '../../hooks';
 import { useListSurveyResponsesQuery } from '../../services/generatedApi';
 import { MAX_PAGE_SIZE } from '../../services/paging';
+import type { RootState } from '../../store';
 import { selectDraft } from '../../sync';
 import { useInteractionResponses } from './useInteractionResponses';
 
@@ -41,18 +42,21 @@ export interface SurveyChecklistItem {
   status: keyof typeof SURVEY_STATUS_TONES;
 }
 
-/** Returns the surveys that `interaction` has an answer for and has not submitted. */
-export function useDraftSurveys(interaction: Interaction): Survey[] {
+/** Returns, by survey id, how many answers the unsubmitted drafts of `interaction` hold. */
+export function useDraftAnswerCounts(interaction: Interaction): Record<string, number> {
   const responses = useInteractionResponses(interaction);
-  const surveys = useRecords('surveys').filter(({ id }) => !findLatestSubmission(responses, id));
+  const surveys = useRecords('surveys');
+
+  function countAnswers(state: RootState, survey: Survey): number {
+    if (findLatestSubmission(responses, survey.id)) return 0;
+    const draft = selectDraft<SurveyDraft>(state, getSurveyDraftKey(interaction, survey));
+    return draft
+      ? Object.values(draft.answers).filter(isAnswered).length
+      : Object.keys(findSavedDraft(responses, survey)?.answers ?? {}).length;
+  }
+
   return useAppSelector(
-    state =>
-      surveys.filter(survey => {
-        const draft = selectDraft<SurveyDraft>(state, getSurveyDraftKey(interaction, survey));
-        return draft
-          ? Object.values(draft.answers).some(isAnswered)
-          : Object.keys(findSavedDraft(responses, survey)?.answers ?? {}).length > 0;
-      }),
+    state => Object.fromEntries(surveys.map(survey => [survey.id, countAnswers(state, survey)])),
     shallowEqual,
   );
 }
@@ -61,7 +65,7 @@ export function useDraftSurveys(interaction: Interaction): Survey[] {
 export function useSurveyChecklist(interaction: Interaction, account: Account) {
   const nowMs = useNow(CLOCK_INTERVAL_MS);
   const timeZone = useRecord('markets', account.marketId)?.timeZone;
-  const draftSurveys = useDraftSurveys(interaction);
+  const answerCounts = useDraftAnswerCounts(interaction);
   // A manager's replica lacks the activity of markets that are not assigned to them.
   const isReplicated = useCurrentUser().marketIds.includes(account.marketId);
   const responses = useMergedRecords(
@@ -75,7 +79,7 @@ export function useSurveyChecklist(interaction: Interaction, account: Account) {
 
   function getStatus(survey: Survey): SurveyChecklistItem['status'] | null {
     if (findLatestSubmission(ownResponses, survey.id)) return 'submitted';
-    if (draftSurveys.includes(survey)) return 'draft';
+    if (answerCounts[survey.id] > 0) return 'draft';
     const isOffered = survey.active && appliesToMarket(survey, account.marketId);
     const latestResponse = findLatestSubmission(responses, survey.id);
     return isOffered && isSurveyDue(survey, latestResponse, timeZone, nowMs) ? 'due' : null;

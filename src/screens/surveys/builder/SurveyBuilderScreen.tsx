@@ -6,7 +6,6 @@ import {
   Button,
   Card,
   FieldError,
-  FormMultiSelectField,
   FormSwitchField,
   FormTextField,
   Notice,
@@ -14,7 +13,7 @@ import {
 } from '../../../components';
 import { getSurveyFormValues, surveyFormSchema } from '../../../features/surveys/surveyForm';
 import type { Survey } from '../../../features/surveys/surveys';
-import { useRecord, useRecordOptions } from '../../../hooks';
+import { useRecord } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation';
 import {
   useCreateSurveyMutation,
@@ -23,6 +22,7 @@ import {
 } from '../../../services/generatedApi';
 import { DeleteButton } from '../../editors/DeleteButton';
 import { EditorScreen } from '../../editors/EditorScreen';
+import { MarketsField } from '../../editors/scopeFields';
 import { useEditorForm } from '../../editors/useEditorForm';
 import { MissingSurveyScreen } from '../MissingSurveyScreen';
 import { QuestionList } from './QuestionList';
@@ -31,7 +31,6 @@ import { SurveyPreview } from './SurveyPreview';
 function SurveyBuilder({ survey }: { survey: Survey | undefined }) {
   const { t } = useTranslation();
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
-  const marketOptions = useRecordOptions('markets', survey?.marketIds);
   const [createSurvey] = useCreateSurveyMutation();
   const [updateSurvey] = useUpdateSurveyMutation();
   const [deleteSurvey] = useDeleteSurveyMutation();
@@ -93,13 +92,7 @@ function SurveyBuilder({ survey }: { survey: Survey | undefined }) {
       <QuestionList questions={questions} onChange={field.onChange} />
       <SectionTitle title={t('surveys.builder.schedule')} />
       <Card>
-        <FormMultiSelectField
-          control={control}
-          name="marketIds"
-          label={t('objectives.form.markets')}
-          placeholder={t('common.allMarkets')}
-          options={marketOptions}
-        />
+        <MarketsField control={control} name="marketIds" />
         <FormTextField
           control={control}
           name="repeatIntervalDays"

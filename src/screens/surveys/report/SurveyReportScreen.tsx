@@ -2,7 +2,15 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipRow, EmptyState, QueryState, Screen, SelectChip } from '../../../components';
+import {
+  Chip,
+  ChipRow,
+  EmptyState,
+  QueryState,
+  Screen,
+  SelectChip,
+  SelectField,
+} from '../../../components';
 import { resolveDates, type DashboardView } from '../../../features/dashboards/view';
 import { useCurrentUser, useRecordOptions, useToday } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation';
@@ -30,8 +38,9 @@ export function SurveyReportScreen({ navigation, route }: ScreenProps<'SurveyRep
   if (!survey) {
     const createAction = {
       label: t('surveys.builder.newTitle'),
+      icon: 'plus',
       onPress: () => navigation.navigate('SurveyBuilder'),
-    };
+    } as const;
     return (
       <Screen title={title} onRefresh={refreshReport}>
         <EmptyState
@@ -45,17 +54,18 @@ export function SurveyReportScreen({ navigation, route }: ScreenProps<'SurveyRep
   }
   return (
     <Screen title={title} width="wide" onRefresh={refreshReport}>
+      <SelectField
+        label={t('surveys.survey')}
+        options={surveys.map(({ id, title: label, active }) => ({
+          value: id,
+          label,
+          description: active ? undefined : t('surveys.closed'),
+        }))}
+        value={survey.id}
+        onChange={surveyId => navigation.setParams({ surveyId })}
+        className="max-w-[480px]"
+      />
       <ChipRow isWrapping>
-        <SelectChip
-          label={t('surveys.survey')}
-          options={surveys.map(({ id, title: label, active }) => ({
-            value: id,
-            label,
-            description: active ? undefined : t('surveys.closed'),
-          }))}
-          value={survey.id}
-          onChange={surveyId => navigation.setParams({ surveyId: surveyId ?? undefined })}
-        />
         <SelectChip
           label={t('accounts.fields.market')}
           emptyLabel={t('common.allMarkets')}
