@@ -1,9 +1,17 @@
 import type { LocalFile } from '../../platform';
 import type { ShelfPhotoCreate } from '../../services/generatedApi';
 import type { AppThunk } from '../../store';
-import { createRecord, deleteRecord, updateRecord, type RecordOf, type Write } from '../../sync';
+import {
+  createRecord,
+  deleteRecord,
+  discardWrite,
+  enqueueWrite,
+  updateRecord,
+  type RecordOf,
+  type Write,
+} from '../../sync';
 import type { PhotoSource } from '../photos/photoFiles';
-import { enqueuePhotoUpload } from '../photos/photoUploads';
+import { enqueuePhotoUpload, selectPhotoUpload } from '../photos/photoUploads';
 import { applyEdits } from './corrections';
 import type { Detection, ShelfPhoto, ShelfSection } from './types';
 
@@ -76,10 +84,17 @@ export function restartAnalysis(photoId: string): Write {
   };
 }
 
-export function deletePhoto(photoId: string): Write {
-  return {
-    endpoint: 'deletePhoto',
-    args: { photoId },
-    changes: [deleteRecord('shelfPhotos', photoId)],
+/** Queues the photo's deletion. A rejected upload never reached the server, so it is discarded. */
+export function deleteShelfPhoto(photoId: string): AppThunk {
+  return (dispatch, getState) => {
+    const upload = selectPhotoUpload(getState(), photoId);
+    if (upload?.status === 'rejected') return dispatch(discardWrite(upload.id));
+    return dispatch(
+      enqueueWrite({
+        endpoint: 'deletePhoto',
+        args: { photoId },
+        changes: [deleteRecord('shelfPhotos', photoId)],
+      }),
+    );
   };
 }

@@ -1,5 +1,6 @@
 export const photos = {
   reload: 'The photo did not load. Try again',
+  unreadable: 'This photo cannot be shown',
   camera: {
     takePhoto: 'Take photo',
     chooseFromLibrary: 'Choose from library',

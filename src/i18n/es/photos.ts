@@ -2,6 +2,7 @@ import type { photos as english } from '../en/photos';
 
 export const photos: typeof english = {
   reload: 'La foto no se cargó. Reintentar',
+  unreadable: 'Esta foto no se puede mostrar',
   camera: {
     takePhoto: 'Tomar foto',
     chooseFromLibrary: 'Elegir de la galería',

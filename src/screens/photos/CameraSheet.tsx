@@ -1,12 +1,13 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { ActivityIndicator, Pressable, useWindowDimensions, View } from 'react-native';
 
 import {
   Button,
   EmptyState,
   FullScreenLayer,
   IconButton,
+  joinClasses,
   Sheet,
   Text,
   useToast,
@@ -56,6 +57,8 @@ function OpenCameraSheet(props: CameraSheetProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { isMedium } = useBreakpoint();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   const { camera, device, photoLibrary } = usePlatform();
   const { status, requestPermission } = usePermission(camera.permission);
   const { runCapture, isBusy } = useCaptureAction(props);
@@ -105,48 +108,61 @@ function OpenCameraSheet(props: CameraSheetProps) {
   const canTakePhoto = viewfinderStatus === 'ready' && !isBusy;
   return (
     <FullScreenLayer title={title} onClose={onClose}>
-      <View className="flex-1 items-center justify-center">
-        {status === 'granted' && (
-          <camera.Viewfinder
-            ref={viewfinderRef}
-            onReady={() => setViewfinderStatus('ready')}
-            onError={() => setViewfinderStatus('failed')}
-          />
-        )}
-        {!canTakePhoto && (
-          <ActivityIndicator size="large" color={colors.onBrand} aria-label={t('common.loading')} />
-        )}
-      </View>
-      <View className="w-full max-w-[720px] gap-4 self-center px-4 pb-6 pt-4">
-        {!!hint && (
-          <Text variant="secondary" color="onBrand" className="text-center">
-            {hint}
-          </Text>
-        )}
-        {children && <View className={isMedium ? 'self-center' : undefined}>{children}</View>}
-        <View className="flex-row items-center justify-center gap-12">
-          <View className="rounded-full bg-on-brand/15">
-            <IconButton
-              icon="image-multiple-outline"
-              variant="header"
+      <View className={isLandscape ? 'flex-1 flex-row' : 'flex-1'}>
+        <View className="flex-1 items-center justify-center">
+          {status === 'granted' && (
+            <camera.Viewfinder
+              ref={viewfinderRef}
+              onReady={() => setViewfinderStatus('ready')}
+              onError={() => setViewfinderStatus('failed')}
+            />
+          )}
+          {!canTakePhoto && (
+            <ActivityIndicator
               size="large"
-              accessibilityLabel={t('photos.camera.chooseFromLibrary')}
-              isDisabled={isBusy}
-              onPress={pickPhoto}
+              color={colors.onBrand}
+              aria-label={t('common.loading')}
             />
+          )}
+        </View>
+        <View
+          className={joinClasses(
+            'gap-4 self-center px-4 pb-6 pt-4',
+            isLandscape ? 'w-[310px]' : 'w-full max-w-[720px]',
+          )}
+        >
+          {!!hint && (
+            <Text variant="secondary" color="onBrand" className="text-center">
+              {hint}
+            </Text>
+          )}
+          {children && (
+            <View className={isMedium ? 'max-w-full self-center' : undefined}>{children}</View>
+          )}
+          <View className="flex-row items-center justify-center gap-12">
+            <View className="rounded-full bg-on-brand/15">
+              <IconButton
+                icon="image-multiple-outline"
+                variant="header"
+                size="large"
+                accessibilityLabel={t('photos.camera.chooseFromLibrary')}
+                isDisabled={isBusy}
+                onPress={pickPhoto}
+              />
+            </View>
+            <Pressable
+              role="button"
+              aria-label={t('photos.camera.takePhoto')}
+              disabled={!canTakePhoto}
+              className="h-[76px] w-[76px] rounded-full border-4 border-on-brand p-1 active:opacity-60"
+              onPress={takePhoto}
+            >
+              <View
+                className={`flex-1 rounded-full ${canTakePhoto ? 'bg-on-brand' : 'bg-on-brand/40'}`}
+              />
+            </Pressable>
+            <View className="w-[52px]" />
           </View>
-          <Pressable
-            role="button"
-            aria-label={t('photos.camera.takePhoto')}
-            disabled={!canTakePhoto}
-            className="h-[76px] w-[76px] rounded-full border-4 border-on-brand p-1 active:opacity-60"
-            onPress={takePhoto}
-          >
-            <View
-              className={`flex-1 rounded-full ${canTakePhoto ? 'bg-on-brand' : 'bg-on-brand/40'}`}
-            />
-          </Pressable>
-          <View className="w-[52px]" />
         </View>
       </View>
     </FullScreenLayer>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 
@@ -73,12 +74,15 @@ export function Photo(props: PhotoProps) {
   const fullUri = useRemoteFile(getPhotoFile(props, 'full'), false).uri;
   const requested = useRemoteFile(getPhotoFile(props, variant), isUploaded);
   const uri = fullUri ?? requested.uri;
+  const [unreadableUri, setUnreadableUri] = useState<string>();
+  const isShown = uri !== undefined && uri !== unreadableUri;
+  const markUnreadable = () => setUnreadableUri(uri);
 
   function renderContent() {
-    if (uri !== undefined && props.isZoomable) {
-      return <ZoomableImage uri={uri} label={props.accessibilityLabel} />;
+    if (isShown && props.isZoomable) {
+      return <ZoomableImage uri={uri} label={props.accessibilityLabel} onError={markUnreadable} />;
     }
-    if (uri !== undefined) {
+    if (isShown) {
       return (
         <Pressable
           role={onPress ? 'button' : 'img'}
@@ -90,8 +94,20 @@ export function Photo(props: PhotoProps) {
           )}
           onPress={onPress}
         >
-          <Image source={{ uri }} resizeMode={resizeMode} style={StyleSheet.absoluteFill} />
+          <Image
+            source={{ uri }}
+            resizeMode={resizeMode}
+            style={StyleSheet.absoluteFill}
+            onError={markUnreadable}
+          />
         </Pressable>
+      );
+    }
+    if (uri !== undefined) {
+      return (
+        <View accessible role="img" aria-label={t('photos.unreadable')}>
+          <Icon name="image-broken-variant" size={26} />
+        </View>
       );
     }
     if (!isOnline || !isUploaded) {
@@ -114,7 +130,7 @@ export function Photo(props: PhotoProps) {
     <View
       className={joinClasses(
         'items-center justify-center overflow-hidden',
-        !(props.isZoomable && uri) && 'bg-elevated',
+        !(props.isZoomable && isShown) && 'bg-elevated',
         props.className,
       )}
     >

@@ -19,10 +19,12 @@ function PhotoRow({ photo }: { photo: ShelfPhoto }) {
   const { ourShare, totalFacings } = summarizeShelf(photo.detections, useCatalog());
   const section = t(`shelf.sections.${photo.section}`);
   const isToday = moment(photo.takenAt).isSame(moment(), 'day');
-  const counts =
-    ourShare === null
-      ? undefined
-      : `${t('shelf.facings', { count: totalFacings })} · ${t('shelf.photos.ourShare', { share: formatPercent(ourShare) })}`;
+
+  function describeCounts(): string | undefined {
+    if (ourShare === null) return status === 'done' ? t('shelf.result.emptyTitle') : undefined;
+    const share = t('shelf.photos.ourShare', { share: formatPercent(ourShare) });
+    return `${t('shelf.facings', { count: totalFacings })} · ${share}`;
+  }
 
   function renderTag() {
     if (status !== 'done') {
@@ -36,7 +38,7 @@ function PhotoRow({ photo }: { photo: ShelfPhoto }) {
   return (
     <ListRow
       title={`${section} · ${isToday ? formatTime(photo.takenAt) : formatDate(photo.takenAt)}`}
-      subtitle={counts}
+      subtitle={describeCounts()}
       leading={
         <Photo
           {...getShelfPhotoSource(photo.id)}

@@ -3,8 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionMenu, IconButton, useConfirm, useToast, type MenuAction } from '../../../components';
 import type { ShelfPhoto } from '../../../features/shelf/types';
-import { deletePhoto, restartAnalysis } from '../../../features/shelf/writes';
-import { useCurrentUser, useEnqueueWrite, useRecord } from '../../../hooks';
+import { deleteShelfPhoto, restartAnalysis } from '../../../features/shelf/writes';
+import {
+  useAction,
+  useAppDispatch,
+  useCurrentUser,
+  useEnqueueWrite,
+  useRecord,
+} from '../../../hooks';
 import { useAppNavigation } from '../../../navigation';
 import { ShelfCamera } from '../ShelfCamera';
 import type { ShelfEditor } from './useShelfEditor';
@@ -16,6 +22,8 @@ export function ResultActions({ photo, editor }: { photo: ShelfPhoto; editor: Sh
   const confirm = useConfirm();
   const showToast = useToast();
   const enqueueWrite = useEnqueueWrite();
+  const dispatch = useAppDispatch();
+  const { runAction } = useAction();
   const user = useCurrentUser();
   const visit = useRecord('visits', photo.visitId);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
@@ -28,11 +36,11 @@ export function ResultActions({ photo, editor }: { photo: ShelfPhoto; editor: Sh
       confirmLabel: t('common.actions.delete'),
       isDestructive: true,
     });
-    if (isConfirmed && (await enqueueWrite(deletePhoto(photo.id)))) {
-      editor.discardEdits();
-      showToast({ message: t('shelf.result.deleted') });
-      navigation.goBack();
-    }
+    if (!isConfirmed) return;
+    await dispatch(deleteShelfPhoto(photo.id));
+    editor.discardEdits();
+    showToast({ message: t('shelf.result.deleted') });
+    navigation.goBack();
   }
 
   const actions: MenuAction[] = [];
@@ -50,7 +58,7 @@ export function ResultActions({ photo, editor }: { photo: ShelfPhoto; editor: Sh
     label: t('shelf.result.delete'),
     icon: 'trash-can-outline',
     isDestructive: true,
-    onPress: confirmDeletion,
+    onPress: () => runAction(confirmDeletion),
   });
 
   return (
