@@ -1,4 +1,5 @@
 import { AppRegistry, Platform } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import appJson from './app.json';
 import { App } from './src/App';
@@ -9,7 +10,7 @@ const platform = createNativePlatform({ hasGoogleMapsKey: googleMapsKeys[Platfor
 const config = { apiUrl, webUrl };
 
 function PhoneApp() {
-  return <App platform={platform} config={config} />;
+  return <GestureHandlerRootView><App platform={platform} config={config} /></GestureHandlerRootView>;
 }
 
 AppRegistry.registerComponent(name, () => PhoneApp);

@@ -1,5 +1,6 @@
 import { AppRegistry, Image, Platform as System } from 'react-native';
 import { isEmulatorSync } from 'react-native-device-info';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import appJson from '../../app.json';
 import { App } from '../../src/App';
@@ -40,7 +41,7 @@ const platform: Platform = {
 };
 
 function DevelopmentApp() {
-  return <App platform={platform} config={config} signInAccessory={TestLogins} />;
+  return <GestureHandlerRootView><App platform={platform} config={config} signInAccessory={TestLogins} /></GestureHandlerRootView>;
 }
 
 AppRegistry.registerComponent(appJson.name, () => DevelopmentApp);

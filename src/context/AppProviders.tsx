@@ -1,6 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { SessionController } from '../features/auth/SessionController';
@@ -17,8 +15,6 @@ interface AppProvidersProps {
   children: ReactNode;
 }
 
-const styles = StyleSheet.create({ root: { flex: 1 } });
-
 function AppearanceProviders({ children }: { children: ReactNode }) {
   const { language, theme } = usePreferences();
   return (
@@ -31,7 +27,7 @@ function AppearanceProviders({ children }: { children: ReactNode }) {
 /** The contexts that exist whether or not a user is signed in. */
 export function AppProviders({ platform, sessionController, children }: AppProvidersProps) {
   return (
-    <GestureHandlerRootView style={styles.root}>
+    
       <SafeAreaProvider>
         <PlatformProvider value={platform}>
           <SessionControllerProvider value={sessionController}>
@@ -43,6 +39,6 @@ export function AppProviders({ platform, sessionController, children }: AppProvi
           </SessionControllerProvider>
         </PlatformProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    
   );
 }
