@@ -10,7 +10,11 @@ const platform = createNativePlatform({ hasGoogleMapsKey: googleMapsKeys[Platfor
 const config = { apiUrl, webUrl };
 
 function PhoneApp() {
-  return <GestureHandlerRootView><App platform={platform} config={config} /></GestureHandlerRootView>;
+  return (
+    <GestureHandlerRootView>
+      <App platform={platform} config={config} />
+    </GestureHandlerRootView>
+  );
 }
 
 AppRegistry.registerComponent(name, () => PhoneApp);

@@ -7,6 +7,8 @@ import { i18n } from '../src/i18n';
 import { enableKeyboardActivation } from './keyboardActivation';
 import './web.css';
 
+const FONTS = ['1em "Inter Variable"', '1em MaterialDesignIcons'];
+
 /** Renders `app` into `#root` with the web client's fonts and styles. */
 export function mountApp(app: ReactNode): void {
   const container = document.getElementById('root');
@@ -19,5 +21,7 @@ export function mountApp(app: ReactNode): void {
   i18n.on('languageChanged', language => {
     document.documentElement.lang = language;
   });
+  // A font otherwise loads on first use, which lays out the first screen twice.
+  FONTS.forEach(font => Promise.allSettled([document.fonts.load(font)]));
   createRoot(container).render(app);
 }

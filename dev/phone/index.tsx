@@ -41,7 +41,11 @@ const platform: Platform = {
 };
 
 function DevelopmentApp() {
-  return <GestureHandlerRootView><App platform={platform} config={config} signInAccessory={TestLogins} /></GestureHandlerRootView>;
+  return (
+    <GestureHandlerRootView>
+      <App platform={platform} config={config} signInAccessory={TestLogins} />
+    </GestureHandlerRootView>
+  );
 }
 
 AppRegistry.registerComponent(appJson.name, () => DevelopmentApp);

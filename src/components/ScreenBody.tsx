@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { RefreshControl, View, type ScrollView } from 'react-native';
 import { useBreakpoint, useTheme } from '../theme';
+import { FormScrollView } from './FormScrollView';
 import { joinClasses } from './joinClasses';
 
 export const CONTENT_WIDTH_CLASSES = {
@@ -57,11 +58,10 @@ export function ScreenBody({
   const { isWide } = useBreakpoint();
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <ScrollView
+    <FormScrollView
       ref={scrollRef}
       className="flex-1"
       contentContainerClassName="grow"
-      keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
     >
       <View
@@ -70,6 +70,6 @@ export function ScreenBody({
         {children}
         {bottomInset > 0 && <View style={{ height: bottomInset }} />}
       </View>
-    </ScrollView>
+    </FormScrollView>
   );
 }

@@ -27,18 +27,16 @@ function AppearanceProviders({ children }: { children: ReactNode }) {
 /** The contexts that exist whether or not a user is signed in. */
 export function AppProviders({ platform, sessionController, children }: AppProvidersProps) {
   return (
-    
-      <SafeAreaProvider>
-        <PlatformProvider value={platform}>
-          <SessionControllerProvider value={sessionController}>
-            <MotionProvider>
-              <PreferencesProvider>
-                <AppearanceProviders>{children}</AppearanceProviders>
-              </PreferencesProvider>
-            </MotionProvider>
-          </SessionControllerProvider>
-        </PlatformProvider>
-      </SafeAreaProvider>
-    
+    <SafeAreaProvider>
+      <PlatformProvider value={platform}>
+        <SessionControllerProvider value={sessionController}>
+          <MotionProvider>
+            <PreferencesProvider>
+              <AppearanceProviders>{children}</AppearanceProviders>
+            </PreferencesProvider>
+          </MotionProvider>
+        </SessionControllerProvider>
+      </PlatformProvider>
+    </SafeAreaProvider>
   );
 }

@@ -20,6 +20,13 @@ export function getDeviceLanguage(): Language {
   return getDeviceLocale().startsWith('es') ? 'es' : 'en';
 }
 
+const DEVICE_REGION = /-([A-Z]{2})\b/.exec(getDeviceLocale())?.[1] ?? 'US';
+
+/** Returns the locale that formats numbers and dates: `language` in the device's region. */
+export function getLocale(language: string): string {
+  return `${language}-${DEVICE_REGION}`;
+}
+
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
@@ -28,4 +35,10 @@ i18n.use(initReactI18next).init({
   fallbackLng: 'en',
   initAsync: false,
   interpolation: { escapeValue: false },
+});
+
+// The built-in format of `{{count, number}}` ignores the region.
+i18n.services.formatter?.addCached('number', (language = 'en') => {
+  const numberFormat = new Intl.NumberFormat(getLocale(language));
+  return value => numberFormat.format(value);
 });

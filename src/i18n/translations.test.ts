@@ -1,5 +1,6 @@
 import { en } from './en';
 import { es } from './es';
+import { getLocale, i18n } from './i18n';
 
 function listTexts(node: object, prefix = ''): [key: string, text: string][] {
   return Object.entries(node).flatMap(([key, value]): [string, string][] =>
@@ -21,4 +22,10 @@ test('no text is empty', () => {
   const emptyKeys = listTexts({ en, es }).filter(([, text]) => text.trim() === '');
 
   expect(emptyKeys).toEqual([]);
+});
+
+test("a number in a text has the format of the device's region", () => {
+  const expected = new Intl.NumberFormat(getLocale('es')).format(12_345);
+
+  expect(i18n.services.formatter?.format(12_345, 'number', 'es')).toBe(expected);
 });

@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { createFormatters, type Formatters } from './formatters';
-import { getDeviceLocale, i18n, type Language } from './i18n';
-
-const DEVICE_REGION = /-([A-Z]{2})\b/.exec(getDeviceLocale())?.[1] ?? 'US';
+import { getLocale, i18n, type Language } from './i18n';
 
 const FORMATTERS: Record<Language, Formatters> = {
-  en: createFormatters(`en-${DEVICE_REGION}`, i18n.getFixedT('en')),
-  es: createFormatters(`es-${DEVICE_REGION}`, i18n.getFixedT('es')),
+  en: createFormatters(getLocale('en'), i18n.getFixedT('en')),
+  es: createFormatters(getLocale('es'), i18n.getFixedT('es')),
 };
 
 /** Returns the formatters for the app's language and the device's region. */

@@ -1,5 +1,6 @@
 import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -113,6 +114,10 @@ export function DrawerContent(props: DrawerContentComponentProps) {
   const { Dialog } = usePlatform();
   const { isWide: isPermanent } = useBreakpoint();
   const isOpen = useDrawerStatus() === 'open';
+  // The menu mounts when it is first shown, which keeps it out of the first frame.
+  const [hasBeenShown, setHasBeenShown] = useState(false);
+  if (!hasBeenShown && (isOpen || isPermanent)) setHasBeenShown(true);
+
   return (
     <InertView isInert={!isOpen && !isPermanent} className="flex-1">
       <Dialog
@@ -120,7 +125,7 @@ export function DrawerContent(props: DrawerContentComponentProps) {
         accessibilityLabel={t('common.navigation.menu')}
         onRequestClose={() => props.navigation.closeDrawer()}
       >
-        <DrawerMenu {...props} />
+        {hasBeenShown && <DrawerMenu {...props} />}
       </Dialog>
     </InertView>
   );

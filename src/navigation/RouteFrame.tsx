@@ -1,30 +1,15 @@
 import { DrawerActions } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { EmptyState, Screen, ScreenFrameContext, type ScreenFrame } from '../components';
+import { ScreenFrameContext, type ScreenFrame } from '../components';
 import { useCurrentUser } from '../hooks';
 import { PendingBar } from '../screens/sync/PendingBar';
 import { useBreakpoint } from '../theme';
 import { hasAccess } from './access';
 import { HeaderStatus } from './HeaderStatus';
-import { useAppNavigation, useHasRoomForTabBar, useOpenSection } from './hooks';
+import { useAppNavigation, useHasRoomForTabBar } from './hooks';
 import { ROUTES } from './routes';
 import type { AppParams } from './types';
-
-function AccessDeniedScreen() {
-  const { t } = useTranslation();
-  const openSection = useOpenSection();
-  return (
-    <Screen title={t('common.appName')}>
-      <EmptyState
-        icon="lock-outline"
-        title={t('common.states.deniedTitle')}
-        message={t('common.states.deniedMessage')}
-        action={{ label: t('common.navigation.goHome'), onPress: () => openSection('Home') }}
-      />
-    </Screen>
-  );
-}
+import { UnavailableScreen } from './UnavailableScreen';
 
 interface RouteFrameProps {
   route: { key: string; name: keyof AppParams };
@@ -52,7 +37,11 @@ export function RouteFrame({ route, children }: RouteFrameProps) {
 
   return (
     <ScreenFrameContext.Provider value={frame}>
-      {hasAccess(user, ROUTES[route.name].access) ? children : <AccessDeniedScreen />}
+      {hasAccess(user, ROUTES[route.name].access) ? (
+        children
+      ) : (
+        <UnavailableScreen reason="denied" />
+      )}
     </ScreenFrameContext.Provider>
   );
 }

@@ -4,6 +4,7 @@ const linking = createLinking({
   Home: { path: '', section: 'Home' },
   Accounts: { path: 'accounts', section: 'Accounts' },
   AccountDetail: { path: 'accounts/:accountId', section: 'Accounts' },
+  NotFound: { path: '*', section: 'Home' },
 });
 
 function buildState(tab: object & { name: string }) {
@@ -31,6 +32,18 @@ test('a tab without a mounted stack has the URL of its root', () => {
   expect(linking.getPathFromState(buildState({ name: 'AccountsTab' }))).toBe('/accounts');
 });
 
-test('an unknown URL has no state', () => {
-  expect(linking.getStateFromPath('/nowhere/at/all')).toBeUndefined();
+test('an unknown URL opens the wildcard route above Home', () => {
+  const tab = { name: 'HomeTab', state: { routes: [{ name: 'Home' }, { name: 'NotFound' }] } };
+
+  expect(linking.getStateFromPath('/nowhere/at/all')).toMatchObject(buildState(tab));
+});
+
+test('the wildcard route keeps the unknown URL', () => {
+  const state = linking.getStateFromPath('/nowhere/at/all') ?? { routes: [] };
+
+  expect(linking.getPathFromState(state)).toBe('/nowhere/at/all');
+});
+
+test('the navigator ignores an invitation link', () => {
+  expect(linking.filter('caskline://invitation#token=abc')).toBe(false);
 });

@@ -5,6 +5,7 @@ import {
   type LinkingOptions,
   type ParamListBase,
 } from '@react-navigation/native';
+import { parsePasswordLink } from '../features/auth/passwordLinks';
 import { findSectionByTabName, getTabName, TABS_ROUTE_NAME, type SectionName } from './sections';
 
 type LinkedRoutes = Record<string, { path: string; section: SectionName }>;
@@ -20,6 +21,8 @@ export function createLinking(routes: LinkedRoutes) {
   const flatConfig = { screens };
   return {
     prefixes: ['caskline://'],
+    // The session screens handle these links, before the navigator mounts.
+    filter: url => parsePasswordLink(url) === null,
     getStateFromPath: path => {
       const route = getStateFromPath<ParamListBase>(path, flatConfig)?.routes[0];
       if (!route) return undefined;
@@ -37,6 +40,8 @@ export function createLinking(routes: LinkedRoutes) {
       const name = findSectionByTabName(route?.name) ?? route?.name;
       if (!name || !(name in routes)) return '/';
       const params = name === route?.name ? route.params : undefined;
+      // `path` is the URL that opened the route, which a wildcard pattern cannot rebuild.
+      if (routes[name].path === '*') return route?.path ?? '/';
       return getPathFromState<ParamListBase>({ routes: [{ name, params }] }, flatConfig);
     },
     // Without an action, the container resets to the state that the URL describes.

@@ -18,6 +18,7 @@ import { syncRoutes } from '../screens/sync/routes';
 import { visitsRoutes } from '../screens/visits/routes';
 import type { RouteTable } from './RouteTable';
 import type { AppParams } from './types';
+import { NotFoundScreen } from './UnavailableScreen';
 
 export const ROUTES: RouteTable<AppParams> = {
   ...accountsRoutes,
@@ -38,6 +39,7 @@ export const ROUTES: RouteTable<AppParams> = {
   ...surveysRoutes,
   ...syncRoutes,
   ...visitsRoutes,
+  NotFound: { component: NotFoundScreen, path: '*', section: 'Home', access: 'everyone' },
 };
 
 export const ROUTE_NAMES = Object.keys(ROUTES) as (keyof AppParams)[];

@@ -35,6 +35,6 @@ export type AppParams = AccountsParams &
   ShelfParams &
   SurveysParams &
   SyncParams &
-  VisitsParams;
+  VisitsParams & { NotFound: undefined };
 
 export type ScreenProps<Name extends keyof AppParams> = NativeStackScreenProps<AppParams, Name>;

@@ -1,16 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBreakpoint } from '../../theme';
 import { Fade } from '../Fade';
+import { FormScrollView } from '../FormScrollView';
 import { IconButton } from '../IconButton';
 import { joinClasses } from '../joinClasses';
 import { Text } from '../Text';
@@ -94,13 +88,9 @@ function SheetPanel({
             </View>
             {subheader && <View className="gap-3 px-5 py-2">{subheader}</View>}
             {isScrollable ? (
-              <ScrollView
-                className="grow-0"
-                contentContainerClassName="gap-4 px-5 pb-5 pt-2"
-                keyboardShouldPersistTaps="handled"
-              >
+              <FormScrollView className="grow-0" contentContainerClassName="gap-4 px-5 pb-5 pt-2">
                 {children}
-              </ScrollView>
+              </FormScrollView>
             ) : (
               <View className="h-[520px] shrink">{children}</View>
             )}

@@ -90,6 +90,8 @@ export const common = {
     noAppForLink: 'No app on this device can open that.',
     deniedTitle: 'You do not have access',
     deniedMessage: 'Ask your admin if you need this page.',
+    notFoundTitle: 'Page not found',
+    notFoundMessage: 'The link may be mistyped or out of date.',
     errorTitle: 'That did not load',
     errorMessage: 'Something went wrong. Try again in a moment.',
     offlineTitle: 'Available when online',

@@ -92,6 +92,8 @@ export const common: typeof english = {
     noAppForLink: 'Ninguna app de este dispositivo puede abrirlo.',
     deniedTitle: 'No tienes acceso',
     deniedMessage: 'Habla con tu administrador si necesitas esta página.',
+    notFoundTitle: 'Página no encontrada',
+    notFoundMessage: 'Puede que el enlace esté mal escrito o ya no sea válido.',
     errorTitle: 'No se pudo cargar',
     errorMessage: 'Algo salió mal. Inténtalo de nuevo en un momento.',
     offlineTitle: 'Disponible con conexión',

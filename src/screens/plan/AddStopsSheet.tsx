@@ -1,13 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Sheet } from '../../components';
+import { Button, createLazyComponent, ErrorState, Sheet } from '../../components';
 import { addStops } from '../../features/plan/editStops';
 import { countFreeSlots, getDayStops, selectPlan } from '../../features/plan/stops';
 import { useAction, useAppDispatch, useAppSelector } from '../../hooks';
 import { capitalizeFirst, useFormatters } from '../../i18n';
 import type { PlainDate } from '../../utils/plainDates';
-import { StopCandidateList } from './components/StopCandidateList';
+
+// Home imports this sheet, and would otherwise load FlashList before its first frame.
+const StopCandidateList = createLazyComponent(
+  async () => (await import('./components/StopCandidateList')).StopCandidateList,
+  onRetry => (onRetry ? <ErrorState onRetry={onRetry} /> : null),
+);
 
 /** Adds several accounts to `date`, in the order that the user selects them. */
 export function AddStopsSheet({ date, onClose }: { date: PlainDate; onClose: () => void }) {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StatusBar, View } from 'react-native';
+import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { joinClasses, Text } from '../../../components';
+import { FormScrollView, joinClasses, Text } from '../../../components';
 import { useBreakpoint } from '../../../theme';
 import { BrandBanner, BrandPanel } from './BrandPanel';
 
@@ -20,12 +20,7 @@ export function AuthPage({ title, subtitle, children }: AuthPageProps) {
     <KeyboardAvoidingView behavior="padding" className="flex-1 flex-row bg-background">
       <StatusBar barStyle="light-content" />
       {isWide && <BrandPanel />}
-      <ScrollView
-        className="flex-1"
-        contentContainerClassName="grow"
-        keyboardShouldPersistTaps="handled"
-        bounces={false}
-      >
+      <FormScrollView className="flex-1" contentContainerClassName="grow" bounces={false}>
         {!isWide && <BrandBanner />}
         <View
           className={joinClasses(
@@ -44,7 +39,7 @@ export function AuthPage({ title, subtitle, children }: AuthPageProps) {
             {children}
           </View>
         </View>
-      </ScrollView>
+      </FormScrollView>
     </KeyboardAvoidingView>
   );
 }
