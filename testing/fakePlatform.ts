@@ -21,7 +21,7 @@ import {
   FakePdfView,
 } from './platform/fakeViews';
 
-export interface FakePermission extends Permission {
+interface FakePermission extends Permission {
   status: PermissionStatus;
   /** The user's answer to the system prompt. */
   promptResult: 'granted' | 'denied';
@@ -29,7 +29,7 @@ export interface FakePermission extends Permission {
 }
 
 /** The simulated device. Tests set its inputs and assert on its outputs. */
-export interface FakeDeviceState {
+interface FakeDeviceState {
   appVersion: string;
   locale: string;
   position: Position | null;

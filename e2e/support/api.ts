@@ -34,4 +34,4 @@ export async function connectApi({ email, password }: Credentials) {
   };
 }
 
-export type Api = Awaited<ReturnType<typeof connectApi>>;
+type Api = Awaited<ReturnType<typeof connectApi>>;

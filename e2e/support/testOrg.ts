@@ -6,7 +6,7 @@ interface NamedRecord {
   name: string;
 }
 
-export type TestUser = NamedRecord & Credentials;
+type TestUser = NamedRecord & Credentials;
 
 interface OrgDescription {
   orgId: string;

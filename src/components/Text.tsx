@@ -1,7 +1,7 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { TYPE_SCALE, useTheme, type ColorName, type TextVariant } from '../theme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   /** Defaults to `muted` for the label, secondary and caption variants, else `foreground`. */
   color?: ColorName;

@@ -4,8 +4,8 @@ export { Avatar } from './Avatar';
 export { Button, type ButtonProps } from './Button';
 export { Card } from './Card';
 export { BarChart } from './charts/BarChart';
-export { BarList, type BarListItem } from './charts/BarList';
-export { LineChart, type LineSeries } from './charts/LineChart';
+export { BarList } from './charts/BarList';
+export { LineChart } from './charts/LineChart';
 export { Chip, ChipRow } from './Chip';
 export { Columns, Column } from './Columns';
 export { createLazyComponent } from './createLazyComponent';
@@ -14,15 +14,22 @@ export { EmptyState, ErrorState, OfflineState } from './EmptyState';
 export { FAB_CLEARANCE, Fab } from './Fab';
 export { Fade } from './Fade';
 export { ChoiceRow } from './form/ChoiceRow';
-export { DateField, type DateFieldProps } from './form/DateField';
-export { FieldError, Field, getInputBoxClasses, PickerBox, type FieldProps } from './form/Field';
-export { FormTextField, FormSelectField, FormMultiSelectField, FormSegmentedField, FormSwitchField, FormDateField } from './form/formFields';
+export { DateField } from './form/DateField';
+export { FieldError, Field } from './form/Field';
+export {
+  FormTextField,
+  FormSelectField,
+  FormMultiSelectField,
+  FormSegmentedField,
+  FormSwitchField,
+  FormDateField,
+} from './form/formFields';
 export { OptionSheet } from './form/OptionSheet';
 export { SearchField } from './form/SearchField';
-export { SelectField, MultiSelectField, SelectChip, type SelectFieldProps, type MultiSelectFieldProps } from './form/SelectField';
+export { SelectField, MultiSelectField, SelectChip } from './form/SelectField';
 export { Stepper } from './form/Stepper';
-export { SwitchField, type SwitchFieldProps } from './form/SwitchField';
-export { InputBox, TextField, type TextFieldProps } from './form/TextField';
+export { SwitchField } from './form/SwitchField';
+export { InputBox, TextField } from './form/TextField';
 export { useConfirmDiscard, useDiscardGuard } from './form/useDiscardGuard';
 export { FormScrollView } from './FormScrollView';
 export { Icon, type IconName } from './Icon';
@@ -35,18 +42,18 @@ export { Logo } from './Logo';
 export { Notice } from './Notice';
 export { toggleValue, type Option } from './Option';
 export { ActionSheet, ActionMenu, type MenuAction } from './overlay/ActionMenu';
-export { ChoiceContext, useChoice, useConfirm, useChoiceState, ChoiceDialog, type ChoiceRequest, type ConfirmRequest } from './overlay/ChoiceDialog';
+export { useChoice, useConfirm } from './overlay/ChoiceDialog';
 export { FullScreenLayer } from './overlay/FullScreenLayer';
 export { OverlayProvider } from './overlay/OverlayProvider';
-export { Sheet, type SheetProps } from './overlay/Sheet';
-export { ToastContext, useToast, useToastState, Toast, type ToastOptions } from './overlay/Toast';
+export { Sheet } from './overlay/Sheet';
+export { useToast } from './overlay/Toast';
 export { ProgressBar } from './ProgressBar';
 export { QueryState } from './QueryState';
 export { RowGroup } from './RowGroup';
 export { Screen } from './Screen';
-export { CONTENT_WIDTH_CLASSES, useRefreshControl, ScreenBody, type ContentWidth, type ScreenBodyProps } from './ScreenBody';
+export { CONTENT_WIDTH_CLASSES, useRefreshControl, ScreenBody } from './ScreenBody';
 export { ScreenFrameContext, type ScreenFrame } from './ScreenFrame';
-export { ScreenHeader, Hero, type ScreenHeaderProps } from './ScreenHeader';
+export { Hero } from './ScreenHeader';
 export { SectionTitle } from './SectionTitle';
 export { SegmentedControl } from './SegmentedControl';
 export { Skeleton, SkeletonList } from './Skeleton';
@@ -55,5 +62,5 @@ export { SwipeRow, type SwipeAction } from './SwipeRow';
 export { Table, type TableColumn } from './Table';
 export { Tabs } from './Tabs';
 export { Tag, type TagProps } from './Tag';
-export { Text, type TextProps } from './Text';
+export { Text } from './Text';
 export { VirtualList, type VirtualListRef } from './VirtualList';

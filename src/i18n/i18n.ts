@@ -12,7 +12,7 @@ declare module 'i18next' {
 export const LANGUAGES = ['en', 'es'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
-export function getDeviceLocale(): string {
+function getDeviceLocale(): string {
   return new Intl.DateTimeFormat().resolvedOptions().locale;
 }
 

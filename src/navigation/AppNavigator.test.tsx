@@ -20,8 +20,8 @@ test('the drawer of a rep has no Admin entry', async () => {
 
   await openDrawer();
 
-  await screen.findByRole('link', { name: 'Documents', ...HIDDEN });
-  expect(screen.queryByRole('link', { name: 'Admin', ...HIDDEN })).toBeNull();
+  await screen.findByText('Documents', HIDDEN);
+  expect(screen.queryByText('Admin', HIDDEN)).toBeNull();
 });
 
 test('the drawer of an admin has an Admin entry', async () => {
@@ -29,7 +29,7 @@ test('the drawer of an admin has an Admin entry', async () => {
 
   await openDrawer();
 
-  expect(await screen.findByRole('link', { name: 'Admin', ...HIDDEN })).toBeOnTheScreen();
+  expect(await screen.findByText('Admin', HIDDEN)).toBeOnTheScreen();
 });
 
 test('an inside rep has a Calls tab in place of Plan', async () => {

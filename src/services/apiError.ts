@@ -28,7 +28,7 @@ export class ApiRequestError extends Error {
   }
 }
 
-export function isApiError(value: unknown): value is ApiError {
+function isApiError(value: unknown): value is ApiError {
   return typeof value === 'object' && value !== null && 'status' in value && 'code' in value;
 }
 

@@ -6,4 +6,4 @@ export { discardWrite, resolveToExistingRecord, retryWrite, withdrawWrite } from
 export * from './selectors';
 export { realtimeEventReceived, syncRequested } from './syncSlice';
 export { findOrphanedWrites } from './writeOrder';
-export type { QueuedWrite, Upload, Write } from './writes';
+export type { QueuedWrite, Write } from './writes';

@@ -93,11 +93,6 @@ export const selectPendingCount = createSelector(
   writes => new Set(writes.map(write => write.subject.id)).size,
 );
 
-/** Returns the first unsent or rejected write whose subject is the record `id`. */
-export function selectUnsyncedWrite(state: SyncRootState, id: string): QueuedWrite | undefined {
-  return state.sync.writes.find(write => write.subject.id === id && write.status !== 'accepted');
-}
-
 /** Returns the ids of the records that have an unsent or rejected write. */
 export const selectUnsyncedIds = createSelector(
   [selectWrites],

@@ -38,7 +38,7 @@ export interface StoredChange {
   removedWriteIds?: string[];
 }
 
-export const initialSyncState: SyncState = {
+const initialSyncState: SyncState = {
   replica: {},
   cursor: null,
   lastPulledAt: null,

@@ -3,7 +3,7 @@ import { getLane, type Lane, type QueuedWrite } from './writes';
 const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 /** Returns the ids that do not exist on the server until `write` is accepted. */
-export function getCreatedIds(write: QueuedWrite): string[] {
+function getCreatedIds(write: QueuedWrite): string[] {
   return write.changes.length === 0
     ? [write.subject.id]
     : write.changes.filter(change => change.type === 'create').map(change => change.id);

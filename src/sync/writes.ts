@@ -8,7 +8,7 @@ type Endpoints = typeof generatedApi.endpoints;
 type ArgsOf<Name extends keyof Endpoints> = Endpoints[Name]['Types']['QueryArg'];
 
 /** A call of a generated endpoint. Only endpoints that accept an idempotency key qualify. */
-export type EndpointRequest = {
+type EndpointRequest = {
   [Name in keyof Endpoints]: typeof IDEMPOTENCY_HEADER extends keyof ArgsOf<Name>
     ? { endpoint: Name; args: Omit<ArgsOf<Name>, typeof IDEMPOTENCY_HEADER> }
     : never;
@@ -21,10 +21,10 @@ export interface Upload {
   file: { key: string; fieldName: string };
 }
 
-export type WriteRequest = EndpointRequest | { upload: Upload };
+type WriteRequest = EndpointRequest | { upload: Upload };
 
 /** The record that a write is about. `collection` need not be a replicated one. */
-export interface WriteSubject {
+interface WriteSubject {
   collection: string;
   id: string;
 }
@@ -42,7 +42,7 @@ export type Write = WriteRequest &
  * - `accepted`: acknowledged, and overlaid until a later pull is stored.
  * - `rejected`: refused, and waiting in Needs attention.
  */
-export type WriteStatus = 'saving' | 'pending' | 'accepted' | 'rejected';
+type WriteStatus = 'saving' | 'pending' | 'accepted' | 'rejected';
 
 export interface QueuedWrite {
   /** Also the idempotency key. */

@@ -3,7 +3,7 @@ import { createContext, useContext, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { CHART_COLORS, COLORS, type ColorScheme, type Colors } from './tokens';
 
-export type ThemePreference = ColorScheme | 'system';
+type ThemePreference = ColorScheme | 'system';
 
 function toRgbChannels(hexColor: string): string {
   return [1, 3, 5].map(offset => parseInt(hexColor.slice(offset, offset + 2), 16)).join(' ');

@@ -46,7 +46,7 @@ export const documentPickerModule = {
 };
 
 /** Passwords by service name. */
-export const keychainEntries = new Map<string, string>();
+const keychainEntries = new Map<string, string>();
 
 const keychainModule = {
   async setGenericPasswordForOptions(

@@ -10,7 +10,7 @@ import type {
   WebViewProps,
 } from '../../src/platform';
 
-export const FAKE_PDF_PAGE_COUNT = 3;
+const FAKE_PDF_PAGE_COUNT = 3;
 
 /** Renders each marker as a button. `fireEvent(map, 'regionChange', region)` moves the map. */
 export function FakeMapView(props: MapViewProps) {

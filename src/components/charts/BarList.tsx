@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';
 
-export interface BarListItem {
+interface BarListItem {
   label: string;
   value: number;
   formattedValue: string;

@@ -2,7 +2,7 @@ import { LineChart as ChartKitLineChart } from 'react-native-chart-kit/v2';
 import { useFormatters } from '../../i18n';
 import { ChartFrame, useChartTheme } from './ChartFrame';
 
-export interface LineSeries {
+interface LineSeries {
   label: string;
   /** One value per label; `null` is a gap. */
   values: (number | null)[];

@@ -5,13 +5,13 @@ import { Button, type ButtonProps } from '../Button';
 import { Text } from '../Text';
 import { Sheet } from './Sheet';
 
-export interface ChoiceRequest<Value extends string = string> {
+interface ChoiceRequest<Value extends string = string> {
   title: string;
   message: string;
   choices: { value: Value; label: string; variant?: ButtonProps['variant'] }[];
 }
 
-export interface ConfirmRequest {
+interface ConfirmRequest {
   title: string;
   message: string;
   confirmLabel: string;

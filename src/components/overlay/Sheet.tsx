@@ -11,7 +11,7 @@ import { Text } from '../Text';
 import { useIsLayerOpen } from './LayerView';
 import { Portal } from './Portal';
 
-export interface SheetProps {
+interface SheetProps {
   isOpen: boolean;
   onClose: () => void;
   title: string;

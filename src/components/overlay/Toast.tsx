@@ -16,7 +16,7 @@ const TONE_ICONS = {
   danger: 'alert-circle-outline',
 } as const;
 
-export interface ToastOptions {
+interface ToastOptions {
   message: string;
   tone?: keyof typeof TONE_ICONS;
   onUndo?: () => void;
