@@ -4,10 +4,12 @@ import { Linking, Platform } from 'react-native';
 import { STAND_IN_PASSWORD } from '../dev/standIns/api/AuthStandIn';
 import { NETWORK_ERROR } from '../dev/standIns/api/messages';
 import { createFakePlatform } from '../testing/fakePlatform';
+import { loadScreensBeforeAll } from '../testing/loadScreens';
 import { createTestServer, TEST_CONFIG, type TestSetup } from '../testing/testSession';
 import { App, type AppProps } from './App';
 
 jest.mock('../global.css', () => ({}));
+loadScreensBeforeAll();
 
 async function launchApp(server = createTestServer(), props: Partial<AppProps> = {}) {
   const platform = createFakePlatform();

@@ -4,7 +4,7 @@ import { useEffect, useState, type ComponentType } from 'react';
 
 import { AppProviders } from './context/AppProviders';
 import { SessionController } from './features/auth/SessionController';
-import { preloadScreens } from './navigation/screenComponents';
+import { useScreenPreloading } from './navigation/useScreenPreloading';
 import type { AppConfig, Platform } from './platform';
 import { AppGate } from './screens/auth/AppGate';
 import { ErrorBoundary } from './screens/auth/ErrorBoundary';
@@ -21,6 +21,11 @@ export interface AppProps {
   signInAccessory?: ComponentType<SignInAccessoryProps>;
 }
 
+function ScreenPreloader() {
+  useScreenPreloading();
+  return null;
+}
+
 export function App({ platform, config, network = defaultNetwork, signInAccessory }: AppProps) {
   const [sessionController] = useState(() => {
     const { apiUrl } = config;
@@ -28,10 +33,10 @@ export function App({ platform, config, network = defaultNetwork, signInAccessor
     return new SessionController({ platform, apiUrl, network, http });
   });
   useEffect(() => sessionController.start(), [sessionController]);
-  useEffect(preloadScreens, []);
 
   return (
     <AppProviders platform={platform} sessionController={sessionController}>
+      <ScreenPreloader />
       <ErrorBoundary crashReporter={platform.crashReporter}>
         <AppGate signInAccessory={signInAccessory} />
       </ErrorBoundary>

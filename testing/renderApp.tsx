@@ -2,8 +2,8 @@ import { renderAsync } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { AppProviders } from '../src/context/AppProviders';
-import { SCREENS } from '../src/navigation/screenComponents';
 import { AppGate } from '../src/screens/auth/AppGate';
+import { loadScreensBeforeAll } from './loadScreens';
 import { startTestSession, type TestSetup } from './testSession';
 
 interface AppSetup extends TestSetup {
@@ -11,13 +11,7 @@ interface AppSetup extends TestSetup {
   path?: string;
 }
 
-/** With an empty cache, loading the screens includes transforming them. */
-const PRELOAD_TIMEOUT_MS = 120_000;
-
-beforeAll(
-  () => Promise.all(SCREENS.map(({ component }) => component.preload?.())),
-  PRELOAD_TIMEOUT_MS,
-);
+loadScreensBeforeAll();
 
 /** Renders the whole app, with its navigator, for a signed-in user. */
 export async function renderApp({ path = '', ...setup }: AppSetup = {}) {

@@ -3,7 +3,7 @@ import { DEMO_USERS, test } from '../support/screenshots';
 
 test('first sync', async ({ page, capture }) => {
   await page.goto('/');
-  await page.route('**/sync/changes*', async route => {
+  await page.route('**/api/sync/changes*', async route => {
     const isFirstPage = !new URL(route.request().url()).searchParams.has('cursor');
     const firstPageUrl = `${route.request().url().split('?')[0]}?limit=500`;
     if (isFirstPage) await route.continue({ url: firstPageUrl });
@@ -12,13 +12,13 @@ test('first sync', async ({ page, capture }) => {
   await expect(page.getByText(/of .* records/)).toBeVisible();
   await capture('first-sync');
 
-  await page.route('**/sync/changes*', route => route.abort());
+  await page.route('**/api/sync/changes*', route => route.abort());
   await page.reload();
   await expect(getButton(page, 'Try again')).toBeVisible();
   await capture('first-sync-offline');
 });
 
-test('pending changes', async ({ page, context, capture }) => {
+test('pending changes', async ({ page, capture }) => {
   await signIn(page, DEMO_USERS.field, '/pending-changes');
   await expect(page.getByText('Everything is synced')).toBeVisible();
   await capture('pending-changes-empty');
@@ -32,7 +32,7 @@ test('pending changes', async ({ page, context, capture }) => {
   await expect(page.getByText('1 change needs attention').last()).toBeVisible();
 
   await page.unrouteAll();
-  await context.setOffline(true);
+  await page.route('**/api/**', route => route.abort());
   await addNote(page, 'New buyer starts next week. Bring samples of the rye.');
   await getButton(page, /^(Start|Resume) visit/).click();
   await expect(getButton(page, 'Check out')).toBeVisible();

@@ -33,5 +33,3 @@ export async function connectApi({ email, password }: Credentials) {
     delete: (path: string) => sendRequest('DELETE', path, undefined, accessToken),
   };
 }
-
-type Api = Awaited<ReturnType<typeof connectApi>>;

@@ -4,11 +4,6 @@ import { createLazyComponent, ErrorState, Screen, SkeletonList } from '../compon
 import { ROUTE_NAMES, ROUTES } from './routes';
 import type { AppParams } from './types';
 
-/** Leaves the first screen time to load its data. */
-const PRELOAD_DELAY_MS = 2000;
-/** Lets input be handled between two screens. */
-const PRELOAD_INTERVAL_MS = 50;
-
 type ScreenComponent = ComponentType & { preload?: () => Promise<unknown> };
 
 function createScreenComponent(name: keyof AppParams): ScreenComponent {
@@ -21,18 +16,3 @@ function createScreenComponent(name: keyof AppParams): ScreenComponent {
 }
 
 export const SCREENS = ROUTE_NAMES.map(name => ({ name, component: createScreenComponent(name) }));
-
-/**
- * Loads the code of the screens that every user can open, one at a time, so that they later open
- * without a skeleton. Returns a function that stops it.
- */
-export function preloadScreens(): () => void {
-  const remainingScreens = SCREENS.filter(({ name }) => ROUTES[name].access === 'everyone');
-  const preloadNextScreen = () => {
-    // A screen that fails to load shows its own error state when it opens.
-    Promise.allSettled([remainingScreens.shift()?.component.preload?.()]);
-    if (remainingScreens.length > 0) timer = setTimeout(preloadNextScreen, PRELOAD_INTERVAL_MS);
-  };
-  let timer = setTimeout(preloadNextScreen, PRELOAD_DELAY_MS);
-  return () => clearTimeout(timer);
-}

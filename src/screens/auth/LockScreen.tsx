@@ -4,22 +4,22 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 
-import { Avatar, Button, Card, FormTextField, Icon, ListRow, Notice } from '../../components';
+import { Avatar, Button, Card, FormTextField, ListRow, Notice } from '../../components';
 import { useSessionController } from '../../context/SessionContext';
 import { unlockSchema } from '../../features/auth/authSchemas';
 import { useCurrentUser, useSubmission } from '../../hooks';
 import { AuthPage } from './components/AuthPage';
-import { PASSWORD_INPUT_PROPS } from './components/credentialInputs';
+import { FIRST_INPUT_PROPS, PASSWORD_INPUT_PROPS } from './components/credentialInputs';
 import { ForgotPasswordSheet } from './components/ForgotPasswordSheet';
 import { useSignOut } from './useSignOut';
 
 /** Keeps the keyboard and Android's back button away from the screen below the lock. */
 function useInputCapture(): void {
   useEffect(() => {
-    Keyboard.dismiss();
-    if (Platform.OS !== 'android') {
+    if (Platform.OS === 'web') {
       return undefined;
     }
+    Keyboard.dismiss();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       BackHandler.exitApp();
       return true;
@@ -45,19 +45,16 @@ export function LockScreen() {
   return (
     <AuthPage title={t('auth.lock.title')} subtitle={t('auth.lock.subtitle')}>
       <Card isPadded={false}>
-        <ListRow
-          leading={<Avatar name={user.name} />}
-          title={user.name}
-          subtitle={user.email}
-          trailing={<Icon name="lock-outline" />}
-        />
+        <ListRow leading={<Avatar name={user.name} />} title={user.name} subtitle={user.email} />
       </Card>
       {errorMessage && <Notice tone="danger" message={errorMessage} />}
       <FormTextField
         {...PASSWORD_INPUT_PROPS}
+        {...FIRST_INPUT_PROPS}
         control={control}
         name="password"
         label={t('auth.password')}
+        icon="lock-outline"
         onSubmitEditing={() => unlock()}
       />
       <Button label={t('auth.lock.submit')} onPress={unlock} isLoading={isSubmitting} />

@@ -8,7 +8,7 @@ import { MIN_PASSWORD_LENGTH, newPasswordSchema } from '../../features/auth/auth
 import type { PasswordLink } from '../../features/auth/passwordLinks';
 import { useSubmission } from '../../hooks';
 import { AuthPage } from './components/AuthPage';
-import { PASSWORD_INPUT_PROPS } from './components/credentialInputs';
+import { FIRST_INPUT_PROPS, PASSWORD_INPUT_PROPS } from './components/credentialInputs';
 
 interface SetPasswordScreenProps {
   link: PasswordLink;
@@ -36,6 +36,7 @@ export function SetPasswordScreen({ link, onClose }: SetPasswordScreenProps) {
       {errorMessage && <Notice tone="danger" message={errorMessage} />}
       <FormTextField
         {...PASSWORD_INPUT_PROPS}
+        {...FIRST_INPUT_PROPS}
         control={control}
         name="newPassword"
         label={t('auth.newPassword')}

@@ -8,7 +8,11 @@ import { useSessionController } from '../../context/SessionContext';
 import { signInSchema } from '../../features/auth/authSchemas';
 import { useSubmission } from '../../hooks';
 import { AuthPage } from './components/AuthPage';
-import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from './components/credentialInputs';
+import {
+  EMAIL_INPUT_PROPS,
+  FIRST_INPUT_PROPS,
+  PASSWORD_INPUT_PROPS,
+} from './components/credentialInputs';
 import { ForgotPasswordSheet } from './components/ForgotPasswordSheet';
 
 export interface SignInAccessoryProps {
@@ -38,6 +42,7 @@ export function SignInScreen({ accessory: Accessory }: SignInScreenProps) {
       {errorMessage && <Notice tone="danger" message={errorMessage} />}
       <FormTextField
         {...EMAIL_INPUT_PROPS}
+        {...FIRST_INPUT_PROPS}
         control={control}
         name="email"
         label={t('auth.email')}

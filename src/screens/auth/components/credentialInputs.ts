@@ -1,4 +1,7 @@
-import type { TextInputProps } from 'react-native';
+import { Platform, type TextInputProps } from 'react-native';
+
+/** On a phone, focusing a form's first field would cover the form with the keyboard. */
+export const FIRST_INPUT_PROPS = { autoFocus: Platform.OS === 'web' } satisfies TextInputProps;
 
 export const EMAIL_INPUT_PROPS = {
   inputMode: 'email',
