@@ -30,4 +30,6 @@ export async function waitForServiceWorker(page: Page) {
 export async function waitForHeader(page: Page) {
   const headerButton = page.getByRole('button', { name: /^(Notifications|Back$)/ }).first();
   await expect(headerButton).toBeVisible({ timeout: 45_000 });
+  // The title is empty until the screen's code has loaded.
+  await expect(page.getByRole('heading').first()).not.toBeEmpty({ timeout: 45_000 });
 }
