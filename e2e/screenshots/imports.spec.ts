@@ -51,6 +51,11 @@ test('importing', async ({ page, capture }) => {
   await capture('imports');
 });
 
+test('request states of the import history', async ({ page, captureRequestStates }) => {
+  await signIn(page, DEMO_USERS.admin);
+  await captureRequestStates('imports', '/admin/imports', '**/api/imports*');
+});
+
 test('export sheet', async ({ page, capture }) => {
   await signIn(page, DEMO_USERS.field, '/accounts');
   await getButton(page, 'Export').click();

@@ -56,3 +56,13 @@ test.each([
 ])('an order of %d cases reads "%s"', (lastOrderCases, expected) => {
   expect(formatIn('en', { ...REORDER_LATE_PARAMS, lastOrderCases }).reason).toContain(expected);
 });
+
+test('a risk does not read as certain', () => {
+  const params: Params = {
+    ...REORDER_LATE_PARAMS,
+    code: 'lapse_risk',
+    risk: 0.998,
+    monthlyCases: 1,
+  };
+  expect(formatIn('en', params).reason).toContain('99%');
+});

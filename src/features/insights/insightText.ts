@@ -12,6 +12,9 @@ export interface InsightText {
 
 type InsightParams = InsightRead['params'];
 
+/** A prediction is never certain, so it does not round up to 100%. */
+const MAX_SHOWN_RISK = 0.99;
+
 function formatParams(params: InsightParams, t: TFunction, formatters: Formatters) {
   const { formatDate, formatPercent } = formatters;
   const formatDays = (count: number) => t('insights.days', { count });
@@ -23,7 +26,7 @@ function formatParams(params: InsightParams, t: TFunction, formatters: Formatter
       const cases = params.code === 'reorder_late' ? params.lastOrderCases : params.monthlyCases;
       return {
         ...(params.code === 'lapse_risk'
-          ? { risk: formatPercent(params.risk) }
+          ? { risk: formatPercent(Math.min(params.risk, MAX_SHOWN_RISK)) }
           : { product: params.productName }),
         cases: formatCases(cases, t, formatters),
         interval: formatDays(params.intervalDays),

@@ -6,7 +6,6 @@ export const notifications = {
     },
   },
   title: 'Notifications',
-  all: 'All',
   types: {
     objective: 'Objective',
     visit: 'Visit',

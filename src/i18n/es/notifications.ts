@@ -8,7 +8,6 @@ export const notifications: typeof english = {
     },
   },
   title: 'Notificaciones',
-  all: 'Todas',
   types: {
     objective: 'Objetivo',
     visit: 'Visita',

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components';
+import { EmptyState, Fade } from '../../components';
 import { useListInsightsQuery } from '../../services/generatedApi';
 import type { AccountProps } from '../accounts/detail/AccountProps';
 import { InsightCard } from './InsightCard';
@@ -13,7 +13,11 @@ export function AccountInsightsTab({ account }: AccountProps) {
     <InsightQueryState query={{ ...query, data: query.currentData }}>
       {({ items }) =>
         items.length > 0 ? (
-          items.map(insight => <InsightCard key={insight.id} insight={insight} />)
+          items.map(insight => (
+            <Fade key={insight.id}>
+              <InsightCard insight={insight} />
+            </Fade>
+          ))
         ) : (
           <EmptyState
             icon="lightbulb-on-outline"

@@ -23,7 +23,7 @@ export function InsightActions({ insight, onStatusSaved }: InsightActionsProps) 
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { action } = useInsightText()(insight);
-  const { saveStatus, savingStatus } = useInsightStatus(insight.id);
+  const { saveStatus, isSaving } = useInsightStatus(insight.id);
   const [isPlanning, setIsPlanning] = useState(false);
 
   function renderStatusButton(status: InsightStatus) {
@@ -34,7 +34,7 @@ export function InsightActions({ insight, onStatusSaved }: InsightActionsProps) 
         variant={variant}
         label={t(labelKey)}
         accessibilityLabel={t('insights.actions.label', { verb: t(labelKey), action })}
-        isDisabled={savingStatus !== undefined}
+        isDisabled={isSaving}
         onPress={async () => {
           if (await saveStatus(status)) onStatusSaved?.();
         }}

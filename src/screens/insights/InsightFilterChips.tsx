@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow, SelectChip } from '../../components';
 import type { InsightFilters } from '../../features/insights/insightsApi';
 import { useAccountOwnerId } from '../../features/insights/useTopInsights';
-import { useRecordOptions } from '../../hooks';
+import { useCurrentUser, useRecordOptions } from '../../hooks';
+import { hasAccess } from '../../navigation';
 import { useCountInsightsQuery, type InsightCode } from '../../services/generatedApi';
 import { INSIGHT_STYLES } from './insightStyles';
 
@@ -17,6 +18,8 @@ const RESOLVED_STATUSES = ['done', 'dismissed'] as const;
 export function InsightFilterChips({ filters, onChange }: InsightFilterChipsProps) {
   const { t } = useTranslation();
   const ownerId = useAccountOwnerId();
+  const isManager = hasAccess(useCurrentUser(), 'managers');
+  const users = useRecordOptions('users');
   const markets = useRecordOptions('markets');
   const { code: selectedCode, ...countFilters } = filters;
   const counts = useCountInsightsQuery(countFilters).data?.items ?? [];
@@ -44,7 +47,16 @@ export function InsightFilterChips({ filters, onChange }: InsightFilterChipsProp
         </ChipRow>
       )}
       <ChipRow>
-        {ownerId && (
+        {isManager && (
+          <SelectChip
+            label={t('dashboards.dimensions.rep')}
+            emptyLabel={t('dashboards.filters.allReps')}
+            options={users}
+            value={filters.ownerUserId}
+            onChange={ownerUserId => onChange({ ownerUserId: ownerUserId ?? undefined })}
+          />
+        )}
+        {!isManager && ownerId && (
           <Chip
             label={t('insights.filters.myAccounts')}
             icon="account-outline"

@@ -1,7 +1,8 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createErrorReply, type Handler } from '../../../dev/standIns/api/messages';
 import { buildInsight, VISIT_OVERDUE_PARAMS } from '../../../testing/insights';
-import { buildAccount, USER_ID } from '../../../testing/records';
+import { pressButton } from '../../../testing/pressButton';
+import { buildAccount, buildUser, USER_ID } from '../../../testing/records';
 import { renderScreen } from '../../../testing/renderScreen';
 import type { InsightRead, InsightStatus } from '../../services/generatedApi';
 import { InsightsScreen } from './InsightsScreen';
@@ -50,6 +51,21 @@ test('an account owner starts with their own accounts', async () => {
   await screen.findByText(REORDER);
 
   expect(setup.listInsights.mock.lastCall?.[0].params.ownerUserId).toBe(USER_ID);
+});
+
+test('a manager can narrow the list to one rep', async () => {
+  const rep = buildUser({ name: 'Marco Ruiz' });
+  const { handlers, listInsights } = createSetup([]);
+  await renderScreen(<InsightsScreen />, {
+    handlers,
+    user: { role: 'executive' },
+    records: { users: [rep] },
+  });
+
+  await pressButton('All reps');
+  await userEvent.press(screen.getByRole('radio', { name: rep.name }));
+
+  await waitFor(() => expect(listInsights.mock.lastCall?.[0].params.ownerUserId).toBe(rep.id));
 });
 
 test('undo brings a dismissed insight back', async () => {

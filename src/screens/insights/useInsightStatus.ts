@@ -30,5 +30,5 @@ export function useInsightStatus(insightId: string) {
 
   // A list reuses a card for another insight while scrolling, so the request must be this one's.
   const isSaving = isLoading && originalArgs?.insightId === insightId;
-  return { saveStatus, savingStatus: isSaving ? originalArgs.insightUpdate.status : undefined };
+  return { saveStatus, isSaving };
 }

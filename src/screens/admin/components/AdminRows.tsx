@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import {
   ActionMenu,
   Card,
+  Fade,
   IconButton,
   ListRow,
   SwipeRow,
@@ -96,26 +97,27 @@ export function AdminRows<Row extends NamedRow>({
     return <Table rows={rows} columns={tableColumns} getRowKey={row => row.id} />;
   }
   return rows.map(row => (
-    <SwipeRow
-      key={row.id}
-      actions={getActions(row).map(action => ({
-        ...action,
-        tone: action.isDestructive ? 'danger' : 'primary',
-      }))}
-    >
-      <Card isPadded={false} className="flex-row items-center pl-4">
-        {renderLeading(row)}
-        <View className="-ml-1 flex-1">
-          <ListRow
-            title={row.name}
-            subtitle={[getCaption?.(row), getSummary(row)].filter(Boolean).join('\n')}
-            onPress={() => onEdit(row)}
-            actions={renderMenu(row)}
-          >
-            <View className="mt-1.5 flex-row flex-wrap gap-1.5">{renderTags(row)}</View>
-          </ListRow>
-        </View>
-      </Card>
-    </SwipeRow>
+    <Fade key={row.id}>
+      <SwipeRow
+        actions={getActions(row).map(action => ({
+          ...action,
+          tone: action.isDestructive ? 'danger' : 'primary',
+        }))}
+      >
+        <Card isPadded={false} className="flex-row items-center pl-4">
+          {renderLeading(row)}
+          <View className="-ml-1 flex-1">
+            <ListRow
+              title={row.name}
+              subtitle={[getCaption?.(row), getSummary(row)].filter(Boolean).join('\n')}
+              onPress={() => onEdit(row)}
+              actions={renderMenu(row)}
+            >
+              <View className="mt-1.5 flex-row flex-wrap gap-1.5">{renderTags(row)}</View>
+            </ListRow>
+          </View>
+        </Card>
+      </SwipeRow>
+    </Fade>
   ));
 }

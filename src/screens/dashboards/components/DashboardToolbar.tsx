@@ -33,16 +33,18 @@ export function DashboardToolbar({ view, onChange }: ViewControlProps) {
       <View className={isWide ? 'px-6 pb-4 pt-5' : 'px-4 py-3'}>
         <ChipRow isWrapping={isWrapping}>
           {isMedium && (
-            <View className={joinClasses(isWrapping && (isWide ? 'mr-auto' : 'mb-1 w-full'))}>
+            <View className="mr-auto">
               <SegmentedControl {...reportProps} accessibilityLabel={t('dashboards.report')} />
             </View>
           )}
-          <FilterChips view={view} onChange={onChange} />
-          <SavedFiltersChip
-            kind="dashboard"
-            criteria={omitUnsetFields(parseFilters(view))}
-            onApply={criteria => onChange({ ...parseFilters(criteria), report: view.report })}
-          />
+          <View className={joinClasses('flex-row gap-x-2', isWrapping && 'shrink flex-wrap')}>
+            <FilterChips view={view} onChange={onChange} />
+            <SavedFiltersChip
+              kind="dashboard"
+              criteria={omitUnsetFields(parseFilters(view))}
+              onApply={criteria => onChange({ ...parseFilters(criteria), report: view.report })}
+            />
+          </View>
         </ChipRow>
       </View>
     </>

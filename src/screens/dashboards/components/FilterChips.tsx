@@ -6,7 +6,6 @@ import { DateRangeChip } from './DateRangeChip';
 import { useFilterFields, type FilterName } from './useFilterFields';
 import type { ViewControlProps } from './ViewControlProps';
 
-const CHIP_FILTER_NAMES = ['marketId', 'supplierId', 'distributorId'] as const;
 const SHEET_FILTER_NAMES = ['repId', 'channel', 'tier', 'category', 'brand', 'section'] as const;
 
 /** The main filters, a chip that opens the others, and a removable chip for each of those set. */
@@ -16,6 +15,9 @@ export function FilterChips({ view, onChange }: ViewControlProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const setFilter = (name: FilterName, value: string | null) =>
     onChange(parseView({ ...view, [name]: value }));
+  const renderSelectChip = (name: FilterName) => (
+    <SelectChip {...fields[name]} value={view[name]} onChange={value => setFilter(name, value)} />
+  );
   const activeNames = SHEET_FILTER_NAMES.filter(name => view[name]);
 
   return (
@@ -34,15 +36,10 @@ export function FilterChips({ view, onChange }: ViewControlProps) {
           />
         );
       })}
-      {CHIP_FILTER_NAMES.map(name => (
-        <SelectChip
-          key={name}
-          {...fields[name]}
-          value={view[name]}
-          onChange={value => setFilter(name, value)}
-        />
-      ))}
+      {renderSelectChip('marketId')}
       <DateRangeChip view={view} onChange={onChange} />
+      {renderSelectChip('supplierId')}
+      {renderSelectChip('distributorId')}
       <Chip
         label={t('dashboards.filters.title')}
         icon="tune-variant"

@@ -27,7 +27,7 @@ export function NotificationFilters({
     <View className="gap-2">
       <ChipRow>
         <Chip
-          label={t('notifications.all')}
+          label={t('common.all')}
           count={unreadNotifications.length}
           isSelected={filter.type === null}
           onPress={() => onChange({ ...filter, type: null })}
