@@ -2,8 +2,8 @@ import { getButton, signIn } from '../support';
 import { DEMO_USERS, test } from '../support/screenshots';
 
 test('filters that match no notification', async ({ page, capture }) => {
-  await signIn(page, DEMO_USERS.field, '/notifications');
-  await getButton(page, /^System/).click();
+  await signIn(page, DEMO_USERS.executive, '/notifications');
+  await getButton(page, 'Visit').click();
   await getButton(page, 'Unread only').click();
   await getButton(page, 'Clear filters').waitFor();
   await capture('notifications-no-match');

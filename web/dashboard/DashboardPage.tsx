@@ -61,12 +61,13 @@ export function DashboardPage({ host, currency }: { host: Host | null; currency:
           host ? host.send({ type: 'changeView', view }) : setState({ ...state, view })
         }
         openAccount={accountId => host?.send({ type: 'openAccount', accountId })}
+        openObjective={objectiveId => host?.send({ type: 'openObjective', objectiveId })}
       />
     </I18nProvider>
   );
 }
 
-interface CurrentReportProps extends Pick<Page, 'changeView' | 'openAccount'> {
+interface CurrentReportProps extends Pick<Page, 'changeView' | 'openAccount' | 'openObjective'> {
   state: HostState;
   currency: Currency;
 }

@@ -9,6 +9,7 @@ export interface Page {
   palette: Palette;
   changeView(view: DashboardView): void;
   openAccount(accountId: string): void;
+  openObjective(objectiveId: string): void;
 }
 
 export const PageContext = createContext<Page | null>(null);

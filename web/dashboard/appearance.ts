@@ -1,5 +1,8 @@
 import { CHART_COLORS, COLORS, type ColorScheme } from '../../src/theme/tokens';
 
+/** 5% opacity, as the last two digits of a hex color. */
+const TINT_ALPHA = '0D';
+
 export function getPalette(scheme: ColorScheme) {
   const series = CHART_COLORS[scheme];
   return {
@@ -13,13 +16,14 @@ export function getPalette(scheme: ColorScheme) {
 
 export type Palette = ReturnType<typeof getPalette>;
 
-/** Publishes the app's colour tokens as the CSS variables that the style sheets use. */
+/** Publishes the app's color tokens as the CSS variables that the style sheets use. */
 export function applyColorScheme(scheme: ColorScheme) {
   const { style } = document.documentElement;
   style.colorScheme = scheme;
   for (const [name, color] of Object.entries(COLORS[scheme])) {
     style.setProperty(`--${name}`, color);
   }
+  style.setProperty('--muted-tint', `${COLORS[scheme].muted}${TINT_ALPHA}`);
 }
 
 export function getSystemColorScheme(): ColorScheme {

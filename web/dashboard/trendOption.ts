@@ -103,7 +103,6 @@ function buildUnfinishedArea(trend: Trend, { formats, palette }: Appearance, t: 
       align: 'right' as const,
       color: palette.muted,
       fontSize: 12,
-      fontFamily: 'inherit',
       opacity: 1,
     },
   };
@@ -117,12 +116,14 @@ export function buildTrendOption(trend: Trend, appearance: Appearance, t: TFunct
   const tickStyle = interval === 'month' ? monthStyle : 'short';
   const formatTick = (name: string) =>
     formats.formatDate(buckets[names.indexOf(name)].startDate, tickStyle);
-  const axisLabel = { color: palette.muted, fontSize: 12, fontFamily: 'inherit' };
+  const axisLabel = { color: palette.muted, fontSize: 12 };
   const skippedLabelCount = Math.ceil(buckets.length / NARROW_LABEL_COUNTS[tickStyle]) - 1;
   const [mainSeries, ...otherSeries] = series.map(buildSeriesOption);
 
   return {
     animationDuration: 400,
+    // ECharts measures labels on a canvas, where the keyword `inherit` has no meaning.
+    textStyle: { fontFamily: getComputedStyle(document.body).fontFamily },
     grid: { top: 20, right: 8, bottom: 4, left: 4, outerBoundsMode: 'same' },
     tooltip: {
       trigger: 'axis',
@@ -130,7 +131,7 @@ export function buildTrendOption(trend: Trend, appearance: Appearance, t: TFunct
       backgroundColor: palette.card,
       borderColor: palette.border,
       borderRadius: 12,
-      textStyle: { color: palette.foreground, fontSize: 13, fontFamily: 'inherit' },
+      textStyle: { color: palette.foreground, fontSize: 13 },
       valueFormatter: value => formatPoint(trend, value),
     },
     xAxis: {

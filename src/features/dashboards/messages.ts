@@ -21,6 +21,7 @@ const pageMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('input') }),
   z.object({ type: z.literal('changeView'), view: viewSchema }),
   z.object({ type: z.literal('openAccount'), accountId: z.guid() }),
+  z.object({ type: z.literal('openObjective'), objectiveId: z.guid() }),
 ]);
 
 export type HostState = z.infer<typeof hostStateSchema>;

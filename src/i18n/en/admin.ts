@@ -160,7 +160,7 @@ export const admin = {
     saved: 'Settings saved',
     name: 'Organization name',
     currency: 'Currency',
-    currencyHint: 'Sales amounts are shown in it. Changing it converts nothing.',
+    currencyHint: 'The currency of your sales files. Amounts are not converted.',
     security: 'Security',
     sessionTimeoutMin: 'Session timeout (minutes)',
     sessionTimeoutMinHint: 'The app locks after this long without input. From 5 to 480.',

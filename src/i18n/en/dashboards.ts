@@ -2,7 +2,7 @@ export const dashboards = {
   title: 'Dashboards',
   offlineMessage:
     'Your accounts, plan and visits keep working. Dashboards load when you have signal.',
-  loadFailed: 'This report did not load. Check your connection and try again.',
+  loadFailed: 'The report is not available. Check your connection and try again.',
   expired: 'This link has expired. Open Dashboards in Caskline to see your reports.',
   filtersUnavailable: 'One of these filters is no longer available to you.',
   report: 'Report',
@@ -144,6 +144,7 @@ export const dashboards = {
       account: 'Select an account to open it',
     },
     total: 'Total',
+    moreColumns: 'Swipe the table or turn your phone for more columns.',
     showMore: 'Show more ({{shown}} of {{total}})',
     truncated: 'These are the largest {{shown}} of {{total}}. An export has them all.',
   },

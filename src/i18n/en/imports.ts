@@ -89,7 +89,7 @@ export const imports = {
     preview: 'Preview',
   },
   columns: {
-    suggested: 'Check what each column holds. Tap one to change it.',
+    suggested: 'Check what each column holds. Select one to change it.',
     remembered: 'These are the choices from your last file with the same columns.',
     unmappedTitle: 'Choose the column that holds:',
     or: ' or ',
@@ -215,6 +215,7 @@ export const imports = {
   issues: {
     title: 'Rows to check',
     row: 'Row {{rowNumber}}',
+    rejectedRow: 'Row {{rowNumber}}: left out',
     skippedValue: 'Row {{rowNumber}}: one value left out',
     download: 'Download these rows',
     fileStem: 'rejected-rows',

@@ -3,7 +3,7 @@ export const insights = {
   nextBestActions: 'Next best actions',
   talkAbout: 'Talk about',
   seeAllLabel: 'See all insights',
-  score: 'Score {{score}}',
+  score: 'Score\u00a0{{score}}',
   days_one: '{{count}} day',
   days_other: '{{count}} days',
   codes: {

@@ -4,7 +4,7 @@ export const dashboards: typeof english = {
   title: 'Paneles',
   offlineMessage:
     'Tus cuentas, tu plan y tus visitas siguen funcionando. Los paneles se cargan cuando tienes señal.',
-  loadFailed: 'Este informe no se cargó. Revisa tu conexión y vuelve a intentarlo.',
+  loadFailed: 'El informe no está disponible. Revisa tu conexión y vuelve a intentarlo.',
   expired: 'Este enlace caducó. Abre Paneles en Caskline para ver tus informes.',
   filtersUnavailable: 'Uno de estos filtros ya no está disponible para ti.',
   report: 'Informe',
@@ -154,6 +154,7 @@ export const dashboards: typeof english = {
       account: 'Elige una cuenta para abrirla',
     },
     total: 'Total',
+    moreColumns: 'Desliza la tabla o gira el teléfono para ver más columnas.',
     showMore: 'Mostrar más ({{shown}} de {{total}})',
     truncated: 'Se muestran las {{shown}} filas mayores de {{total}}. Exporta para verlas todas.',
   },

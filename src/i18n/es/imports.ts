@@ -91,7 +91,7 @@ export const imports: typeof english = {
     preview: 'Vista previa',
   },
   columns: {
-    suggested: 'Revisa qué contiene cada columna. Toca una para cambiarla.',
+    suggested: 'Revisa qué contiene cada columna. Elige una para cambiarla.',
     remembered: 'Son las opciones de tu último archivo con las mismas columnas.',
     unmappedTitle: 'Elige la columna que contiene:',
     or: ' o ',
@@ -218,6 +218,7 @@ export const imports: typeof english = {
   issues: {
     title: 'Filas por revisar',
     row: 'Fila {{rowNumber}}',
+    rejectedRow: 'Fila {{rowNumber}}: se omite',
     skippedValue: 'Fila {{rowNumber}}: se omite un valor',
     download: 'Descargar estas filas',
     fileStem: 'filas-rechazadas',

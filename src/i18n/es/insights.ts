@@ -5,7 +5,7 @@ export const insights: typeof english = {
   nextBestActions: 'Próximas acciones',
   talkAbout: 'Temas para hablar',
   seeAllLabel: 'Ver todas las ideas',
-  score: 'Puntaje {{score}}',
+  score: 'Puntaje\u00a0{{score}}',
   days_one: '{{count}} día',
   days_other: '{{count}} días',
   codes: {
@@ -91,7 +91,7 @@ export const insights: typeof english = {
   actions: {
     addToPlan: 'Planificar',
     done: 'Hecho',
-    dismiss: 'Descartar',
+    dismiss: 'Omitir',
     reopen: 'Reabrir',
     openAccount: 'Abrir cuenta',
     label: '{{verb}}: {{action}}',
@@ -99,16 +99,16 @@ export const insights: typeof english = {
   updated: {
     new: 'Idea reabierta.',
     done: 'Marcada como hecha.',
-    dismissed: 'Descartada. Solo vuelve si cambian los datos.',
+    dismissed: 'Omitida. Solo vuelve si cambian los datos.',
   },
   updateFailed: 'No se guardó. Inténtalo de nuevo.',
   updateOffline: 'No se guardó. Inténtalo cuando tengas señal.',
   updateGone: 'Esta idea ya no aplica.',
-  resolved: { done: 'Hecha el {{date}}', dismissed: 'Descartada el {{date}}' },
+  resolved: { done: 'Hecha el {{date}}', dismissed: 'Omitida el {{date}}' },
   filters: {
     myAccounts: 'Mis cuentas',
     market: 'Mercado',
-    statuses: { done: 'Hechas', dismissed: 'Descartadas' },
+    statuses: { done: 'Hechas', dismissed: 'Omitidas' },
   },
   empty: {
     title: 'Las ideas aparecen tras tus primeras visitas',

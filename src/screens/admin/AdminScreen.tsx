@@ -62,13 +62,13 @@ function OrgSummary() {
 export function AdminScreen() {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
-  const { isWide } = useBreakpoint();
+  const { isMedium } = useBreakpoint();
   const org = useOrg();
   const pullChanges = useSyncRefresh();
   const distributorCount = countActive(useRecords('distributors'));
   const supplierCount = countActive(useRecords('suppliers'));
   const productCount = countActive(useRecords('products'));
-  const columnClassName = isWide ? 'flex-1 gap-3' : 'gap-3';
+  const columnClassName = isMedium ? 'flex-1 gap-3' : 'gap-3';
 
   return (
     <Screen
@@ -78,7 +78,7 @@ export function AdminScreen() {
       onRefresh={pullChanges}
     >
       <OrgSummary />
-      <View className={isWide ? 'flex-row gap-3' : 'gap-3'}>
+      <View className={isMedium ? 'flex-row gap-3' : 'gap-3'}>
         <View className={columnClassName}>
           <Section title={t('admin.hub.organization')}>
             <ListRow

@@ -16,6 +16,7 @@ import {
   MarketsScreen,
   ProductsScreen,
   SettingsScreen,
+  SuppliersScreen,
   UsersScreen,
 } from './screens';
 
@@ -99,6 +100,17 @@ test('editing a user sends only the changed fields', async () => {
   await pressButton('Save');
 
   expect(api.getRequests(`PATCH /users/${rep.id}`)[0].body).toEqual({ role: 'inside' });
+});
+
+test('a card is tagged only when its record is inactive', async () => {
+  const suppliers = [
+    buildSupplier({ name: 'Anvil' }),
+    buildSupplier({ name: 'Heron', active: false }),
+  ];
+
+  await renderScreen(<SuppliersScreen />, { user, records: { suppliers } });
+
+  expect(screen.getAllByText(/^(Active|Inactive)$/)).toEqual([screen.getByText('Inactive')]);
 });
 
 test('a bulk brand edit applies to every product that matches the search', async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { buildObjective } from '../../../testing/execution';
 import { pressAndroidBack, testOnAndroid } from '../../../testing/pressAndroidBack';
 import { pressButton } from '../../../testing/pressButton';
 import { buildAccount, MARKET_ID } from '../../../testing/records';
@@ -87,6 +88,15 @@ test('allows rotation only until another screen opens', async () => {
   await sendFromPage({ type: 'openAccount', accountId: account.id });
 
   await waitFor(() => expect(platform.state.orientationMode).toBe('default'));
+});
+
+test('an objective in the page opens its screen', async () => {
+  const objective = buildObjective();
+  await renderDashboards({ records: { objectives: [objective] } });
+
+  await sendFromPage({ type: 'openObjective', objectiveId: objective.id });
+
+  expect(await screen.findByText(objective.title)).toBeOnTheScreen();
 });
 
 test('a burst of server events refreshes the page once', async () => {

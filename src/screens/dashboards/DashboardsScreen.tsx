@@ -51,11 +51,7 @@ export function DashboardsScreen({ route, navigation }: ScreenProps<'Dashboards'
       isScrollable={false}
     >
       <DashboardToolbar view={view} onChange={changeView} />
-      <EmbeddedDashboard
-        view={view}
-        onChangeView={changeView}
-        onOpenAccount={accountId => navigation.navigate('AccountDetail', { accountId })}
-      />
+      <EmbeddedDashboard view={view} onChangeView={changeView} />
     </Screen>
   );
 }

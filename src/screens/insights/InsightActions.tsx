@@ -60,7 +60,7 @@ export function InsightActions({ insight, onStatusSaved }: InsightActionsProps) 
     <View className="flex-row flex-wrap gap-2">
       <Button
         size="medium"
-        className="grow"
+        className="max-w-[240px] grow"
         label={planLabel}
         accessibilityLabel={t('insights.actions.label', { verb: planLabel, action })}
         onPress={() => setIsPlanning(true)}

@@ -27,9 +27,9 @@ export function InsightCard({ insight, hasAccountLink, className }: InsightCardP
     <Card isPadded={false} className={className} testID="insight-card">
       <ListRow
         {...INSIGHT_STYLES[insight.code]}
-        overline={`${t(`insights.codes.${insight.code}`)} · ${score}`}
+        overline={t(`insights.codes.${insight.code}`)}
         title={action}
-        subtitle={hasAccountLink ? account?.name : undefined}
+        subtitle={hasAccountLink && account ? `${account.name} · ${score}` : score}
         onPress={hasAccountLink ? openAccount : undefined}
       />
       <View className="grow justify-between gap-3 px-4 pb-4">

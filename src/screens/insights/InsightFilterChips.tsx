@@ -47,7 +47,7 @@ export function InsightFilterChips({ filters, onChange }: InsightFilterChipsProp
         </ChipRow>
       )}
       <ChipRow>
-        {isManager && (
+        {isManager && users.length > 1 && (
           <SelectChip
             label={t('dashboards.dimensions.rep')}
             emptyLabel={t('dashboards.filters.allReps')}

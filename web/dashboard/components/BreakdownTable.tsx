@@ -2,10 +2,10 @@ import { mdiArrowDown, mdiArrowUp, mdiChevronRight, mdiFilterOffOutline } from '
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { drillDown } from '../../../src/features/dashboards/drillDown';
+import { sortRows, type SortDirection } from '../../../src/features/dashboards/sortRows';
 import { DIMENSIONS, type Dimension } from '../../../src/features/dashboards/view';
 import type { Group } from '../../../src/services/generatedApi';
 import { usePage } from '../PageContext';
-import { sortRows, type SortDirection } from '../../../src/features/dashboards/sortRows';
 import { useGroupName } from '../useGroupName';
 import { Icon } from './Icon';
 import { Message } from './Message';
@@ -133,6 +133,7 @@ function SortableTable<Figures>({ report, columns }: BreakdownTableProps<Figures
           )}
         </table>
       </div>
+      <p className="table-footer caption narrow-hint">{t('dashboards.breakdown.moreColumns')}</p>
       {visibleCount < rows.length && (
         <button
           className="table-footer text-button"

@@ -56,6 +56,7 @@ function ReportError({ error, onRetry }: { error: unknown; onRetry(): unknown })
     <Message
       icon={mdiAlertCircleOutline}
       tone="danger"
+      title={t('common.states.errorTitle')}
       text={t('dashboards.loadFailed')}
       action={{ label: t('common.actions.retry'), onClick: onRetry }}
     />

@@ -114,7 +114,7 @@ function ExecutionStats({ totals }: { totals: ExecutionFiguresRead }) {
 
 function ObjectivesCard({ objectives }: { objectives: ObjectiveRankRead[] }) {
   const { t } = useTranslation();
-  const { formats, palette } = usePage();
+  const { formats, palette, openObjective } = usePage();
   return (
     <BarCard
       title={t('dashboards.cards.objectives')}
@@ -131,6 +131,7 @@ function ObjectivesCard({ objectives }: { objectives: ObjectiveRankRead[] }) {
           total: formats.formatCount(objective.eligibleObjectiveCount),
         }),
         color: palette.accent,
+        onClick: () => openObjective(objective.id),
       }))}
       emptyIcon={mdiTarget}
       emptyText={t('dashboards.empty.objectives')}

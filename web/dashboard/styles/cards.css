@@ -62,7 +62,7 @@
   flex-direction: column;
   justify-content: center;
   padding: 7px 16px;
-  background: var(--elevated);
+  background: var(--muted-tint);
   font-size: 0.867rem;
   gap: 2px;
 }
@@ -102,6 +102,10 @@
   .stat-header .label {
     letter-spacing: 0.01em;
   }
+  .stat-value {
+    font-size: 1.467rem;
+  }
+
   .stat-value,
   .stat-footer {
     padding-inline: 12px 4px;

@@ -1,4 +1,4 @@
-/* Colour variables come from the app's tokens; see appearance.ts. */
+/* Color variables come from the app's tokens; see appearance.ts. */
 * {
   box-sizing: border-box;
   margin: 0;
@@ -247,6 +247,36 @@ ol {
 .message p {
   max-width: 340px;
   color: var(--muted);
+}
+
+/* In place of a whole report, a message has the size of the app's empty states. */
+.page > .message {
+  min-height: 85vh;
+}
+
+.page > .message .icon-tile {
+  width: 104px;
+  height: 104px;
+  margin-bottom: 8px;
+}
+
+.page > .message .icon {
+  width: 52px;
+  height: 52px;
+}
+
+.page > .message h2 {
+  font-size: 1.467rem;
+  font-weight: 800;
+}
+
+.page > .message .text-button {
+  min-width: 132px;
+  min-height: 52px;
+  margin-top: 8px;
+  border: 1px solid var(--border);
+  border-radius: 14px;
+  background: var(--card);
 }
 
 .skeleton {

@@ -107,7 +107,7 @@
 
 .breakdown tfoot th,
 .breakdown tfoot td {
-  background: var(--elevated);
+  background: var(--background);
   font-weight: 700;
 }
 
@@ -131,6 +131,16 @@
   padding: 12px 16px;
   border-top: 1px solid var(--border);
   text-align: center;
+}
+
+.narrow-hint {
+  display: none;
+}
+
+@media (max-width: 639px) and (pointer: coarse) {
+  .narrow-hint {
+    display: block;
+  }
 }
 
 button.table-footer {

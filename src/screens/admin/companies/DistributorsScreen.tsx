@@ -5,8 +5,8 @@ import { IconTile } from '../../../components';
 import { searchRows } from '../../../features/admin/listRows';
 import { useFormatters } from '../../../i18n';
 import { useUpdateDistributorMutation, type DistributorRead } from '../../../services/generatedApi';
-import { ActiveTag } from '../components/ActiveTag';
 import { AdminList } from '../components/AdminList';
+import { buildActiveTag } from '../components/rowTags';
 import { useAccountCounts } from '../useAccountCounts';
 import { useActivation } from '../useActivation';
 import { useSortedRecords } from '../useSortedRecords';
@@ -35,8 +35,8 @@ export function DistributorsScreen() {
       onAdd={() => setSheet({})}
       onEdit={record => setSheet({ record })}
       getActions={distributor => [getActivation(distributor)]}
-      renderLeading={() => <IconTile icon="truck-outline" tone="success" />}
-      renderTags={distributor => <ActiveTag isActive={distributor.active} />}
+      renderLeading={() => <IconTile icon="truck-outline" tone="gold" />}
+      getTags={({ active }) => [buildActiveTag(active, t)]}
       getSummary={({ id }) => t('admin.accountCount', { count: accountCounts[id] ?? 0 })}
       columns={[
         {

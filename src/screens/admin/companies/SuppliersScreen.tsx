@@ -1,13 +1,13 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile, Tag } from '../../../components';
+import { IconTile } from '../../../components';
 import { countByIds, searchRows } from '../../../features/admin/listRows';
 import { useRecords } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
 import { useUpdateSupplierMutation, type SupplierRead } from '../../../services/generatedApi';
-import { ActiveTag } from '../components/ActiveTag';
 import { AdminList } from '../components/AdminList';
+import { buildActiveTag } from '../components/rowTags';
 import { useActivation } from '../useActivation';
 import { useSortedRecords } from '../useSortedRecords';
 import { SupplierSheet } from './SupplierSheet';
@@ -42,12 +42,10 @@ export function SuppliersScreen() {
       renderLeading={({ isCompetitor }) => (
         <IconTile icon="factory" tone={isCompetitor ? 'neutral' : 'gold'} />
       )}
-      renderTags={({ active, isCompetitor }) => (
-        <>
-          <ActiveTag isActive={active} />
-          {isCompetitor && <Tag tone="warning" label={t('admin.suppliers.competitor')} />}
-        </>
-      )}
+      getTags={({ active, isCompetitor }) => [
+        buildActiveTag(active, t),
+        isCompetitor && { label: t('admin.suppliers.competitor'), tone: 'warning' },
+      ]}
       getSummary={({ id }) => t('admin.productCount', { count: productCounts[id] ?? 0 })}
       columns={[
         {

@@ -12,8 +12,8 @@ import {
   type IconName,
 } from '../../../components';
 import { useSyncRefresh } from '../../../hooks';
-import { useBreakpoint } from '../../../theme';
-import { AdminRows, type NamedRow, type RowRendering } from './AdminRows';
+import { useHasTableLayout } from '../useHasTableLayout';
+import { AdminCards, AdminTable, type NamedRow, type RowRendering } from './AdminRows';
 import { ReadOnlyNotice } from './ReadOnlyNotice';
 
 const PAGE_SIZE = 30;
@@ -56,20 +56,24 @@ export function AdminList<Row extends NamedRow>({
   ...rendering
 }: AdminListProps<Row>) {
   const { t } = useTranslation();
-  const { isWide } = useBreakpoint();
+  const hasTableLayout = useHasTableLayout();
   const pullChanges = useSyncRefresh();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const Rows = hasTableLayout ? AdminTable : AdminCards;
   const addAction = { label: t(`admin.${kind}.add`), icon: 'plus', onPress: onAdd } as const;
   const hasAddButton = !isEmpty && !footer;
 
   return (
     <Screen
       title={t(`admin.${kind}.title`)}
-      width={isWide ? 'wide' : 'narrow'}
+      width={hasTableLayout ? 'wide' : 'narrow'}
       onRefresh={pullChanges}
       actions={headerActions}
       footer={footer}
-      fab={hasAddButton && !isWide && <Fab accessibilityLabel={addAction.label} onPress={onAdd} />}
+      fab={
+        hasAddButton &&
+        !hasTableLayout && <Fab accessibilityLabel={addAction.label} onPress={onAdd} />
+      }
     >
       <ReadOnlyNotice />
       {isEmpty ? (
@@ -90,11 +94,11 @@ export function AdminList<Row extends NamedRow>({
               placeholder={t(`admin.${kind}.search`)}
               className="flex-1"
             />
-            {hasAddButton && isWide && <Button {...addAction} />}
+            {hasAddButton && hasTableLayout && <Button {...addAction} />}
           </View>
           {filters}
           {rows.length > 0 ? (
-            <AdminRows rows={rows.slice(0, visibleCount)} {...rendering} />
+            <Rows rows={rows.slice(0, visibleCount)} {...rendering} />
           ) : (
             <EmptyState
               icon="magnify"

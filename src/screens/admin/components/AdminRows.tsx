@@ -10,11 +10,13 @@ import {
   ListRow,
   SwipeRow,
   Table,
+  Tag,
   Text,
   type MenuAction,
   type TableColumn,
 } from '../../../components';
 import { useBreakpoint } from '../../../theme';
+import type { RowTag } from './rowTags';
 
 export interface NamedRow {
   id: string;
@@ -28,36 +30,64 @@ export interface RowRendering<Row> {
   getCaption?(row: Row): string;
   /** What the table's `columns` say, as one line of a card. */
   getSummary(row: Row): string;
-  renderTags(row: Row): ReactNode;
+  /** A false entry is skipped. */
+  getTags(row: Row): (RowTag | false)[];
   columns: TableColumn<Row>[];
   getActions(row: Row): MenuAction[];
   onEdit(row: Row): void;
+  /** Puts the rows in selection mode, in which they have no actions. */
+  onSelect?(row: Row): void;
 }
 
-/** Swipeable cards on a narrow window, and a table on a wide one. */
-export function AdminRows<Row extends NamedRow>({
-  rows,
-  renderLeading,
-  getCaption,
-  getSummary,
-  renderTags,
-  columns,
-  getActions,
-  onEdit,
-}: RowRendering<Row> & { rows: readonly Row[] }) {
-  const { t } = useTranslation();
-  const { isWide } = useBreakpoint();
+type RowsProps<Row> = RowRendering<Row> & { rows: readonly Row[] };
 
-  const renderMenu = (row: Row) => (
+function TagList({ tags, className }: { tags: RowTag[]; className: string }) {
+  return (
+    tags.length > 0 && (
+      <View className={className}>
+        {tags.map(({ label, tone, icon }) => (
+          <Tag key={label} label={label} tone={tone} icon={icon} />
+        ))}
+      </View>
+    )
+  );
+}
+
+function RowMenu({
+  name,
+  actions,
+  onEdit,
+}: {
+  name: string;
+  actions: MenuAction[];
+  onEdit(): void;
+}) {
+  const { t } = useTranslation();
+  return (
     <ActionMenu
-      title={row.name}
-      accessibilityLabel={t('admin.actionsFor', { name: row.name })}
+      title={name}
+      accessibilityLabel={t('admin.actionsFor', { name })}
       actions={[
-        { label: t('common.actions.edit'), icon: 'pencil-outline', onPress: () => onEdit(row) },
-        ...getActions(row),
+        { label: t('common.actions.edit'), icon: 'pencil-outline', onPress: onEdit },
+        ...actions,
       ]}
     />
   );
+}
+
+export function AdminTable<Row extends NamedRow>({
+  rows,
+  renderLeading,
+  getCaption,
+  getTags,
+  columns,
+  getActions,
+  onEdit,
+  onSelect,
+}: RowsProps<Row>) {
+  const { t } = useTranslation();
+  const { isWide } = useBreakpoint();
+
   const renderName = (row: Row) => (
     <View className="w-full flex-row items-center gap-3">
       {renderLeading(row)}
@@ -65,7 +95,7 @@ export function AdminRows<Row extends NamedRow>({
         <Text variant="bodyStrong" numberOfLines={2}>
           {row.name}
         </Text>
-        {!!getCaption?.(row) && (
+        {getCaption && (
           <Text variant="secondary" numberOfLines={1}>
             {getCaption(row)}
           </Text>
@@ -73,51 +103,85 @@ export function AdminRows<Row extends NamedRow>({
       </View>
     </View>
   );
-  const renderControls = (row: Row) => (
-    <View className="flex-row">
-      <IconButton
-        icon="pencil-outline"
-        accessibilityLabel={t('admin.editRecord', { name: row.name })}
-        onPress={() => onEdit(row)}
-      />
-      {renderMenu(row)}
-    </View>
+
+  const renderStatus = (row: Row) => (
+    <TagList
+      tags={getTags(row).filter(tag => tag !== false)}
+      className="max-w-full flex-row flex-wrap gap-1"
+    />
   );
 
-  if (isWide) {
-    const tableColumns: TableColumn<Row>[] = [
-      { title: t('admin.name'), flex: 2.6, renderCell: renderName },
-      ...columns,
-      {
-        title: t('admin.status'),
-        renderCell: row => <View className="gap-1">{renderTags(row)}</View>,
-      },
-      { title: '', align: 'right', renderCell: renderControls },
-    ];
-    return <Table rows={rows} columns={tableColumns} getRowKey={row => row.id} />;
-  }
-  return rows.map(row => (
-    <Fade key={row.id}>
-      <SwipeRow
-        actions={getActions(row).map(action => ({
-          ...action,
-          tone: action.isDestructive ? 'danger' : 'primary',
-        }))}
-      >
-        <Card isPadded={false} className="flex-row items-center pl-4">
-          {renderLeading(row)}
-          <View className="-ml-1 flex-1">
-            <ListRow
-              title={row.name}
-              subtitle={[getCaption?.(row), getSummary(row)].filter(Boolean).join('\n')}
-              onPress={() => onEdit(row)}
-              actions={renderMenu(row)}
-            >
-              <View className="mt-1.5 flex-row flex-wrap gap-1.5">{renderTags(row)}</View>
-            </ListRow>
-          </View>
-        </Card>
-      </SwipeRow>
-    </Fade>
-  ));
+  const renderControls = (row: Row) =>
+    !onSelect && (
+      <View className="flex-row">
+        {isWide && (
+          <IconButton
+            icon="pencil-outline"
+            accessibilityLabel={t('admin.editRecord', { name: row.name })}
+            onPress={() => onEdit(row)}
+          />
+        )}
+        <RowMenu name={row.name} actions={getActions(row)} onEdit={() => onEdit(row)} />
+      </View>
+    );
+
+  return (
+    <Table
+      rows={rows}
+      getRowKey={row => row.id}
+      columns={[
+        { title: t('admin.name'), flex: 2.4, renderCell: renderName },
+        ...columns,
+        { title: t('admin.status'), flex: 1.5, renderCell: renderStatus },
+        { title: '', flex: isWide ? 0.9 : 0.4, align: 'right', renderCell: renderControls },
+      ]}
+    />
+  );
+}
+
+export function AdminCards<Row extends NamedRow>({
+  rows,
+  renderLeading,
+  getCaption,
+  getSummary,
+  getTags,
+  getActions,
+  onEdit,
+  onSelect,
+}: RowsProps<Row>) {
+  return rows.map(row => {
+    const actions = onSelect ? [] : getActions(row);
+    const tags = getTags(row)
+      .filter(tag => tag !== false)
+      .filter(tag => !tag.isDefault);
+    return (
+      <Fade key={row.id}>
+        <SwipeRow
+          actions={actions.map(action => ({
+            ...action,
+            tone: action.isDestructive ? 'danger' : 'primary',
+          }))}
+        >
+          <Card isPadded={false} className="flex-row items-center pl-4">
+            {renderLeading(row)}
+            <View className="-ml-1 flex-1">
+              <ListRow
+                title={row.name}
+                subtitle={[getCaption?.(row), getSummary(row)].filter(Boolean).join('\n')}
+                onPress={() => (onSelect ?? onEdit)(row)}
+                trailing={null}
+                actions={
+                  !onSelect && (
+                    <RowMenu name={row.name} actions={actions} onEdit={() => onEdit(row)} />
+                  )
+                }
+              >
+                <TagList tags={tags} className="mt-1.5 flex-row flex-wrap gap-1.5" />
+              </ListRow>
+            </View>
+          </Card>
+        </SwipeRow>
+      </Fade>
+    );
+  });
 }

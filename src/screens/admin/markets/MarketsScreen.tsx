@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile, Tag, type MenuAction } from '../../../components';
+import { IconTile, type MenuAction } from '../../../components';
 import { countByIds, searchRows } from '../../../features/admin/listRows';
 import { getTimeZoneCity } from '../../../features/admin/timeZones';
 import { useRecords } from '../../../hooks';
@@ -11,8 +11,8 @@ import {
   useUpdateMarketMutation,
   type MarketRead,
 } from '../../../services/generatedApi';
-import { ActiveTag } from '../components/ActiveTag';
 import { AdminList } from '../components/AdminList';
+import { buildActiveTag } from '../components/rowTags';
 import { NewOwnerSheet } from '../components/NewOwnerSheet';
 import { useAccountCounts } from '../useAccountCounts';
 import { useActivation } from '../useActivation';
@@ -55,15 +55,6 @@ export function MarketsScreen() {
     return [...(unownedCounts[market.id] ? [assign] : []), getActivation(market)];
   };
 
-  const renderTags = ({ id, active }: MarketRead) => (
-    <>
-      <ActiveTag isActive={active} />
-      {unownedCounts[id] !== undefined && (
-        <Tag tone="warning" label={t('admin.markets.unownedCount', { count: unownedCounts[id] })} />
-      )}
-    </>
-  );
-
   return (
     <AdminList
       kind="markets"
@@ -76,7 +67,13 @@ export function MarketsScreen() {
       onEdit={record => setSheet({ record })}
       getActions={getActions}
       renderLeading={() => <IconTile icon="map-outline" />}
-      renderTags={renderTags}
+      getTags={({ id, active }) => [
+        buildActiveTag(active, t),
+        unownedCounts[id] !== undefined && {
+          label: t('admin.markets.unownedCount', { count: unownedCounts[id] }),
+          tone: 'warning',
+        },
+      ]}
       getCaption={({ timeZone }) =>
         t('admin.markets.cityTime', { city: getTimeZoneCity(timeZone) })
       }

@@ -21,7 +21,7 @@ export function ProductSheet({ record: product, onClose }: RecordSheetProps<Prod
   const [createProduct] = useCreateProductMutation();
   const [updateProduct] = useUpdateProductMutation();
   const supplierOptions = useRecordOptions('suppliers', [product?.supplierId ?? null]);
-  const { control, status, setValue } = useAdminForm({
+  const { control, status, setFocus, setValue } = useAdminForm({
     schema: productSchema,
     defaultValues: {
       name: product?.name ?? '',
@@ -49,7 +49,14 @@ export function ProductSheet({ record: product, onClose }: RecordSheetProps<Prod
       status={status}
       onClose={onClose}
     >
-      <FormTextField control={control} name="name" label={t('admin.name')} autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('admin.name')}
+        autoCapitalize="words"
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('brand')}
+      />
       <FormTextField
         control={control}
         name="brand"
@@ -88,6 +95,8 @@ export function ProductSheet({ record: product, onClose }: RecordSheetProps<Prod
         hint={t('admin.products.itemCodeHint')}
         autoCapitalize="none"
         autoCorrect={false}
+        returnKeyType="done"
+        onSubmitEditing={() => status.submit()}
       />
     </FormSheet>
   );

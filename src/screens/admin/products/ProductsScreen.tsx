@@ -23,8 +23,8 @@ import {
 } from '../../../services/generatedApi';
 import { OtherBrandsSheet } from '../../shelf/references/OtherBrandsSheet';
 import { PackShotsSheet } from '../../shelf/references/PackShotsSheet';
-import { ActiveTag } from '../components/ActiveTag';
 import { AdminList } from '../components/AdminList';
+import { buildActiveTag } from '../components/rowTags';
 import { useActivation } from '../useActivation';
 import { useSortedRecords } from '../useSortedRecords';
 import { BrandSheet } from './BrandSheet';
@@ -94,11 +94,8 @@ export function ProductsScreen() {
         label: t('imports.kinds.products.action'),
         onPress: () => navigation.navigate('Imports', { kind: 'products' }),
       }}
-      onEdit={product =>
-        selectedIds
-          ? setSelectedIds(toggleValue(selectedIds, product.id))
-          : setSheet({ record: product })
-      }
+      onEdit={record => setSheet({ record })}
+      onSelect={selectedIds ? ({ id }) => setSelectedIds(toggleValue(selectedIds, id)) : undefined}
       getActions={product => [
         {
           label: t('shelf.references.title'),
@@ -114,7 +111,7 @@ export function ProductsScreen() {
           <IconTile icon={CATEGORY_ICONS[product.category]} />
         )
       }
-      renderTags={product => <ActiveTag isActive={product.active} />}
+      getTags={({ active }) => [buildActiveTag(active, t)]}
       getCaption={product => [formatPack(product), product.itemCode].filter(Boolean).join(' · ')}
       getSummary={product => `${product.brand} · ${getSupplierName(product)}`}
       columns={[

@@ -26,7 +26,7 @@ export function UserSheet({ record: user, onClose }: RecordSheetProps<UserRead>)
   const [inviteUser] = useInviteUserMutation();
   const [updateUser] = useUpdateUserMutation();
   const marketOptions = useRecordOptions('markets', user?.marketIds);
-  const { control, status, setValue, watch } = useAdminForm({
+  const { control, status, setFocus, setValue, watch } = useAdminForm({
     schema: userSchema,
     defaultValues: {
       name: user?.name ?? '',
@@ -52,7 +52,14 @@ export function UserSheet({ record: user, onClose }: RecordSheetProps<UserRead>)
       status={status}
       onClose={onClose}
     >
-      <FormTextField control={control} name="name" label={t('admin.name')} autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('admin.name')}
+        autoCapitalize="words"
+        returnKeyType={user ? 'done' : 'next'}
+        onSubmitEditing={() => (user ? status.submit() : setFocus('email'))}
+      />
       {!user && (
         <FormTextField
           control={control}

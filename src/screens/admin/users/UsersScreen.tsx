@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Chip, ChipRow, Tag, type MenuAction } from '../../../components';
+import { Avatar, Chip, ChipRow, type MenuAction } from '../../../components';
 import { searchRows } from '../../../features/admin/listRows';
 import { useRecords, useRecordsById } from '../../../hooks';
 import { capitalizeFirst, useFormatters } from '../../../i18n';
@@ -70,27 +70,30 @@ export function UsersScreen() {
       renderLeading={user => (
         <Avatar name={user.name} tone={user.status === 'active' ? 'primary' : 'neutral'} />
       )}
-      renderTags={user => (
-        <>
-          <Tag tone={STATUS_TONES[user.status]} label={t(`admin.users.statuses.${user.status}`)} />
-          {user.isAdmin && (
-            <Tag tone="primary" icon="shield-account-outline" label={t('admin.users.admin')} />
-          )}
-        </>
-      )}
+      getTags={user => [
+        {
+          label: t(`admin.users.statuses.${user.status}`),
+          tone: STATUS_TONES[user.status],
+          isDefault: user.status === 'active',
+        },
+        user.isAdmin && {
+          label: t('admin.users.admin'),
+          tone: 'primary',
+          icon: 'shield-account-outline',
+        },
+      ]}
       getCaption={user => user.email}
       getSummary={user => `${formatRole(user)} · ${formatMarkets(user)}`}
       columns={[
-        { title: t('admin.users.role'), flex: 1.1, renderCell: formatRole },
-        { title: t('admin.markets.title'), flex: 1.6, renderCell: formatMarkets },
+        { title: t('admin.users.role'), renderCell: formatRole },
+        { title: t('admin.markets.title'), flex: 1.3, renderCell: formatMarkets },
         {
           title: t('admin.accounts'),
-          flex: 0.8,
+          flex: 0.9,
           renderCell: ({ id }) => formatNumber(accountCounts[id] ?? 0),
         },
         {
           title: t('admin.users.lastActive'),
-          flex: 1.1,
           renderCell: ({ lastActiveAt }) =>
             lastActiveAt
               ? capitalizeFirst(formatRelativeDay(lastActiveAt))

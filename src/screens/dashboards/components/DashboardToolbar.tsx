@@ -13,9 +13,9 @@ import { SavedFiltersChip } from '../../savedFilters/SavedFiltersChip';
 import { FilterChips } from './FilterChips';
 import type { ViewControlProps } from './ViewControlProps';
 
-const MIN_HEIGHT_FOR_WRAPPING = 600;
+const MIN_HEIGHT_FOR_TWO_ROWS = 600;
 
-/** Two rows on a phone; one scrolling row in landscape; one wrapping row on a desktop. */
+/** Tabs above the filters on a phone or tablet; one row in landscape, which wraps on a desktop. */
 export function DashboardToolbar({ view, onChange }: ViewControlProps) {
   const { t } = useTranslation();
   const { isMedium, isWide } = useBreakpoint();
@@ -25,14 +25,16 @@ export function DashboardToolbar({ view, onChange }: ViewControlProps) {
     value: view.report ?? DEFAULT_REPORT,
     onChange: (report: ReportName) => onChange({ ...view, report, groupBy: undefined }),
   };
-  const isWrapping = isMedium && height >= MIN_HEIGHT_FOR_WRAPPING;
+  const isTall = height >= MIN_HEIGHT_FOR_TWO_ROWS;
+  const hasTabs = !isMedium || (isTall && !isWide);
+  const isWrapping = isTall && isWide;
 
   return (
     <>
-      {!isMedium && <Tabs {...reportProps} />}
+      {hasTabs && <Tabs {...reportProps} />}
       <View className={isWide ? 'px-6 pb-4 pt-5' : 'px-4 py-3'}>
         <ChipRow isWrapping={isWrapping}>
-          {isMedium && (
+          {!hasTabs && (
             <View className="mr-auto">
               <SegmentedControl {...reportProps} accessibilityLabel={t('dashboards.report')} />
             </View>

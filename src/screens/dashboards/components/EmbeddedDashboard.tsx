@@ -7,17 +7,17 @@ import { parsePageMessage, type HostState } from '../../../features/dashboards/m
 import { useDataVersion } from '../../../features/dashboards/useDataVersion';
 import type { DashboardView } from '../../../features/dashboards/view';
 import { useApiClient, useAppDispatch, useOrg, useReportActivity } from '../../../hooks';
+import { useAppNavigation } from '../../../navigation';
 import { usePlatform, type WebViewHandle } from '../../../platform';
 import { generatedApi } from '../../../services/generatedApi';
 import { useTheme } from '../../../theme';
 import { DashboardSkeleton } from './DashboardSkeleton';
 
-export const LOAD_TIMEOUT_MS = 30_000;
+const LOAD_TIMEOUT_MS = 30_000;
 
 interface EmbeddedDashboardProps {
   view: DashboardView;
   onChangeView(view: DashboardView): void;
-  onOpenAccount(accountId: string): void;
 }
 
 /**
@@ -39,10 +39,10 @@ export function EmbeddedDashboard(props: EmbeddedDashboardProps) {
 function DashboardFrame({
   view,
   onChangeView,
-  onOpenAccount,
   onReload,
 }: EmbeddedDashboardProps & { onReload(): void }) {
   const { t, i18n } = useTranslation();
+  const navigation = useAppNavigation();
   const { WebView } = usePlatform();
   const { scheme } = useTheme();
   const dispatch = useAppDispatch();
@@ -92,7 +92,9 @@ function DashboardFrame({
       case 'changeView':
         return onChangeView(message.view);
       case 'openAccount':
-        return onOpenAccount(message.accountId);
+        return navigation.navigate('AccountDetail', { accountId: message.accountId });
+      case 'openObjective':
+        return navigation.navigate('Objective', { objectiveId: message.objectiveId });
     }
   }
 

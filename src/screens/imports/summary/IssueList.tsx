@@ -21,7 +21,9 @@ export function IssueList({ job, summary }: { job: ImportJobRead; summary: Impor
       key={`${rowNumber}/${field}`}
       icon={isRejected ? 'close-circle-outline' : 'alert-outline'}
       tone={isRejected ? 'danger' : 'warning'}
-      title={t(isRejected ? 'imports.issues.row' : 'imports.issues.skippedValue', { rowNumber })}
+      title={t(isRejected ? 'imports.issues.rejectedRow' : 'imports.issues.skippedValue', {
+        rowNumber,
+      })}
       subtitle={t(`imports.issues.codes.${code}`, {
         field: field && t(`imports.fields.${field}`),
         value,

@@ -73,7 +73,7 @@ export function NotificationCard({ notification, onOpen, onMarkRead }: Notificat
     card
   ) : (
     <SwipeRow
-      key={notification.id}
+      recycleKey={notification.id}
       actions={[{ label: t('notifications.markRead'), icon: 'check', onPress: onMarkRead }]}
     >
       {card}
