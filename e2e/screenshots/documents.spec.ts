@@ -25,6 +25,7 @@ test('documents, viewer and presentation', async ({ page, capture }) => {
   await getButton(page, 'Present').click();
   // A window in full screen cannot be resized for the variants.
   await page.evaluate('document.fullscreenElement && document.exitFullscreen()');
+  await expect(page.getByRole('dialog').getByRole('img', { name: /The range/ })).toBeVisible();
   await capture('presentation');
 });
 

@@ -52,7 +52,7 @@ export function DocumentsScreen({ navigation, route }: ScreenProps<'Documents'>)
         value={filter.searchText ?? ''}
         onChangeText={searchText => setFilter({ ...filter, searchText })}
       />
-      <ChipRow isWrapping>
+      <ChipRow>
         <SelectChip
           label={t('documents.supplier')}
           emptyLabel={t('documents.allSuppliers')}
