@@ -6,7 +6,7 @@ import { stack } from './stack';
 
 const ANALYSIS_TIMEOUT_MS = 45_000;
 
-export function getSamplePath(name: string): string {
+function getSamplePath(name: string): string {
   return `dev/standIns/photos/${name}.jpg`;
 }
 

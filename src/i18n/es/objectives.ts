@@ -63,7 +63,7 @@ export const objectives: typeof english = {
     markDone: 'Cumplido',
     markFailed: 'No cumplido',
     problems: {
-      photoMissing: 'Agrega una foto para marcarlo como cumplido.',
+      photoMissing: 'Añade una foto para marcarlo como cumplido.',
       answerMissing: 'Elige sí o no.',
       answeredNo: 'La respuesta es no. Márcalo como no cumplido e indica el motivo.',
       numberMissing: 'Escribe un número, como 12 o 4,5.',

@@ -16,7 +16,7 @@ export const photos: typeof english = {
     remove: 'Quitar la foto',
     removeTitle: '¿Quitar esta foto?',
     removeMessage: 'No podrás recuperarla, pero puedes tomar otra.',
-    add: 'Agregar una foto',
+    add: 'Añadir una foto',
     retake: 'Repetir',
     photoOf: 'Foto: {{label}}',
   },

@@ -27,15 +27,15 @@ export function useEditorForm<Input extends FieldValues, Output extends FieldVal
   const form = useAdminForm({
     ...options,
     save: values => save(values, newId),
-    onSaved: closeEditor,
+    onSaved: () => closeScreens(1),
   });
   const disableDiscardGuard = useDiscardGuard(form.status.isDirty);
 
-  /** Leaves the editor and, with a `screenCount` above 1, the screens that led to it. */
-  function closeEditor(screenCount = 1): void {
+  /** Closes the editor and, if `screenCount` is above 1, the screens that led to it. */
+  function closeScreens(screenCount: number): void {
     disableDiscardGuard();
     navigation.pop(screenCount);
   }
 
-  return { ...form, closeEditor };
+  return { ...form, closeScreens };
 }

@@ -33,7 +33,7 @@ function ObjectiveForm({ objective }: { objective: Objective | undefined }) {
   const [createObjective] = useCreateObjectiveMutation();
   const [updateObjective] = useUpdateObjectiveMutation();
   const [deleteObjective] = useDeleteObjectiveMutation();
-  const { control, status, closeEditor } = useEditorForm({
+  const { control, status, closeScreens } = useEditorForm({
     schema: objectiveFormSchema,
     defaultValues: getObjectiveFormValues(objective, useToday()),
     save: (values, newId) =>
@@ -54,7 +54,7 @@ function ObjectiveForm({ objective }: { objective: Objective | undefined }) {
             area="objectives"
             title={objective.title}
             deleteRecord={() => deleteObjective({ objectiveId: objective.id })}
-            onDeleted={() => closeEditor(2)}
+            onDeleted={() => closeScreens(2)}
           />
         )
       }

@@ -41,6 +41,7 @@ function SectionShares({ photos }: { photos: ShelfPhoto[] }) {
   return (
     <>
       <ShareCard
+        testID="our-share"
         summary={summary}
         brands={brands}
         brandStyles={brandStyles}

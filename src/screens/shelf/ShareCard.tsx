@@ -44,15 +44,23 @@ interface ShareCardProps {
   change: number | null;
   /** Makes the count of uncertain facings a button. */
   onCheck?: () => void;
+  testID?: string;
 }
 
-export function ShareCard({ summary, brands, brandStyles, change, onCheck }: ShareCardProps) {
+export function ShareCard({
+  summary,
+  brands,
+  brandStyles,
+  change,
+  onCheck,
+  testID,
+}: ShareCardProps) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const { ourShare, ourFacings, totalFacings } = summary;
   const checkCount = sumFacings(brands.flatMap(brand => brand.detections).filter(needsCheck));
   return (
-    <Card testID="our-share">
+    <Card testID={testID}>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <View className="shrink">
           <Text variant="label">{t('shelf.result.ourShare')}</Text>

@@ -7,13 +7,13 @@ export type ShelfParams = {
 
 export const shelfRoutes: RouteTable<ShelfParams> = {
   VisitShelf: {
-    loadComponent: async () => (await import('./VisitShelfScreen')).VisitShelfScreen,
+    loadComponent: async () => (await import('./screens')).VisitShelfScreen,
     path: 'visits/:visitId/shelf',
     section: 'Accounts',
     access: 'everyone',
   },
   ShelfResult: {
-    loadComponent: async () => (await import('./result/ShelfResultScreen')).ShelfResultScreen,
+    loadComponent: async () => (await import('./screens')).ShelfResultScreen,
     path: 'shelf-photos/:photoId',
     section: 'Accounts',
     access: 'everyone',

@@ -13,7 +13,7 @@ import { useAppDispatch, useContinuousActivity, useIsOnline, usePermission } fro
 import { usePlatform, type Dictation } from '../../platform';
 import { toApiError } from '../../services/apiError';
 
-export type VoiceFailure = 'noSpeech' | 'offline' | 'language' | 'other';
+type VoiceFailure = 'noSpeech' | 'offline' | 'language' | 'other';
 
 export type VoiceState =
   | { phase: 'idle' | 'starting' | 'recording' | 'transcribing' }

@@ -113,6 +113,7 @@ export function ShelfResult({ photo }: { photo: ShelfPhoto }) {
         {hasEnded && brands.length > 0 ? (
           <>
             <ShareCard
+              testID="our-share"
               summary={summary}
               brands={brands}
               brandStyles={brandStyles}

@@ -34,7 +34,7 @@ function SurveyBuilder({ survey }: { survey: Survey | undefined }) {
   const [createSurvey] = useCreateSurveyMutation();
   const [updateSurvey] = useUpdateSurveyMutation();
   const [deleteSurvey] = useDeleteSurveyMutation();
-  const { control, status, closeEditor } = useEditorForm({
+  const { control, status, closeScreens } = useEditorForm({
     schema: surveyFormSchema,
     defaultValues: getSurveyFormValues(survey),
     save: (values, newId) =>
@@ -59,7 +59,7 @@ function SurveyBuilder({ survey }: { survey: Survey | undefined }) {
             area="surveys"
             title={survey.title}
             deleteRecord={() => deleteSurvey({ surveyId: survey.id })}
-            onDeleted={closeEditor}
+            onDeleted={() => closeScreens(1)}
           />
         )
       }

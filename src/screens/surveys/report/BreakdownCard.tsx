@@ -107,11 +107,7 @@ export function BreakdownCard({ breakdown }: BreakdownProps) {
   const { question, answerCount, isRemoved, optionCounts, numberSummary, recentAnswers } =
     breakdown;
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
-  const answers = t('surveys.report.answerCount', {
-    count: answerCount,
-    formattedCount: formatNumber(answerCount),
-  });
+  const answers = t('surveys.report.answerCount', { count: answerCount });
   return (
     <Card>
       <View className="flex-row items-center gap-3">
