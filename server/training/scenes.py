@@ -76,7 +76,7 @@ def compose_scene(random: Random, assets: SceneAssets, size: int) -> Scene:
             boxes += _fill_shelf(random, bay, assortment, top, floor)
         _draw_lip(random, bay, assets, floor, lip_height, lip_color)
         top = floor + lip_height
-    corners = np.array(boxes, np.float32).reshape(-1, 4) + np.float32([left, 0, left, 0])
+    corners = np.array(boxes, np.float32).reshape(-1, 4) + np.array([left, 0] * 2, np.float32)
     return _photograph_scene(random, Scene(canvas, corners))
 
 
@@ -187,10 +187,12 @@ def _draw_lip(
 def _photograph_scene(random: Random, scene: Scene) -> Scene:
     """Apply perspective and JPEG compression."""
     size = len(scene.pixels)
-    corners = np.float32([[0, 0], [size, 0], [size, size], [0, size]])
-    inward = np.float32([[1, 1], [-1, 1], [-1, -1], [1, -1]])
+    corners = np.array([[0, 0], [size, 0], [size, size], [0, size]], np.float32)
+    inward = np.array([[1, 1], [-1, 1], [-1, -1], [1, -1]], np.float32)
     strength = random.choice([0.02, 0.08, 0.15, 0.25]) * size
-    offsets = np.float32([[random.random() * 0.6, random.random()] for _ in corners]) * strength
+    offsets = (
+        np.array([[random.random() * 0.6, random.random()] for _ in corners], np.float32) * strength
+    )
     homography = cv2.getPerspectiveTransform(corners + inward * offsets, corners)
     pixels = cv2.warpPerspective(scene.pixels, homography, (size, size))
     _, encoded = cv2.imencode(".jpg", pixels, [cv2.IMWRITE_JPEG_QUALITY, random.randint(45, 95)])
