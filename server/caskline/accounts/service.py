@@ -15,6 +15,7 @@ from caskline.accounts.visibility import filter_visible_accounts, get_account
 from caskline.catalog.service import require_distributors
 from caskline.core.errors import ConflictError
 from caskline.core.scope import Scope
+from caskline.core.sql import acquire_lock
 from caskline.orgs.service import get_market
 from caskline.users.service import get_user
 
@@ -92,8 +93,7 @@ def require_account_capacity(session: Session, org_id: UUID, additional_count: i
     """Holds a lock until the transaction ends, so that concurrent writers cannot both pass."""
     if additional_count == 0:
         return
-    lock_key = func.hashtextextended(f"account-capacity:{org_id}", 0)
-    session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    acquire_lock(session, f"account-capacity:{org_id}")
     account_count = session.execute(
         select(func.count()).where(Account.org_id == org_id)
     ).scalar_one()

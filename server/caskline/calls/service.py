@@ -35,7 +35,7 @@ def get_own_phone_call(
     if account_id not in (None, call.account_id):
         raise InvalidInputError(
             f"Phone call {call_id} is not with account {account_id}",
-            fields={"phoneCallId": "wrong_account"},
+            fields={"callId": "wrong_account"},
         )
     return call
 

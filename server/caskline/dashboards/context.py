@@ -8,18 +8,14 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    ARRAY,
     CTE,
     ColumnElement,
     Date,
     Select,
     SQLColumnExpression,
     Text,
-    Uuid,
-    any_,
     cast,
     func,
-    literal,
     null,
     or_,
     select,
@@ -30,6 +26,7 @@ from caskline.accounts.models import Account
 from caskline.catalog.models import Distributor
 from caskline.core.clock import get_current_time
 from caskline.core.scope import Scope
+from caskline.core.sql import match_any_id
 from caskline.dashboards.periods import ONE_DAY, Period
 from caskline.dashboards.products import ProductIndex, load_product_index
 from caskline.dashboards.queries import CountStatement
@@ -171,7 +168,7 @@ class ReportContext:
         rows = self.session.execute(
             select(cast(model.id, Text), model.name).where(
                 model.org_id == self.scope.org_id,
-                model.id == any_(literal(record_ids, ARRAY(Uuid))),
+                match_any_id(model.id, record_ids),
             )
         )
         return dict(rows.all())

@@ -2,9 +2,10 @@
 
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, delete, func, literal, select, text
+from sqlalchemy import delete, select, text
 from sqlalchemy.orm import Session
 
+from caskline.core.sql import acquire_lock, match_any_id
 from caskline.dashboards.models import (
     Rollup,
     RollupKind,
@@ -130,8 +131,7 @@ def refresh_rollups(session: Session, org_id: UUID) -> None:
 
 
 def rebuild_stale_rollups(session: Session, org_id: UUID, kind: RollupKind) -> None:
-    lock_key = func.hashtextextended(f"rollups:{org_id}", 0)
-    session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    acquire_lock(session, f"rollups:{org_id}")
     stale_ids = session.scalars(
         delete(StaleRollup)
         .where(StaleRollup.org_id == org_id, StaleRollup.kind == kind)
@@ -139,9 +139,7 @@ def rebuild_stale_rollups(session: Session, org_id: UUID, kind: RollupKind) -> N
     )
     account_ids = list(set(stale_ids))
     model, build_sql = BUILDERS[kind]
-    session.execute(
-        delete(model).where(model.account_id == any_(literal(account_ids, ARRAY(Uuid))))
-    )
+    session.execute(delete(model).where(match_any_id(model.account_id, account_ids)))
     session.execute(
         text(build_sql),
         {

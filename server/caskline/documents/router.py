@@ -18,7 +18,7 @@ from caskline.documents.schemas import (
     PresentationLogQuery,
     PresentationLogRead,
 )
-from caskline.media.dependencies import UPLOAD_SLOT
+from caskline.media.dependencies import DECODER_SLOT
 from caskline.media.files import (
     FILE_RESPONSES,
     MULTIPART_OVERHEAD_BYTES,
@@ -30,7 +30,7 @@ from caskline.media.files import (
 
 router = APIRouter(tags=["documents"])
 upload_router = APIRouter(
-    max_body_size=MAX_DOCUMENT_BYTES + MULTIPART_OVERHEAD_BYTES, dependencies=[UPLOAD_SLOT]
+    max_body_size=MAX_DOCUMENT_BYTES + MULTIPART_OVERHEAD_BYTES, dependencies=[DECODER_SLOT]
 )
 
 

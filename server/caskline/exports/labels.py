@@ -1,5 +1,7 @@
 """Headers and enum values as users read them. The importer recognizes both languages' headers."""
 
+from collections.abc import Iterable
+
 from caskline.users.models import Language
 
 _SPANISH = {
@@ -38,6 +40,8 @@ _SPANISH = {
     "Units": "Unidades",
     "9 L cases": "Cajas de 9 L",
     "Amount": "Importe",
+    "Submitted": "Enviada",
+    "Version": "Versión",
     "Yes": "Sí",
     "No": "No",
     "On-premise": "Consumo en el local",
@@ -67,6 +71,10 @@ _ENUM_LABELS = {
 
 def translate_label(language: Language, english_label: str) -> str:
     return _SPANISH[english_label] if language is Language.SPANISH else english_label
+
+
+def translate_labels(language: Language, english_labels: Iterable[str]) -> list[str]:
+    return [translate_label(language, label) for label in english_labels]
 
 
 def translate_enum(language: Language, value: str) -> str:

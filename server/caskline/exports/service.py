@@ -1,6 +1,6 @@
 """The rows of the account, visit and sales exports."""
 
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterator
 from datetime import datetime
 from decimal import Decimal
 from typing import NamedTuple
@@ -15,7 +15,7 @@ from caskline.accounts.models import Account, Contact, LocationPrecision
 from caskline.catalog.models import Distributor, Product, Supplier
 from caskline.core.scope import Scope
 from caskline.exports.account_filters import filter_exported_accounts
-from caskline.exports.labels import translate_enum, translate_label
+from caskline.exports.labels import translate_enum, translate_label, translate_labels
 from caskline.exports.schemas import AccountExportQuery, SalesExportQuery, VisitExportQuery
 from caskline.notes.models import Note
 from caskline.orgs.models import Market
@@ -58,7 +58,7 @@ def export_accounts(session: Session, scope: Scope, query: AccountExportQuery) -
         .join(Market, Market.id == Account.market_id)
         .outerjoin(User, User.id == Account.owner_user_id)
         .outerjoin(Contact, Contact.account_id == Account.id)
-        .where(*filter_exported_accounts(scope, query, includes_archived=False))
+        .where(*filter_exported_accounts(session, scope, query, includes_archived=False))
         .order_by(Account.sort_name, Account.id, Contact.name)
     )
     distributors = select(Distributor.id, Distributor.name).where(
@@ -72,7 +72,7 @@ def export_accounts(session: Session, scope: Scope, query: AccountExportQuery) -
             statement.execution_options(yield_per=FETCH_ROW_COUNT)
         )
     )
-    return Export(_translate_headers(query.language, ACCOUNT_HEADERS), row_count, rows)
+    return Export(translate_labels(query.language, ACCOUNT_HEADERS), row_count, rows)
 
 
 def export_visits(session: Session, scope: Scope, query: VisitExportQuery) -> Export:
@@ -89,7 +89,7 @@ def export_visits(session: Session, scope: Scope, query: VisitExportQuery) -> Ex
         .join(User, User.id == Visit.user_id)
         .where(
             *build_visit_conditions(scope, visit_filter),
-            *filter_exported_accounts(scope, query, includes_archived=True),
+            *filter_exported_accounts(session, scope, query, includes_archived=True),
         )
         .order_by(Visit.check_in_at.desc(), Visit.id)
     )
@@ -100,7 +100,7 @@ def export_visits(session: Session, scope: Scope, query: VisitExportQuery) -> Ex
             statement.execution_options(yield_per=FETCH_ROW_COUNT)
         )
     )
-    return Export(_translate_headers(query.language, VISIT_HEADERS), row_count, rows)
+    return Export(translate_labels(query.language, VISIT_HEADERS), row_count, rows)
 
 
 def export_sales(session: Session, scope: Scope, query: SalesExportQuery) -> Export:
@@ -115,7 +115,7 @@ def export_sales(session: Session, scope: Scope, query: SalesExportQuery) -> Exp
         .join(Distributor, Distributor.id == Depletion.distributor_id)
         .join(Product, Product.id == Depletion.product_id)
         .join(Supplier, Supplier.id == Product.supplier_id)
-        .where(*_filter_sales(scope, query))
+        .where(*_filter_sales(session, scope, query))
         .order_by(Depletion.date, Account.sort_name, Depletion.line_key)
     )
     row_count = _count_rows(session, statement)
@@ -132,12 +132,14 @@ def export_sales(session: Session, scope: Scope, query: SalesExportQuery) -> Exp
             statement.execution_options(yield_per=FETCH_ROW_COUNT)
         )
     )
-    return Export(_translate_headers(query.language, SALES_HEADERS), row_count, rows)
+    return Export(translate_labels(query.language, SALES_HEADERS), row_count, rows)
 
 
-def _filter_sales(scope: Scope, query: SalesExportQuery) -> Iterator[ColumnElement[bool]]:
+def _filter_sales(
+    session: Session, scope: Scope, query: SalesExportQuery
+) -> Iterator[ColumnElement[bool]]:
     account_query = query.model_copy(update={"supplier_id": [], "distributor_id": []})
-    yield from filter_exported_accounts(scope, account_query, includes_archived=True)
+    yield from filter_exported_accounts(session, scope, account_query, includes_archived=True)
     yield Depletion.org_id == scope.org_id
     if query.supplier_id:
         yield Product.supplier_id.in_(query.supplier_id)
@@ -152,10 +154,6 @@ def _filter_sales(scope: Scope, query: SalesExportQuery) -> Iterator[ColumnEleme
 def _count_rows(session: Session, statement: Select[*tuple[object, ...]]) -> int:
     counted = statement.with_only_columns(func.count(), maintain_column_froms=True).order_by(None)
     return session.execute(counted).scalar_one()
-
-
-def _translate_headers(language: Language, headers: Iterable[str]) -> list[str]:
-    return [translate_label(language, header) for header in headers]
 
 
 def _convert_to_market_time(instant: datetime | None, market: Market) -> datetime | None:

@@ -28,12 +28,15 @@ def locate_locality(
     if address.postal_code and address.country in (None, "US"):
         zip_center = gazetteer.find_zip_center(address.postal_code)
     if zip_center:
-        is_confirmed = any(_measure_m(place, zip_center) < MAX_ZIP_TO_CITY_M for place in places)
+        is_confirmed = any(
+            _compute_separation_m(place, zip_center) < MAX_ZIP_TO_CITY_M for place in places
+        )
         is_us = bool(address.country or address.us_state) or market_country == "US"
         # A city in the named state overrules a mistyped code; a namesake elsewhere does not.
         is_overruled = city is not None and (
             city.region == address.us_state
-            or _measure_m(city, market_center) < _measure_m(zip_center, market_center)
+            or _compute_separation_m(city, market_center)
+            < _compute_separation_m(zip_center, market_center)
         )
         if is_confirmed or (is_us and not is_overruled):
             return Location(*zip_center, LocationPrecision.POSTAL_CODE)
@@ -66,7 +69,7 @@ def _is_in_area(place: Place, address: ParsedAddress, market_country: str | None
 
 def _rank_place(place: Place, market_center: Point) -> float:
     """Lower is likelier: near the market, populous, and under its primary name."""
-    distance_km = _measure_m(place, market_center) / 1000
+    distance_km = _compute_separation_m(place, market_center) / 1000
     return (
         math.log(distance_km + 50)
         - 0.3 * math.log(place.population + 500)
@@ -74,5 +77,5 @@ def _rank_place(place: Place, market_center: Point) -> float:
     )
 
 
-def _measure_m(first: Place | Point, second: Point) -> float:
+def _compute_separation_m(first: Place | Point, second: Point) -> float:
     return compute_distance_m(first.lat, first.lng, second.lat, second.lng)

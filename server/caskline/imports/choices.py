@@ -42,7 +42,7 @@ _KEYWORDS: dict[ChoiceField, list[tuple[str, str]]] = {
 }
 
 
-class Choices:
+class ChoiceResolver:
     """Resolves a value by the user's value mappings, else by name or keyword."""
 
     def __init__(

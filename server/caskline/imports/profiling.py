@@ -84,14 +84,14 @@ def _suggest_settings(session: Session, job: ImportJob, table: Table) -> ImportS
     )
 
 
-def _shorten(cell: str) -> str:
+def _truncate_cell(cell: str) -> str:
     return clean_text(cell)[:MAX_SHOWN_VALUE_LENGTH]
 
 
 def _profile_column(column: Column) -> ColumnProfile:
-    filled_values = (_shorten(cell) for cell in column.values if not is_blank(cell))
+    filled_values = (_truncate_cell(cell) for cell in column.values if not is_blank(cell))
     return ColumnProfile(
-        header=column.header and _shorten(column.header),
+        header=column.header and _truncate_cell(column.header),
         sample_values=list(islice(filled_values, SAMPLE_VALUE_COUNT)),
     )
 
@@ -100,5 +100,5 @@ def _count_values(column: Column) -> dict[str, int]:
     row_counts: Counter[str] = Counter()
     for code, row_count in Counter(column.codes).most_common(MAX_COUNTED_VALUES):
         if not is_blank(column.values[code]):
-            row_counts[_shorten(column.values[code])] += row_count
+            row_counts[_truncate_cell(column.values[code])] += row_count
     return dict(row_counts)

@@ -19,7 +19,7 @@ from caskline.core.jobs import enqueue_job
 from caskline.core.pagination import Page, PageQuery, fetch_page
 from caskline.core.scope import Scope, get_scoped_record, require_scoped_ids
 from caskline.core.storage import get_storage
-from caskline.imports.choices import Choices
+from caskline.imports.choices import ChoiceResolver
 from caskline.imports.fields import FIELDS_BY_KIND, ImportKind, list_missing_fields
 from caskline.imports.models import UNSTARTED_STATUSES, ImportJob, ImportStatus
 from caskline.imports.schemas import (
@@ -81,7 +81,7 @@ def list_column_values(
     value_counts = get_job(session, scope, job_id).value_counts or []
     if query.column_index >= len(value_counts):
         raise NotFoundError(f"Import {job_id} has no column {query.column_index}")
-    choices = Choices(session, scope.org_id)
+    choices = ChoiceResolver(session, scope.org_id)
     items = [
         ColumnValue(
             value=value, row_count=count, suggested_target=choices.resolve(query.field, value)
@@ -199,7 +199,7 @@ def _validate_references(
         (Supplier, defaults.supplier_id),
     ):
         require_scoped_ids(session, scope, model, [record_id] if record_id else [])
-    choices = Choices(session, scope.org_id)
+    choices = ChoiceResolver(session, scope.org_id)
     for mapping in settings.value_mappings:
         if mapping.target is not None and not choices.is_valid_target(
             mapping.field, mapping.target

@@ -6,7 +6,7 @@ from datetime import timedelta
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import func, select, text, update
+from sqlalchemy import select, text, update
 from sqlalchemy.orm import Session
 
 from caskline.accounts.suppliers import refresh_supplier_ids
@@ -15,6 +15,7 @@ from caskline.core.database import begin_transaction
 from caskline.core.errors import ApiError
 from caskline.core.events import EventType, publish_event
 from caskline.core.jobs import enqueue_job
+from caskline.core.sql import acquire_lock, try_acquire_lock
 from caskline.core.storage import get_storage
 from caskline.dashboards.rollups import refresh_rollups
 from caskline.geocoding.service import open_geocoder
@@ -51,7 +52,7 @@ def run_step(job_id: UUID) -> None:
     """Run the step that the job's status names. A repeated delivery does nothing."""
     with begin_transaction() as session:
         # The lock ends with the connection, so a killed worker releases it.
-        if not _try_lock_job(session, job_id):
+        if not try_acquire_lock(session, f"import:{job_id}"):
             return
         job = session.get(ImportJob, job_id)
         if job is None or job.status not in WORKER_STATUSES:
@@ -153,15 +154,9 @@ def _refresh_derived_data(session: Session, job: ImportJob) -> None:
         publish_event(session, EventType.DATA_CHANGED, job.org_id)
 
 
-def _try_lock_job(session: Session, job_id: UUID) -> bool:
-    lock_key = func.hashtextextended(f"import:{job_id}", 0)
-    return bool(session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))))
-
-
 def _lock_org_imports(session: Session, job: ImportJob) -> None:
     """Serialize an org's imports and undos, so that each sees the previous one's records."""
-    lock_key = func.hashtextextended(f"imports:{job.org_id}", 0)
-    session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    acquire_lock(session, f"imports:{job.org_id}")
 
 
 def _report_progress(job: ImportJob, fraction: float) -> None:

@@ -9,8 +9,8 @@ MAX_CONCURRENT_UPLOADS = 2
 
 
 async def hold_upload_slot(_claims: AccessClaims) -> AsyncIterator[None]:
-    """Makes uploads wait for the decoder before they take a database connection or a thread."""
+    """Makes excess uploads wait before they take a database connection or a thread."""
     yield
 
 
-UPLOAD_SLOT = Depends(hold_upload_slot, max_concurrency=MAX_CONCURRENT_UPLOADS)
+DECODER_SLOT = Depends(hold_upload_slot, max_concurrency=MAX_CONCURRENT_UPLOADS)

@@ -7,7 +7,7 @@ from fastapi.responses import StreamingResponse
 from caskline.auth.dependencies import CurrentScope, Idempotency
 from caskline.core.database import DatabaseSession
 from caskline.media import service
-from caskline.media.dependencies import UPLOAD_SLOT
+from caskline.media.dependencies import DECODER_SLOT
 from caskline.media.files import (
     FILE_RESPONSES,
     MAX_PHOTO_BODY_BYTES,
@@ -19,7 +19,7 @@ from caskline.media.schemas import EvidencePhotoCreate, EvidencePhotoRead
 router = APIRouter(tags=["media"], max_body_size=MAX_PHOTO_BODY_BYTES)
 
 
-@router.post("/evidence-photos", status_code=201, dependencies=[UPLOAD_SLOT])
+@router.post("/evidence-photos", status_code=201, dependencies=[DECODER_SLOT])
 def create_evidence_photo(
     form: Annotated[EvidencePhotoCreate, File()],
     session: DatabaseSession,

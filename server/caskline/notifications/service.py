@@ -3,7 +3,7 @@ from dataclasses import asdict, dataclass, field
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, delete, func, literal, select, update
+from sqlalchemy import delete, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -11,6 +11,7 @@ from caskline.core.clock import get_current_time
 from caskline.core.events import Event, EventType, publish_events
 from caskline.core.pagination import Page, fetch_page
 from caskline.core.scope import Scope
+from caskline.core.sql import match_any_id
 from caskline.notifications.models import Notification, NotificationType, SubjectType
 from caskline.notifications.schemas import NotificationParams, NotificationQuery, NotificationRead
 from caskline.users.models import User
@@ -42,7 +43,7 @@ def notify_users(
     columns = Notification.__table__.columns
     values = {name: literal(value, columns[name].type) for name, value in asdict(content).items()}
     rows = select(func.gen_random_uuid(), User.org_id, User.id, *values.values()).where(
-        User.org_id == org_id, User.id == any_(literal(list(user_ids), ARRAY(Uuid)))
+        User.org_id == org_id, match_any_id(User.id, user_ids)
     )
     created_rows = session.execute(
         insert(Notification)

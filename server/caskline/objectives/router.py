@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from caskline.auth.dependencies import CurrentScope, Idempotency
+from caskline.auth.dependencies import CurrentScope, Idempotency, ManagerScope
 from caskline.core.database import DatabaseSession
 from caskline.core.pagination import Page, PageQuery
 from caskline.objectives import executions, progress, service
@@ -33,9 +33,8 @@ def list_objectives(
 
 @router.post("/objectives", status_code=201)
 def create_objective(
-    body: ObjectiveCreate, session: DatabaseSession, scope: CurrentScope, idempotency: Idempotency
+    body: ObjectiveCreate, session: DatabaseSession, scope: ManagerScope, idempotency: Idempotency
 ) -> ObjectiveRead:
-    scope.require_manager()
     objective_id = idempotency.create_once(lambda: service.create_objective(session, scope, body))
     return ObjectiveRead.model_validate(service.get_objective(session, scope, objective_id))
 
@@ -45,19 +44,17 @@ def update_objective(
     objective_id: UUID,
     body: ObjectiveUpdate,
     session: DatabaseSession,
-    scope: CurrentScope,
+    scope: ManagerScope,
     idempotency: Idempotency,
 ) -> ObjectiveRead:
-    scope.require_manager()
     idempotency.apply_once(lambda: service.update_objective(session, scope, objective_id, body))
     return ObjectiveRead.model_validate(service.get_objective(session, scope, objective_id))
 
 
 @router.delete("/objectives/{objective_id}", status_code=204)
 def delete_objective(
-    objective_id: UUID, session: DatabaseSession, scope: CurrentScope, idempotency: Idempotency
+    objective_id: UUID, session: DatabaseSession, scope: ManagerScope, idempotency: Idempotency
 ) -> None:
-    scope.require_manager()
     idempotency.apply_once(lambda: service.delete_objective(session, scope, objective_id))
 
 

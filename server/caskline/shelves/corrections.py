@@ -56,7 +56,7 @@ def _validate_new_ids(session: Session, photo: ShelfPhoto, new_ids: set[UUID]) -
     if len(photo.detections) + len(new_ids) > MAX_DETECTION_COUNT:
         raise InvalidInputError(f"A photo holds at most {MAX_DETECTION_COUNT} detections")
     if taken_id := session.scalar(select(Detection.id).where(Detection.id.in_(new_ids)).limit(1)):
-        raise ConflictError(f"Detection id {taken_id} is already in use")
+        raise ConflictError(f"Detection id {taken_id} is in use", code="id_conflict")
 
 
 def _create_empty_detection(photo: ShelfPhoto, detection_id: UUID) -> Detection:

@@ -7,7 +7,7 @@ from fastapi.responses import StreamingResponse
 from caskline.auth.dependencies import AdminScope, CurrentScope, Idempotency
 from caskline.core.database import DatabaseSession
 from caskline.core.pagination import Page
-from caskline.media.dependencies import UPLOAD_SLOT
+from caskline.media.dependencies import DECODER_SLOT
 from caskline.media.files import (
     FILE_RESPONSES,
     MAX_PHOTO_BODY_BYTES,
@@ -26,7 +26,7 @@ from caskline.shelves.schemas import (
 )
 
 router = APIRouter(tags=["shelves"])
-upload_router = APIRouter(max_body_size=MAX_PHOTO_BODY_BYTES, dependencies=[UPLOAD_SLOT])
+upload_router = APIRouter(max_body_size=MAX_PHOTO_BODY_BYTES, dependencies=[DECODER_SLOT])
 
 
 @router.get("/photos")

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from caskline.accounts.models import Account
 from caskline.core.scope import Scope
+from caskline.exports.labels import translate_labels
 from caskline.exports.responses import build_export_response
 from caskline.orgs.models import Market
 from caskline.spreadsheets.writing import Cell
@@ -15,20 +16,10 @@ from caskline.surveys.models import Survey, SurveyResponse
 from caskline.surveys.report import select_responses
 from caskline.surveys.schemas import Answer, SurveyExportQuery
 from caskline.surveys.service import merge_question_versions
-from caskline.users.models import Language, User
+from caskline.users.models import User
 
 FETCH_ROW_COUNT = 1000
-HEADERS = {
-    Language.ENGLISH: ["Submitted", "Account ID", "Account name", "Market", "Sales rep", "Version"],
-    Language.SPANISH: [
-        "Enviada",
-        "Código de cliente",
-        "Nombre del cliente",
-        "Mercado",
-        "Vendedor",
-        "Versión",
-    ],
-}
+HEADERS = ("Submitted", "Account ID", "Account name", "Market", "Sales rep", "Version")
 
 
 def export_responses(
@@ -54,7 +45,7 @@ def export_responses(
                 *(_format_answer(response.answers.get(question.id)) for question in questions),
             ]
 
-    headers = [*HEADERS[query.language], *(question.text for question in questions)]
+    headers = translate_labels(query.language, HEADERS) + [question.text for question in questions]
     return build_export_response(query.format, "survey-responses", headers, generate_rows())
 
 

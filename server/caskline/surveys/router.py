@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 from fastapi.responses import StreamingResponse
 
-from caskline.auth.dependencies import CurrentScope, Idempotency
+from caskline.auth.dependencies import AdminScope, CurrentScope, Idempotency
 from caskline.core.database import DatabaseSession
 from caskline.core.pagination import Page, PageQuery
 from caskline.surveys import export, report, responses, service
@@ -32,9 +32,8 @@ def list_surveys(
 
 @router.post("/surveys", status_code=201)
 def create_survey(
-    body: SurveyCreate, session: DatabaseSession, scope: CurrentScope, idempotency: Idempotency
+    body: SurveyCreate, session: DatabaseSession, scope: AdminScope, idempotency: Idempotency
 ) -> SurveyRead:
-    scope.require_admin()
     survey_id = idempotency.create_once(lambda: service.create_survey(session, scope, body))
     return SurveyRead.model_validate(service.get_survey(session, scope, survey_id))
 
@@ -44,19 +43,17 @@ def update_survey(
     survey_id: UUID,
     body: SurveyUpdate,
     session: DatabaseSession,
-    scope: CurrentScope,
+    scope: AdminScope,
     idempotency: Idempotency,
 ) -> SurveyRead:
-    scope.require_admin()
     idempotency.apply_once(lambda: service.update_survey(session, scope, survey_id, body))
     return SurveyRead.model_validate(service.get_survey(session, scope, survey_id))
 
 
 @router.delete("/surveys/{survey_id}", status_code=204)
 def delete_survey(
-    survey_id: UUID, session: DatabaseSession, scope: CurrentScope, idempotency: Idempotency
+    survey_id: UUID, session: DatabaseSession, scope: AdminScope, idempotency: Idempotency
 ) -> None:
-    scope.require_admin()
     idempotency.apply_once(lambda: service.delete_survey(session, scope, survey_id))
 
 

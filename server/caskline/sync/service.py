@@ -9,6 +9,7 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy import (
     ColumnElement,
     Select,
+    Table,
     and_,
     bindparam,
     func,
@@ -21,6 +22,7 @@ from sqlalchemy.orm import Session
 
 from caskline.core.clock import get_current_time
 from caskline.core.collection import Collection
+from caskline.core.models import Base
 from caskline.core.scope import Scope
 from caskline.sync.cursor import Cursor, Position, Snapshot, compute_fingerprint, take_snapshot
 from caskline.sync.models import Tombstone
@@ -67,7 +69,7 @@ def build_change_probe() -> Select[*tuple[Any, ...]]:
     probes = []
     for table_name in TABLE_NAMES:
         model = COLLECTIONS[table_name].model if table_name in COLLECTIONS else Tombstone
-        partition_name = get_partition_column_name(model.__table__)
+        partition_name = get_partition_column_name(Base.metadata.tables[table_name])
         # Not EXISTS: its generic plan expects an early match and scans the whole table.
         last_xid = select(func.max(model.change_xid)).where(
             getattr(model, partition_name) == bindparam(partition_name)
@@ -77,7 +79,7 @@ def build_change_probe() -> Select[*tuple[Any, ...]]:
     return select(*probes)
 
 
-def get_partition_column_name(table: Any) -> str:
+def get_partition_column_name(table: Table) -> str:
     index_columns = (index.columns.keys() for index in table.indexes)
     return next((names[0] for names in index_columns if "change_xid" in names), "org_id")
 

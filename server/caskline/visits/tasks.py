@@ -26,7 +26,7 @@ def describe_open_visit(visit: Visit, account_name: str) -> NotificationContent:
 
 
 @register_nightly_job
-def notify_of_open_visits(session: Session, org_id: UUID) -> None:
+def notify_open_visits(session: Session, org_id: UUID) -> None:
     """Prompt, once, the owner of each visit still open from an earlier day in its market."""
     now = get_current_time()
     rows = session.execute(

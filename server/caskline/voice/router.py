@@ -1,10 +1,10 @@
-from collections.abc import AsyncIterator
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, File
 
-from caskline.auth.dependencies import AccessClaims, CurrentScope
+from caskline.auth.dependencies import CurrentScope
 from caskline.core.database import DatabaseSession
+from caskline.media.dependencies import hold_upload_slot
 from caskline.voice import service
 from caskline.voice.schemas import TranscriptionCreate, TranscriptionRead
 
@@ -13,15 +13,10 @@ MAX_RECORDING_BODY_BYTES = 12 * 1024 * 1024
 MAX_CONCURRENT_RECOGNITIONS = 2
 
 
-async def hold_recognition_slot(_claims: AccessClaims) -> AsyncIterator[None]:
-    """Makes excess requests wait before they take a database connection or a thread."""
-    yield
-
-
 router = APIRouter(
     tags=["voice"],
     max_body_size=MAX_RECORDING_BODY_BYTES,
-    dependencies=[Depends(hold_recognition_slot, max_concurrency=MAX_CONCURRENT_RECOGNITIONS)],
+    dependencies=[Depends(hold_upload_slot, max_concurrency=MAX_CONCURRENT_RECOGNITIONS)],
 )
 
 

@@ -2,25 +2,21 @@
 
 from sqlalchemy import Date, case, cast, func, select
 
-from caskline.accounts.models import Account, Tier
+from caskline.accounts.models import Account
 from caskline.calls.models import PhoneCall
 from caskline.dashboards.context import ReportContext
 from caskline.dashboards.queries import CountQuery
 from caskline.dashboards.schemas import RANKING_LENGTH, UsageCount
 from caskline.documents.models import Document, PresentationLog
 from caskline.insights.models import Insight, InsightStatus
-from caskline.orgs.models import Org
 from caskline.surveys.models import ResponseStatus, Survey, SurveyResponse
+from caskline.visits.intervals import get_visit_intervals
 
 
 def count_covered_accounts(context: ReportContext) -> CountQuery:
     """Coverage describes today, whatever the period."""
-    org = context.session.get_one(Org, context.scope.org_id)
-    interval_days = case(
-        (Account.tier == Tier.A, org.visit_interval_days_a),
-        (Account.tier == Tier.B, org.visit_interval_days_b),
-        else_=org.visit_interval_days_c,
-    )
+    intervals = get_visit_intervals(context.session, context.scope.org_id)
+    interval_days = case(intervals, value=Account.tier)
     times = context.market_times.c
     last_visit_date = cast(func.timezone(times.time_zone, Account.last_visit_at), Date)
     is_covered = times.today - last_visit_date <= interval_days

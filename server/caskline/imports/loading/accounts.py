@@ -14,7 +14,7 @@ from caskline.core.geo import compute_distance_m
 from caskline.geocoding.normalization import normalize_name
 from caskline.geocoding.parsing import parse_address
 from caskline.geocoding.service import Geocoder
-from caskline.imports.choices import Choices
+from caskline.imports.choices import ChoiceResolver
 from caskline.imports.loading.records import AccountState, RecordSet, normalize_code
 from caskline.imports.parsing.accounts import MAX_NAME_LENGTH, AccountValues
 from caskline.imports.schemas import ChoiceField, ImportDefaults
@@ -35,7 +35,7 @@ class AccountLoader:
         session: Session,
         org_id: UUID,
         defaults: ImportDefaults,
-        choices: Choices,
+        choices: ChoiceResolver,
         geocoder: Geocoder | None,
     ) -> None:
         """Without a `geocoder`, as in a preview, an address is placed at the market's center."""
@@ -76,8 +76,8 @@ class AccountLoader:
             return self.records.by_id[account_id]
         if street_key := _build_street_key(name, address):
             return self._by_street.get(street_key)
-        namesakes = [] if address else self._by_name.get(fold_text(name), [])
-        return namesakes[0] if len(namesakes) == 1 else None
+        name_matches = [] if address else self._by_name.get(fold_text(name), [])
+        return name_matches[0] if len(name_matches) == 1 else None
 
     def create(self, values: AccountValues) -> AccountState:
         file_market_id = self._choices.resolve_id(ChoiceField.MARKET, values.market)

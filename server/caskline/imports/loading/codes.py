@@ -10,7 +10,7 @@ from caskline.imports.loading.records import normalize_code
 from caskline.imports.models import DistributorCode
 
 
-class CodeBook:
+class DistributorCodeIndex:
     def __init__(self, session: Session, org_id: UUID, model: type[DistributorCode]) -> None:
         self._session = session
         self._org_id = org_id

@@ -97,10 +97,10 @@ def load_products(rows: list[ProductRow], products: ProductLoader, issues: Issue
             group.append(values)
     for group in groups.values():
         values = merge_products(group)
-        namesakes = (
-            p for p in products.list_namesakes(values) if not (p.item_code and values.item_code)
+        name_matches = (
+            p for p in products.list_name_matches(values) if not (p.item_code and values.item_code)
         )
-        product = products.find_by_code(values) or next(namesakes, None)
+        product = products.find_by_code(values) or next(name_matches, None)
         if product is None:
             products.create(values)
         else:

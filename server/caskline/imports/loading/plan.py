@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 
 from caskline.accounts.service import require_account_capacity
 from caskline.geocoding.service import Geocoder
-from caskline.imports.choices import Choices
+from caskline.imports.choices import ChoiceResolver
 from caskline.imports.fields import ImportField, ImportKind
 from caskline.imports.issues import IssueCode, RowIssue
 from caskline.imports.loading.accounts import AccountLoader, get_display_name
@@ -49,7 +49,7 @@ class ImportPlan:
         report_progress: ReportProgress,
     ) -> None:
         settings = ImportSettings.model_validate(job.settings)
-        choices = Choices(session, job.org_id, settings.value_mappings)
+        choices = ChoiceResolver(session, job.org_id, settings.value_mappings)
         formats = ValueFormats(settings.date_order, settings.decimal_mark)
         self.reader = CellReader(table, settings.get_mapping(), formats)
         self._session = session
@@ -129,7 +129,7 @@ class ImportPlan:
                     RowIssue(row.row_number, code, ImportField.LINE_ID, row.line_id or "")
                 )
         self._sales_totals = summarize_staged_lines(self._session)
-        self._sample_rows = [_sample_sale(row) for row in rows[:SAMPLE_ROW_COUNT]]
+        self._sample_rows = [_build_sample_row(row) for row in rows[:SAMPLE_ROW_COUNT]]
 
     def _summarize(self) -> ImportSummary:
         issues = self.reader.issues
@@ -152,7 +152,7 @@ class ImportPlan:
         )
 
 
-def _sample_sale(row: SalesRow) -> SampleRow:
+def _build_sample_row(row: SalesRow) -> SampleRow:
     return SampleRow(
         row_number=row.row_number,
         title=row.product.name or row.product.item_code or "",

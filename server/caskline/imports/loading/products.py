@@ -7,7 +7,7 @@ from rapidfuzz import fuzz
 from sqlalchemy.orm import Session
 
 from caskline.catalog.models import Category, Product, Supplier
-from caskline.imports.choices import Choices
+from caskline.imports.choices import ChoiceResolver
 from caskline.imports.loading.records import ProductState, RecordSet, SupplierState, normalize_code
 from caskline.imports.parsing.products import ProductValues
 from caskline.imports.schemas import ChoiceField, ImportDefaults
@@ -18,7 +18,7 @@ UNKNOWN_SUPPLIER_NAME = "Unknown supplier"
 
 class ProductLoader:
     def __init__(
-        self, session: Session, org_id: UUID, defaults: ImportDefaults, choices: Choices
+        self, session: Session, org_id: UUID, defaults: ImportDefaults, choices: ChoiceResolver
     ) -> None:
         self.records = RecordSet(session, org_id, Product, ProductState)
         self.suppliers = RecordSet(session, org_id, Supplier, SupplierState)
@@ -43,7 +43,7 @@ class ProductLoader:
             default=None,
         )
 
-    def list_namesakes(self, values: ProductValues) -> list[ProductState]:
+    def list_name_matches(self, values: ProductValues) -> list[ProductState]:
         """Return the products with this name that the row's size and pack do not contradict."""
         return [
             product

@@ -9,11 +9,11 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from caskline.imports.choices import Choices
+from caskline.imports.choices import ChoiceResolver
 from caskline.imports.fields import ImportField
 from caskline.imports.issues import IssueCode, RowIssue
 from caskline.imports.loading.accounts import AccountLoader, add_code_to_name
-from caskline.imports.loading.codes import CodeBook
+from caskline.imports.loading.codes import DistributorCodeIndex
 from caskline.imports.loading.depletions import StagedLine
 from caskline.imports.loading.lists import merge_accounts, merge_products
 from caskline.imports.loading.products import ProductLoader, measure_similarity
@@ -41,12 +41,12 @@ class SalesLoader:
         session: Session,
         org_id: UUID,
         settings: ImportSettings,
-        choices: Choices,
+        choices: ChoiceResolver,
         accounts: AccountLoader,
         products: ProductLoader,
     ) -> None:
-        self.account_codes = CodeBook(session, org_id, AccountCode)
-        self.product_codes = CodeBook(session, org_id, ProductCode)
+        self.account_codes = DistributorCodeIndex(session, org_id, AccountCode)
+        self.product_codes = DistributorCodeIndex(session, org_id, ProductCode)
         self._settings = settings
         self._default_distributor_id = str(settings.defaults.distributor_id)
         self._choices = choices
@@ -109,13 +109,15 @@ class SalesLoader:
             return self._products.records.by_id[product_id]
         if product := self._products.find_by_code(values):
             # Another distributor may use this code for something else, so the name must agree.
-            is_contested = self.product_codes.get_distributor_ids(product.id) - {distributor_id}
-            if not (is_contested and values.name) or (
+            other_distributor_ids = self.product_codes.get_distributor_ids(product.id) - {
+                distributor_id
+            }
+            if not (other_distributor_ids and values.name) or (
                 measure_similarity(product, values) >= MIN_PRODUCT_SIMILARITY
                 and values.size_ml in (None, product.size_ml)
             ):
                 return product
-        for product in self._products.list_namesakes(values):
+        for product in self._products.list_name_matches(values):
             # Two codes of one distributor are two products, such as two vintages.
             if not values.item_code or distributor_id not in self.product_codes.get_distributor_ids(
                 product.id

@@ -4,13 +4,14 @@ from uuid import UUID
 
 from pydantic import TypeAdapter
 from pydantic_core import to_jsonable_python
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, except_, func, literal, select, update
+from sqlalchemy import bindparam, delete, except_, func, select, update
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
 from caskline.accounts.models import Account, Contact, LocationPrecision
 from caskline.catalog.models import Product, Supplier
 from caskline.core.models import Base, JsonObject, OrgRecord
+from caskline.core.sql import match_any_id
 from caskline.imports.loading.records import (
     AccountState,
     ContactState,
@@ -33,7 +34,7 @@ _POSITION_FIELDS = frozenset({"lat", "lng", "location_precision"})
 
 
 def undo_import(session: Session, job: ImportJob) -> UndoSummary:
-    undo = _Undo(session, job)
+    undo = _ImportUndo(session, job)
     undo.remove_lines()
     undo.revert_accounts_and_contacts()
     undo.remove_records(Product, undo.revert_records(Product, ProductState))
@@ -43,7 +44,7 @@ def undo_import(session: Session, job: ImportJob) -> UndoSummary:
     return undo.summary
 
 
-class _Undo:
+class _ImportUndo:
     def __init__(self, session: Session, job: ImportJob) -> None:
         self.summary = UndoSummary()
         self._session = session
@@ -67,7 +68,7 @@ class _Undo:
             .rowcount
         )
         if self.summary.removed_line_count:
-            self._forget_unused_codes()
+            self._delete_unused_codes()
 
     def revert_accounts_and_contacts(self) -> None:
         """A contact that stays keeps its account, and an account in use keeps its contacts."""
@@ -112,7 +113,7 @@ class _Undo:
     def remove_records(self, model: type[OrgRecord], removability: Removability) -> None:
         record_ids = [record_id for record_id, is_removable in removability.items() if is_removable]
         self._session.execute(
-            delete(model).where(model.id == any_(literal(record_ids, ARRAY(Uuid)))),
+            delete(model).where(match_any_id(model.id, record_ids)),
             execution_options={"synchronize_session": False},
         )
         self.summary.removed_record_count += len(record_ids)
@@ -195,7 +196,7 @@ class _Undo:
         else:
             self.summary.reverted_record_count += 1
 
-    def _forget_unused_codes(self) -> None:
+    def _delete_unused_codes(self) -> None:
         org_id = self._job.org_id
         for model, column in (
             (AccountCode, Depletion.account_id),

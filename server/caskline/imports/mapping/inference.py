@@ -19,7 +19,7 @@ _OTHER_PARTY_HEADER = re.compile(r"mail|postal|bill|owner|taxpayer|agent", re.IG
 
 def infer_fields(kind: ImportKind, samples: list[ColumnSample], mapping: ColumnMapping) -> None:
     """Add to `mapping` each field whose values only one unmapped column has."""
-    inference = _Inference(kind, samples, mapping)
+    inference = _FieldInference(kind, samples, mapping)
     inference.map_only_match(ImportField.LOCATION, content.is_point, MIN_STREET_RATIO)
     inference.map_coordinates()
     inference.map_only_match(ImportField.DATE, _is_spelled_date)
@@ -52,7 +52,7 @@ def is_longitude_first(first: ColumnSample, second: ColumnSample) -> bool:
     return not -60 <= first_degrees <= 80 and -60 <= second_degrees <= 80
 
 
-class _Inference:
+class _FieldInference:
     def __init__(
         self, kind: ImportKind, samples: list[ColumnSample], mapping: ColumnMapping
     ) -> None:
@@ -69,13 +69,13 @@ class _Inference:
         predicate: Callable[[str], object],
         min_ratio: float = MIN_MATCH_RATIO,
     ) -> None:
-        if self._is_open(field):
+        if self._is_unmapped(field):
             matches = self._list_matches(predicate, min_ratio)
             if len(matches) == 1:
                 self._mapping[field] = matches[0].index
 
     def map_coordinates(self) -> None:
-        if not self._is_open(ImportField.LAT) or ImportField.LNG in self._mapping:
+        if not self._is_unmapped(ImportField.LAT) or ImportField.LNG in self._mapping:
             return
         pairs = [
             (first, second)
@@ -94,7 +94,7 @@ class _Inference:
             for sample in self._list_matches(content.is_street, MIN_STREET_RATIO)
             if not _OTHER_PARTY_HEADER.search(sample.header or "")
         ]
-        if self._is_open(ImportField.ADDRESS) and matches:
+        if self._is_unmapped(ImportField.ADDRESS) and matches:
             best = max(matches, key=lambda sample: sample.measure_ratio(content.is_street))
             self._mapping[ImportField.ADDRESS] = best.index
 
@@ -103,7 +103,7 @@ class _Inference:
         for previous, sample in pairwise(self._samples):
             follows_city = previous.index == self._mapping.get(ImportField.CITY)
             if follows_city and compact_header(sample.header or "") == "region":
-                self._map_if_open(ImportField.REGION, sample)
+                self._map_if_unmapped(ImportField.REGION, sample)
 
     def map_name(self) -> None:
         """Map the varied text column that is nearest to the address."""
@@ -126,18 +126,18 @@ class _Inference:
             return
         for sample in self._samples[address_index + 1 : address_index + 4]:
             if sample.measure_ratio(content.is_postal_code) >= MIN_MATCH_RATIO:
-                self._map_if_open(ImportField.POSTAL_CODE, sample)
+                self._map_if_unmapped(ImportField.POSTAL_CODE, sample)
                 return
             if sample.measure_ratio(re.compile(r"[A-Z]{2,3}").fullmatch) >= MIN_MATCH_RATIO:
-                self._map_if_open(ImportField.REGION, sample)
+                self._map_if_unmapped(ImportField.REGION, sample)
             elif sample.measure_ratio(content.is_words) >= MIN_MATCH_RATIO:
-                self._map_if_open(ImportField.CITY, sample)
+                self._map_if_unmapped(ImportField.CITY, sample)
 
-    def _map_if_open(self, field: ImportField, sample: ColumnSample) -> None:
-        if self._is_open(field) and sample.index not in self._mapping.values():
+    def _map_if_unmapped(self, field: ImportField, sample: ColumnSample) -> None:
+        if self._is_unmapped(field) and sample.index not in self._mapping.values():
             self._mapping[field] = sample.index
 
-    def _is_open(self, field: ImportField) -> bool:
+    def _is_unmapped(self, field: ImportField) -> bool:
         return field in self._fields and field not in self._mapping
 
     def _list_matches(

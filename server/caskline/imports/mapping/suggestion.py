@@ -14,7 +14,7 @@ from caskline.spreadsheets.text import is_blank
 MIN_IDENTIFYING_RATIO = 0.995
 
 # A wrong guess between two equally good columns would change every row's figures.
-_UNGUESSABLE_FIELDS = frozenset({ImportField.DATE, ImportField.UNIT_COUNT, ImportField.AMOUNT})
+_TIE_SENSITIVE_FIELDS = frozenset({ImportField.DATE, ImportField.UNIT_COUNT, ImportField.AMOUNT})
 
 _SUBSTITUTES = {
     ImportKind.ACCOUNTS: {ImportField.NAME: ImportField.LEGAL_NAME},
@@ -58,7 +58,7 @@ def _match_headers(kind: ImportKind, samples: list[ColumnSample]) -> ColumnMappi
     for rank, _, index, field in sorted(candidates):
         if field in mapping or field in undecided_fields or index in mapping.values():
             continue
-        if field in _UNGUESSABLE_FIELDS and tie_counts[field, rank] > 1:
+        if field in _TIE_SENSITIVE_FIELDS and tie_counts[field, rank] > 1:
             undecided_fields.add(field)
         else:
             mapping[field] = index

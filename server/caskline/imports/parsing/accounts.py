@@ -6,6 +6,7 @@ from typing import NamedTuple
 
 from email_validator import EmailNotValidError, validate_email
 
+from caskline.accounts.schemas import MAX_PHONE_DIGITS, MIN_PHONE_DIGITS
 from caskline.imports.fields import ImportField
 from caskline.imports.issues import IssueCode
 from caskline.imports.parsing.addresses import Place, read_places
@@ -103,7 +104,10 @@ def read_account_values(
 def _parse_phone(cell: str) -> str:
     phone = re.sub(r" ?/ ?", " ", parse_code(cell))
     digit_count = sum(map(str.isdigit, phone))
-    if not re.fullmatch(r"\+?[0-9 ().-]{7,39}", phone) or not 7 <= digit_count <= 15:
+    if (
+        not re.fullmatch(r"\+?[0-9 ().-]{7,39}", phone)
+        or not MIN_PHONE_DIGITS <= digit_count <= MAX_PHONE_DIGITS
+    ):
         raise CellError(f"{cell!r} is not a phone number of 7 to 15 digits")
     return phone
 

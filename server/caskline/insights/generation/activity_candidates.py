@@ -6,13 +6,14 @@ from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, any_, func, literal, or_, select
-from sqlalchemy.dialects.postgresql import ARRAY, distinct_on
+from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import InstrumentedAttribute, Session, aliased
 
 from caskline.accounts.models import Account, Tier
 from caskline.catalog.models import Product, Supplier
 from caskline.core.clock import get_local_date
+from caskline.core.sql import match_any_id
 from caskline.insights.facts import (
     Facts,
     ObjectiveEndingFacts,
@@ -21,10 +22,11 @@ from caskline.insights.facts import (
 )
 from caskline.insights.generation.candidates import Candidate, compute_score
 from caskline.objectives.models import ExecutionStatus, Objective, ObjectiveExecution
-from caskline.orgs.models import Market, Org
+from caskline.orgs.models import Market
 from caskline.sales.measures import convert_to_cases, get_sales_through_date
 from caskline.sales.models import Depletion
 from caskline.shelves.models import Detection, PhotoStatus, ShelfPhoto
+from caskline.visits.intervals import get_visit_intervals
 
 VOLUME_PERIOD_DAYS = 90
 # Stands in for the volume of an account without recent sales.
@@ -54,8 +56,7 @@ class AccountBatch:
         return get_local_date(self.now, self.market.time_zone)
 
     def filter_account(self, account_id: InstrumentedAttribute[UUID]) -> ColumnElement[bool]:
-        # One array parameter, because `IN` would exceed the parameter limit for a large market.
-        return account_id == any_(literal([account.id for account in self.accounts], ARRAY(Uuid)))
+        return match_any_id(account_id, [account.id for account in self.accounts])
 
 
 def find_activity_candidates(session: Session, batch: AccountBatch) -> Iterator[Candidate]:
@@ -90,12 +91,7 @@ def _get_monthly_cases(session: Session, batch: AccountBatch) -> dict[UUID, floa
 
 
 def _find_overdue_visits(session: Session, batch: AccountBatch) -> Iterator[Finding]:
-    org = session.get_one(Org, batch.market.org_id)
-    intervals = {
-        Tier.A: org.visit_interval_days_a,
-        Tier.B: org.visit_interval_days_b,
-        Tier.C: org.visit_interval_days_c,
-    }
+    intervals = get_visit_intervals(session, batch.market.org_id)
     for account in batch.accounts:
         if account.last_visit_at is None:
             continue
@@ -216,7 +212,7 @@ def _count_facings(
         select(Detection.photo_id, Product.brand, Supplier.is_competitor, Detection.facings)
         .outerjoin(Product, Product.id == Detection.product_id)
         .outerjoin(Supplier, Supplier.id == Product.supplier_id)
-        .where(Detection.photo_id == any_(literal(photo_ids, ARRAY(Uuid))))
+        .where(match_any_id(Detection.photo_id, photo_ids))
     ):
         total_facings[photo_id] += facings
         if is_competitor is False:

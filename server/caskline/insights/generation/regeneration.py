@@ -4,13 +4,14 @@ from collections.abc import Iterable, Sequence
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import Uuid, any_, delete, func, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from caskline.accounts.models import Account
 from caskline.core.clock import get_current_time
 from caskline.core.events import EventType, publish_event
+from caskline.core.sql import acquire_lock, match_any_id
 from caskline.insights.facts import Facts
 from caskline.insights.generation.activity_candidates import AccountBatch, find_activity_candidates
 from caskline.insights.generation.candidates import Candidate, select_best
@@ -54,8 +55,7 @@ def regenerate_account_insights(session: Session, account: Account) -> None:
 
 
 def _lock_market(session: Session, market_id: UUID) -> None:
-    key = func.hashtextextended(f"insights/{market_id}", 0)
-    session.execute(select(func.pg_advisory_xact_lock(key)))
+    acquire_lock(session, f"insights/{market_id}")
 
 
 def _store_best(
@@ -88,7 +88,7 @@ def _store_best(
     # Both statements test the status again: a user may have resolved a row since it was read.
     session.execute(
         delete(Insight).where(
-            Insight.id == any_(literal(stale_ids, ARRAY(Uuid))), Insight.status == InsightStatus.NEW
+            match_any_id(Insight.id, stale_ids), Insight.status == InsightStatus.NEW
         ),
         execution_options={"synchronize_session": False},
     )

@@ -105,7 +105,7 @@ def _summarize_accounts(history: PurchaseHistory, orders: pl.DataFrame, day: int
     age = day - pl.col("day")
     intervals = pl.col("day").diff()
 
-    def decay(half_life: int) -> pl.Expr:
+    def compute_decay(half_life: int) -> pl.Expr:
         return (age * (-math.log(2) / half_life)).exp()
 
     by_order = (
@@ -116,10 +116,10 @@ def _summarize_accounts(history: PurchaseHistory, orders: pl.DataFrame, day: int
             is_regular=((age < 365).sum() >= MIN_ORDER_COUNT) & (age.min() < MAX_IDLE_DAYS),
             idle_days=age.min(),
             tenure_days=age.max(),
-            orders_30=decay(30).sum(),
-            orders_120=decay(120).sum(),
-            orders_360=decay(360).sum(),
-            lines_120=(decay(120) * pl.col("line_count")).sum(),
+            orders_30=compute_decay(30).sum(),
+            orders_120=compute_decay(120).sum(),
+            orders_360=compute_decay(360).sum(),
+            lines_120=(compute_decay(120) * pl.col("line_count")).sum(),
             mean_interval=intervals.mean().fill_null(DEFAULT_INTERVAL_DAYS),
             max_interval=intervals.max().fill_null(DEFAULT_INTERVAL_DAYS),
             log_interval=intervals.log().mean().fill_null(np.log(DEFAULT_INTERVAL_DAYS)),
@@ -131,7 +131,7 @@ def _summarize_accounts(history: PurchaseHistory, orders: pl.DataFrame, day: int
     )
     by_product = (
         history.purchases.filter(age.is_between(0, 364))
-        .with_columns(age=age, weight=decay(180))
+        .with_columns(age=age, weight=compute_decay(180))
         .group_by("account", "product")
         .agg(pl.col("weight").sum(), count=pl.len(), first_age=pl.col("age").max())
         .group_by("account")
