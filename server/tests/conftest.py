@@ -1,5 +1,6 @@
 """Shared fixtures. Each pytest worker has its own database, emptied after every test."""
 
+import gc
 import os
 import secrets
 from collections.abc import Iterator
@@ -7,9 +8,10 @@ from tempfile import TemporaryDirectory
 
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import make_url, text
+from sqlalchemy import make_url
 from sqlalchemy.orm import Session
 
+from caskline.accounts.models import Account
 from caskline.auth.passwords import password_context
 from caskline.core.database import get_engine
 from caskline.core.jobs import celery_app
@@ -24,6 +26,10 @@ from tests.support.factory import Factory
 from tests.support.jobs import JobQueue
 
 import_models()
+
+# Tombstones go last, because deleting from the other tables writes more of them.
+TABLE_NAMES = [*(table.name for table in reversed(Base.metadata.sorted_tables)), "tombstones"]
+DELETE_ALL_ROWS = ";".join(f"DELETE FROM {table_name}" for table_name in TABLE_NAMES)
 
 
 def pytest_configure(config: pytest.Config) -> None:
@@ -42,6 +48,11 @@ def pytest_configure(config: pytest.Config) -> None:
     password_context.update(bcrypt_sha256__rounds=4)
 
 
+def pytest_collection_finish() -> None:
+    """Exempt the imported modules from garbage collection, which would rescan them all run long."""
+    gc.freeze()
+
+
 @pytest.fixture(scope="session")
 def database() -> Iterator[None]:
     create_database_if_missing()
@@ -58,11 +69,8 @@ def session(database: None) -> Iterator[Session]:
     """Separate from the API's sessions: commit before a request, and refresh a record after it."""
     with Session(get_engine(), expire_on_commit=False) as test_session:
         yield test_session
-    # Tombstones go last, because deleting from the other tables writes more of them.
-    table_names = [table.name for table in reversed(Base.metadata.sorted_tables)]
     with get_engine().begin() as connection:
-        for table_name in [*table_names, "tombstones"]:
-            connection.execute(text(f"DELETE FROM {table_name}"))
+        connection.exec_driver_sql(DELETE_ALL_ROWS)
 
 
 @pytest.fixture(autouse=True)
@@ -96,6 +104,12 @@ def executive(factory: Factory) -> User:
 @pytest.fixture
 def admin(factory: Factory) -> User:
     return factory.create_user(role=Role.EXECUTIVE, is_admin=True, market_ids=[])
+
+
+@pytest.fixture
+def account(factory: Factory) -> Account:
+    """An account in `factory.market`."""
+    return factory.create_account()
 
 
 @pytest.fixture

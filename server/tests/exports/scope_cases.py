@@ -1,7 +1,7 @@
 from datetime import date
 
-from tests.exports.support import create_depletion
 from tests.support.factory import Factory
+from tests.support.sales import create_depletion
 from tests.support.scope import ScopeRequest
 
 

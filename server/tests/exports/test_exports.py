@@ -9,9 +9,9 @@ from python_calamine import CalamineWorkbook
 from caskline.accounts.models import LocationPrecision, Tier
 from caskline.exports.responses import MAX_ROW_COUNTS, ExportFormat
 from caskline.plans.models import PlannedVisit
-from tests.exports.support import create_depletion
 from tests.imports.support import Importer
 from tests.support.factory import Factory
+from tests.support.sales import create_depletion
 
 DAY_START = datetime.fromisoformat("2026-03-31T00:00:00-05:00")
 

@@ -40,6 +40,7 @@ def generate_variants(value: Any) -> Iterator[Any]:
 @pytest.mark.parametrize("route", ROUTES_WITH_CASES, ids=get_route_name)
 def test_extreme_value_causes_no_server_error(route: Route, factory: Factory, caller: User) -> None:
     valid_request = build_valid_request(route, factory)
+    assert valid_request is not None, "ROUTES_WITH_CASES has only routes with a case"
     client = create_client(caller)
 
     for part in ("params", "json", "data"):

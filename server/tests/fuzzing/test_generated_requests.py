@@ -46,7 +46,7 @@ def select_ids(values: Any) -> dict[str, Any]:
     return {name: value for name, value in fields.items() if name.endswith(("Id", "Ids"))}
 
 
-def use_existing_ids(case: Case, valid_request: ScopeRequest) -> None:
+def use_existing_ids(case: Case[Any], valid_request: ScopeRequest) -> None:
     """With random ids, most requests would end at 404 before they reach the route's logic."""
     case.path_parameters |= to_jsonable_python(valid_request.path)
     case.query |= select_ids(valid_request.params)
@@ -65,7 +65,7 @@ def test_generated_request_causes_no_server_error(
 
     @FUZZ_SETTINGS
     @given(strategies.one_of([operation.as_strategy(mode) for mode in GenerationMode]))
-    def check_case(case: Case) -> None:
+    def check_case(case: Case[Any]) -> None:
         use_existing_ids(case, valid_request)
         headers = build_bearer_header(sign_in(caller).access_token)
         case.call_and_validate(api_url, http_session, headers, checks=[not_a_server_error])

@@ -17,8 +17,10 @@ from tests.support.factory import Factory
 
 RUN_STEP_SCRIPT = """
 import sys
-from caskline.worker import app
-app.tasks["imports.run_step"](sys.argv[1])
+from caskline.domains import import_models
+from caskline.imports.tasks import run_step
+import_models()
+run_step(sys.argv[1])
 """
 
 

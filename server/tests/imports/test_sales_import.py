@@ -28,9 +28,8 @@ def test_totals_are_net_of_returns_to_the_cent(importer: Importer, session: Sess
 def test_the_file_creates_the_records_that_it_names(importer: Importer) -> None:
     summary = importer.run("sales", HEADER + SALE + RETURN + OTHER_SALE)["summary"]
 
-    assert [summary[name]["createdCount"] for name in ("accounts", "products", "suppliers")] == [
-        2
-    ] * 3
+    counts = [summary[name]["createdCount"] for name in ("accounts", "products", "suppliers")]
+    assert counts == [2, 2, 2]
 
 
 def test_overlapping_files_do_not_double_count(importer: Importer, session: Session) -> None:

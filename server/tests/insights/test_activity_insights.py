@@ -3,71 +3,22 @@ from datetime import timedelta
 import pytest
 
 from caskline.accounts.models import Account, Tier
-from caskline.catalog.models import Product
 from caskline.core.clock import get_current_time, get_local_date
-from caskline.objectives.models import EvidenceType, ExecutionStatus, Objective, ObjectiveExecution
-from caskline.shelves.models import Detection, PhotoStatus, ShelfPhoto, ShelfSection
+from caskline.objectives.models import ExecutionStatus, Objective
+from caskline.shelves.models import ShelfSection
 from tests.insights.support import create_overdue_account, generate_insights
 from tests.support.factory import Factory
+from tests.support.objectives import add_execution, add_objective
+from tests.support.reports import create_photo
 
 
-@pytest.fixture
-def account(factory: Factory) -> Account:
-    return factory.create_account()
-
-
-def create_objective(factory: Factory, days_left: int, **values: object) -> Objective:
+def add_ending_objective(factory: Factory, days_left: int, **values: object) -> Objective:
     today = get_local_date(get_current_time(), factory.market.time_zone)
-    return factory.create(
-        Objective,
-        title="Build a floor display",
-        evidence=EvidenceType.YES_NO,
-        start_date=today - timedelta(days=30),
-        end_date=today + timedelta(days=days_left),
-        **values,
-    )
+    return add_objective(factory, end_date=today + timedelta(days=days_left), **values)
 
 
-def record_execution(
-    factory: Factory, objective: Objective, account: Account, status: ExecutionStatus
-) -> None:
-    factory.create(
-        ObjectiveExecution,
-        objective_id=objective.id,
-        account_id=account.id,
-        user_id=factory.rep.id,
-        visit_id=factory.create_visit(account).id,
-        status=status,
-        executed_at=get_current_time(),
-    )
-
-
-def create_photo(
-    factory: Factory,
-    account: Account,
-    age_days: int,
-    facings: dict[Product | None, int],
-    section: ShelfSection = ShelfSection.SPIRITS,
-) -> None:
-    photo = factory.create(
-        ShelfPhoto,
-        account_id=account.id,
-        visit_id=factory.create_visit(account).id,
-        user_id=factory.rep.id,
-        section=section,
-        image_path="shelf.jpg",
-        status=PhotoStatus.DONE,
-        taken_at=get_current_time() - timedelta(days=age_days),
-    )
-    for product, count in facings.items():
-        factory.create(
-            Detection,
-            photo_id=photo.id,
-            product_id=product and product.id,
-            brand=product.brand if product else "",
-            facings=count,
-            confidence=0.9,
-        )
+def format_past_time(day_count: int) -> str:
+    return (get_current_time() - timedelta(days=day_count)).isoformat()
 
 
 def test_new_account_has_no_insight(factory: Factory, account: Account) -> None:
@@ -88,13 +39,13 @@ def test_visit_within_the_tiers_interval_is_not_overdue(factory: Factory) -> Non
 def test_objective_appears_in_its_last_week(
     factory: Factory, account: Account, days_left: int, expected_count: int
 ) -> None:
-    create_objective(factory, days_left)
+    add_ending_objective(factory, days_left)
 
     assert len(generate_insights(factory, account)) == expected_count
 
 
 def test_objective_of_another_market_is_left_out(factory: Factory, account: Account) -> None:
-    create_objective(factory, 3, market_ids=[factory.create_market().id])
+    add_ending_objective(factory, 3, market_ids=[factory.create_market().id])
 
     assert generate_insights(factory, account) == []
 
@@ -109,18 +60,18 @@ def test_objective_of_another_market_is_left_out(factory: Factory, account: Acco
 def test_latest_execution_decides_whether_an_objective_is_open(
     factory: Factory, account: Account, statuses: list[ExecutionStatus], expected_count: int
 ) -> None:
-    objective = create_objective(factory, 3)
+    objective = add_ending_objective(factory, 3)
     for status in statuses:
-        record_execution(factory, objective, account, status)
+        add_execution(factory, objective, account, status=status)
 
     assert len(generate_insights(factory, account)) == expected_count
 
 
 def test_falling_share_compares_the_last_two_photos(factory: Factory, account: Account) -> None:
     vodka = factory.create_product(brand="Norrland")
-    create_photo(factory, account, 30, {vodka: 10, None: 10})
-    create_photo(factory, account, 14, {vodka: 7, None: 13})
-    create_photo(factory, account, 0, {vodka: 4, None: 16})
+    create_photo(factory, account, format_past_time(30), {vodka: 10, None: 10})
+    create_photo(factory, account, format_past_time(14), {vodka: 7, None: 13})
+    create_photo(factory, account, format_past_time(0), {vodka: 4, None: 16})
 
     [insight] = generate_insights(factory, account)
 
@@ -131,22 +82,22 @@ def test_falling_share_compares_the_last_two_photos(factory: Factory, account: A
 
 def test_narrower_photo_with_the_same_share_is_no_loss(factory: Factory, account: Account) -> None:
     vodka = factory.create_product()
-    create_photo(factory, account, 14, {vodka: 8, None: 8})
-    create_photo(factory, account, 0, {vodka: 4, None: 4})
+    create_photo(factory, account, format_past_time(14), {vodka: 8, None: 8})
+    create_photo(factory, account, format_past_time(0), {vodka: 4, None: 4})
 
     assert generate_insights(factory, account) == []
 
 
 def test_photos_of_different_sections_are_not_compared(factory: Factory, account: Account) -> None:
-    create_photo(factory, account, 14, {factory.create_product(): 8})
-    create_photo(factory, account, 0, {None: 8}, ShelfSection.COOLER)
+    create_photo(factory, account, format_past_time(14), {factory.create_product(): 8})
+    create_photo(factory, account, format_past_time(0), {None: 8}, section=ShelfSection.COOLER)
 
     assert generate_insights(factory, account) == []
 
 
 def test_competitors_lost_facings_are_no_insight(factory: Factory, account: Account) -> None:
     product = factory.create_product(supplier_id=factory.create_supplier(is_competitor=True).id)
-    create_photo(factory, account, 14, {product: 8, None: 8})
-    create_photo(factory, account, 0, {product: 2, None: 14})
+    create_photo(factory, account, format_past_time(14), {product: 8, None: 8})
+    create_photo(factory, account, format_past_time(0), {product: 2, None: 14})
 
     assert generate_insights(factory, account) == []

@@ -5,19 +5,13 @@ from PIL import ExifTags, Image, ImageChops, ImageStat
 
 from caskline.core.errors import InvalidInputError, PayloadTooLargeError, UnsupportedMediaTypeError
 from caskline.media.images import process_image
-from tests.support.images import create_image, decode_image, encode_image
-
-# What a camera's sensor stores for an upright scene, by EXIF orientation.
-SENSOR_TRANSPOSITIONS = {
-    1: None,
-    2: Image.Transpose.FLIP_LEFT_RIGHT,
-    3: Image.Transpose.ROTATE_180,
-    4: Image.Transpose.FLIP_TOP_BOTTOM,
-    5: Image.Transpose.TRANSPOSE,
-    6: Image.Transpose.ROTATE_90,
-    7: Image.Transpose.TRANSVERSE,
-    8: Image.Transpose.ROTATE_270,
-}
+from tests.support.images import (
+    SENSOR_TRANSPOSITIONS,
+    create_image,
+    decode_image,
+    encode_as_camera,
+    encode_image,
+)
 
 
 def draw_asymmetric_scene() -> Image.Image:
@@ -35,12 +29,8 @@ def process_to_image(content: bytes) -> Image.Image:
 @pytest.mark.parametrize("orientation", SENSOR_TRANSPOSITIONS)
 def test_every_exif_orientation_is_stored_upright(orientation: int, image_format: str) -> None:
     scene = draw_asymmetric_scene()
-    transposition = SENSOR_TRANSPOSITIONS[orientation]
-    sensor_image = scene if transposition is None else scene.transpose(transposition)
-    exif = Image.Exif()
-    exif[ExifTags.Base.Orientation] = orientation
 
-    result = process_to_image(encode_image(sensor_image, image_format, exif=exif.tobytes()))
+    result = process_to_image(encode_as_camera(scene, orientation, image_format))
 
     assert result.size == scene.size
     assert max(ImageStat.Stat(ImageChops.difference(result, scene)).mean) < 10

@@ -21,11 +21,6 @@ from tests.support.surveys import add_response, add_survey
 
 
 @pytest.fixture
-def account(factory: Factory) -> Account:
-    return factory.create_account()
-
-
-@pytest.fixture
 def old_photo(factory: Factory, account: Account) -> EvidencePhoto:
     photo = add_photo(factory, account)
     created_at = get_current_time() - UNREFERENCED_PHOTO_RETENTION - timedelta(hours=1)

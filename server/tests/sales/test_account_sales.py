@@ -15,11 +15,6 @@ def ledger(factory: Factory) -> SalesLedger:
 
 
 @pytest.fixture
-def account(factory: Factory) -> Account:
-    return factory.create_account()
-
-
-@pytest.fixture
 def gin(factory: Factory) -> Product:
     return factory.create_product(brand="Norrland", name="Dry Gin")
 

@@ -5,7 +5,6 @@ from uuid import UUID
 
 import pytest
 from fastapi.testclient import TestClient
-from PIL import ExifTags, Image
 
 from caskline.core.clock import get_current_time
 from caskline.core.storage import get_storage
@@ -13,6 +12,7 @@ from caskline.shelves.analysis import MAX_ATTEMPT_COUNT
 from caskline.shelves.models import ShelfPhoto
 from caskline_dev.demo.shelf_layouts import BLUE_HERON, SOLANO, render_layout
 from tests.support.factory import Factory
+from tests.support.images import SENSOR_TRANSPOSITIONS, encode_as_camera, encode_image
 from tests.support.jobs import JobQueue
 from tests.support.replica import Replica
 from tests.support.shelves import (
@@ -20,24 +20,11 @@ from tests.support.shelves import (
     LAYOUT,
     count_facings,
     create_known_product,
-    encode_image,
     find_run,
     upload_photo,
 )
 
 AnalysePhoto = Callable[..., Any]
-
-# The transposition that a camera applies to the upright scene before it writes each orientation.
-SENSOR_TRANSPOSITIONS = {
-    1: None,
-    2: Image.Transpose.FLIP_LEFT_RIGHT,
-    3: Image.Transpose.ROTATE_180,
-    4: Image.Transpose.FLIP_TOP_BOTTOM,
-    5: Image.Transpose.TRANSPOSE,
-    6: Image.Transpose.ROTATE_90,
-    7: Image.Transpose.TRANSVERSE,
-    8: Image.Transpose.ROTATE_270,
-}
 
 
 def upload_stored_photo(factory: Factory) -> ShelfPhoto:
@@ -101,12 +88,8 @@ def test_boxes_cover_the_same_products_in_every_orientation(
     create_known_product(factory, SOLANO)
     image = render_layout(LAYOUT)
     upright_run = find_run(analyse_photo(encode_image(image)), 4)
-    if (transposition := SENSOR_TRANSPOSITIONS[orientation]) is not None:
-        image = image.transpose(transposition)
-    exif = Image.Exif()
-    exif[ExifTags.Base.Orientation] = orientation
 
-    photo = analyse_photo(encode_image(image, exif=exif))
+    photo = analyse_photo(encode_as_camera(image, orientation))
 
     (solano,) = [run for run in photo["detections"] if run["brand"] == "Solano"]
     assert solano["box"] == pytest.approx(upright_run["box"], abs=0.01)

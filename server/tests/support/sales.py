@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable
 from datetime import date, timedelta
+from typing import Any
 from uuid import uuid4
 
 from caskline.accounts.models import Account
@@ -36,3 +37,15 @@ class SalesLedger:
             for age in ages
         )
         self.factory.session.commit()
+
+
+def create_depletion(factory: Factory, account: Account, **values: Any) -> Depletion:
+    defaults = {
+        "account_id": account.id,
+        "distributor_id": factory.create_distributor().id,
+        "product_id": values.get("product_id") or factory.create_product().id,
+        "line_key": uuid4(),
+        "units": 12,
+        "amount_cents": 24_000,
+    }
+    return factory.create(Depletion, **defaults | values)

@@ -1,10 +1,7 @@
 """Rendered shelves, and the requests that upload them."""
 
-from io import BytesIO
 from typing import Any
 from uuid import UUID
-
-from PIL import Image
 
 from caskline.catalog.models import Product
 from caskline.core.clock import get_current_time
@@ -19,15 +16,10 @@ from caskline_dev.demo.shelf_layouts import (
 from caskline_dev.demo.shelf_renders import render_pack_shot
 from tests.support.clients import create_client
 from tests.support.factory import Factory
+from tests.support.images import encode_image
 
 LAYOUT = [{SOLANO: 4, BLUE_HERON: 5, MARLOW: 2}, {MARLOW: 3, OLD_ANVIL: 7}]
 FACING_COUNT = 21
-
-
-def encode_image(image: Image.Image, image_format: str = "JPEG", **options: Any) -> bytes:
-    content = BytesIO()
-    image.save(content, image_format, **options)
-    return content.getvalue()
 
 
 def build_photo_form(factory: Factory) -> dict[str, str]:

@@ -1,25 +1,29 @@
+from collections.abc import Callable
 from datetime import timedelta
 from uuid import UUID
 
 import pytest
+from fastapi.testclient import TestClient
+from httpx2 import Response
 
+from caskline.accounts.models import Account
 from caskline.core.clock import get_current_time
+from caskline.core.models import JsonObject
+from caskline.surveys.models import Survey
 from tests.support.clients import create_client
+from tests.support.factory import Factory
 from tests.support.objectives import add_photo
 from tests.support.replica import Replica
 from tests.support.surveys import add_response, add_survey, build_question
 
-
-@pytest.fixture
-def account(factory):
-    return factory.create_account()
+PostRequest = Callable[..., Response]
 
 
 @pytest.fixture
-def post_response(factory, rep_client, account):
+def post_response(factory: Factory, rep_client: TestClient, account: Account) -> PostRequest:
     visit = factory.create_visit(account)
 
-    def post(survey, answers, version=1, **fields):
+    def post(survey: Survey, answers: JsonObject, version: int = 1, **fields: object) -> Response:
         body = {
             "surveyId": str(survey.id),
             "surveyVersion": version,
@@ -42,7 +46,9 @@ def post_response(factory, rep_client, account):
         ("text", "12"),
     ],
 )
-def test_a_valid_answer_is_stored_as_sent(factory, post_response, question_type, answer):
+def test_a_valid_answer_is_stored_as_sent(
+    factory: Factory, post_response: PostRequest, question_type: str, answer: object
+) -> None:
     question = build_question(question_type, required=True)
 
     response = post_response(add_survey(factory, question), {question["id"]: answer})
@@ -51,7 +57,9 @@ def test_a_valid_answer_is_stored_as_sent(factory, post_response, question_type,
 
 
 @pytest.mark.parametrize(("question_type", "answer"), [("text", "  "), ("multi_choice", [])])
-def test_a_blank_required_answer_is_named(factory, post_response, question_type, answer):
+def test_a_blank_required_answer_is_named(
+    factory: Factory, post_response: PostRequest, question_type: str, answer: object
+) -> None:
     question = build_question(question_type, required=True)
 
     response = post_response(add_survey(factory, question), {question["id"]: answer})
@@ -74,7 +82,9 @@ def test_a_blank_required_answer_is_named(factory, post_response, question_type,
     ],
     ids=lambda value: str(value)[:16],
 )
-def test_an_invalid_answer_is_rejected(factory, post_response, question_type, answer):
+def test_an_invalid_answer_is_rejected(
+    factory: Factory, post_response: PostRequest, question_type: str, answer: object
+) -> None:
     question = build_question(question_type)
 
     response = post_response(add_survey(factory, question), {question["id"]: answer})
@@ -82,13 +92,17 @@ def test_an_invalid_answer_is_rejected(factory, post_response, question_type, an
     assert response.status_code == 422
 
 
-def test_an_answer_to_an_unknown_question_is_rejected(factory, post_response):
+def test_an_answer_to_an_unknown_question_is_rejected(
+    factory: Factory, post_response: PostRequest
+) -> None:
     response = post_response(add_survey(factory), {"other": "text"})
 
     assert response.json()["fields"] == {"answers.other": "unknown"}
 
 
-def test_a_photo_answer_must_be_of_this_account(factory, post_response):
+def test_a_photo_answer_must_be_of_this_account(
+    factory: Factory, post_response: PostRequest
+) -> None:
     question = build_question("photo")
     photo = add_photo(factory, factory.create_account())
 
@@ -98,8 +112,8 @@ def test_a_photo_answer_must_be_of_this_account(factory, post_response):
 
 
 def test_a_survey_edited_and_closed_since_capture_accepts_the_answered_version(
-    factory, admin_client, post_response
-):
+    factory: Factory, admin_client: TestClient, post_response: PostRequest
+) -> None:
     survey = add_survey(factory)
     changes = {"questions": [build_question(required=True)], "active": False}
     admin_client.patch(f"/surveys/{survey.id}", json=changes).raise_for_status()
@@ -107,13 +121,15 @@ def test_a_survey_edited_and_closed_since_capture_accepts_the_answered_version(
     assert post_response(survey, {}, version=1).status_code == 201
 
 
-def test_an_unknown_version_is_rejected(factory, post_response):
+def test_an_unknown_version_is_rejected(factory: Factory, post_response: PostRequest) -> None:
     response = post_response(add_survey(factory), {}, version=2)
 
     assert response.json()["fields"] == {"surveyVersion": "unknown"}
 
 
-def test_the_latest_response_replicates_whatever_its_age(factory, rep_client, account):
+def test_the_latest_response_replicates_whatever_its_age(
+    factory: Factory, rep_client: TestClient, account: Account
+) -> None:
     survey, now = add_survey(factory), get_current_time()
     add_response(factory, survey, account, submitted_at=now - timedelta(days=300))
     latest = add_response(factory, survey, account, submitted_at=now - timedelta(days=200))
@@ -124,19 +140,21 @@ def test_the_latest_response_replicates_whatever_its_age(factory, rep_client, ac
     assert replica.get_ids("surveyResponses") == {latest.id}
 
 
-def pull_statuses(client) -> list[str]:
+def pull_statuses(client: TestClient) -> list[str]:
     replica = Replica(client)
     replica.pull()
     return sorted(record["status"] for record in replica.records["surveyResponses"].values())
 
 
-def test_a_draft_may_lack_a_required_answer(factory, post_response):
+def test_a_draft_may_lack_a_required_answer(factory: Factory, post_response: PostRequest) -> None:
     survey = add_survey(factory, build_question(required=True))
 
     assert post_response(survey, {}, status="draft").json()["status"] == "draft"
 
 
-def test_a_draft_replicates_only_to_its_author(factory, rep_client, post_response):
+def test_a_draft_replicates_only_to_its_author(
+    factory: Factory, rep_client: TestClient, post_response: PostRequest
+) -> None:
     colleague_client = create_client(factory.create_user())
     survey = add_survey(factory)
     add_response(factory, survey)
@@ -148,7 +166,9 @@ def test_a_draft_replicates_only_to_its_author(factory, rep_client, post_respons
 
 
 @pytest.mark.parametrize("status", ["draft", "submitted"])
-def test_a_later_response_replaces_the_draft(factory, rep_client, post_response, status):
+def test_a_later_response_replaces_the_draft(
+    factory: Factory, rep_client: TestClient, post_response: PostRequest, status: str
+) -> None:
     survey = add_survey(factory)
     post_response(survey, {}, status="draft")
 
@@ -157,7 +177,9 @@ def test_a_later_response_replaces_the_draft(factory, rep_client, post_response,
     assert pull_statuses(rep_client) == [status]
 
 
-def test_a_draft_that_arrives_late_keeps_the_newer_one(factory, rep_client, post_response):
+def test_a_draft_that_arrives_late_keeps_the_newer_one(
+    factory: Factory, rep_client: TestClient, post_response: PostRequest
+) -> None:
     survey, earlier_time = add_survey(factory), get_current_time() - timedelta(minutes=5)
     newer_id = post_response(survey, {}, status="draft").json()["id"]
     replica = Replica(rep_client)
@@ -168,7 +190,9 @@ def test_a_draft_that_arrives_late_keeps_the_newer_one(factory, rep_client, post
     assert UUID(newer_id) in replica.get_ids("surveyResponses")
 
 
-def test_a_draft_of_another_visit_is_kept(factory, rep_client, account, post_response):
+def test_a_draft_of_another_visit_is_kept(
+    factory: Factory, rep_client: TestClient, account: Account, post_response: PostRequest
+) -> None:
     survey = add_survey(factory)
     add_response(factory, survey, account, status="draft")
 
@@ -177,7 +201,9 @@ def test_a_draft_of_another_visit_is_kept(factory, rep_client, account, post_res
     assert pull_statuses(rep_client) == ["draft", "submitted"]
 
 
-def test_a_draft_is_not_in_the_report(factory, rep_client, post_response):
+def test_a_draft_is_not_in_the_report(
+    factory: Factory, rep_client: TestClient, post_response: PostRequest
+) -> None:
     survey = add_survey(factory)
 
     post_response(survey, {}, status="draft")
@@ -185,7 +211,9 @@ def test_a_draft_is_not_in_the_report(factory, rep_client, post_response):
     assert rep_client.get(f"/surveys/{survey.id}/report").json()["responseCount"] == 0
 
 
-def test_a_survey_with_only_drafts_can_be_deleted(factory, admin_client, post_response):
+def test_a_survey_with_only_drafts_can_be_deleted(
+    factory: Factory, admin_client: TestClient, post_response: PostRequest
+) -> None:
     survey = add_survey(factory)
     post_response(survey, {}, status="draft")
 

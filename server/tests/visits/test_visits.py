@@ -7,7 +7,7 @@ from fastapi.testclient import TestClient
 from caskline.accounts.models import Account
 from caskline.core.clock import get_current_time
 from caskline.visits.models import VisitStatus
-from caskline.visits.tasks import notify_of_open_visits
+from caskline.visits.tasks import notify_open_visits
 from tests.support.concurrency import run_concurrently
 from tests.support.factory import Factory
 from tests.support.jobs import JobQueue
@@ -15,11 +15,6 @@ from tests.support.jobs import JobQueue
 TUESDAY = "2024-05-07T15:00:00Z"
 WEDNESDAY = "2024-05-08T15:00:00Z"
 METRES_PER_DEGREE_LATITUDE = 111_195
-
-
-@pytest.fixture
-def account(factory: Factory) -> Account:
-    return factory.create_account()
 
 
 def check_in(client: TestClient, account: Account, at: str = TUESDAY, **fields: float) -> Any:
@@ -160,8 +155,8 @@ def test_visit_left_open_overnight_prompts_its_owner_once(
     check_in_at = get_current_time() - timedelta(days=days_ago)
     factory.create_visit(account, status=VisitStatus.OPEN, check_in_at=check_in_at)
 
-    notify_of_open_visits(factory.session, factory.org.id)
-    notify_of_open_visits(factory.session, factory.org.id)
+    notify_open_visits(factory.session, factory.org.id)
+    notify_open_visits(factory.session, factory.org.id)
     factory.session.commit()
 
     assert len(rep_client.get("/notifications?type=visit").json()["items"]) == expected_count
