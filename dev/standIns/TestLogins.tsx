@@ -7,9 +7,7 @@ import testLogins from '../testLogins.json';
 export function TestLogins({ signIn }: SignInAccessoryProps) {
   return (
     <View className="gap-2">
-      <Text variant="label" className="px-1">
-        Test logins
-      </Text>
+      <Text variant="label">Test logins</Text>
       <RowGroup>
         {testLogins.map(({ name, role, email, password }) => (
           <ListRow

@@ -22,7 +22,8 @@ test('a rep filters accounts with the keyboard alone', async ({ page, org }) => 
 
   await test.step('the drawer takes the focus, and Enter follows a link', async () => {
     await tabTo(page, getButton(page, 'Open menu'));
-    await expect(getButton(page, 'Open menu')).toHaveCSS('outline-style', 'solid');
+    const ringStyle = "getComputedStyle(document.activeElement, '::after').borderStyle";
+    expect(await page.evaluate(ringStyle)).toBe('solid');
     await keyboard.press('Enter');
     await expect(page.getByRole('dialog', { name: 'Menu' })).toBeFocused();
     await tabTo(page, page.getByRole('link', { name: 'Accounts' }));

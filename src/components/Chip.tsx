@@ -37,7 +37,7 @@ export function Chip({
       {...selectionState}
       onPress={() => onPress()}
       testID={testID}
-      className="min-h-11 justify-center active:opacity-70"
+      className="min-h-11 justify-center rounded-full active:opacity-70"
     >
       <View
         className={joinClasses(

@@ -31,7 +31,7 @@ export function VirtualList<Item>({ ref, data, ...props }: VirtualListProps<Item
   const ownRef = useRef<VirtualListRef<Item>>(null);
   const listRef = ref ?? ownRef;
   const firstVisibleIndexRef = useRef(0);
-  const { shownRows, isAnimating } = useRowTransition(data, listRef);
+  const { shownRows, isAnimating } = useRowTransition(data, props.keyExtractor, listRef);
 
   if (Platform.OS !== 'web') {
     return <FlashList ref={listRef} data={shownRows} {...props} />;

@@ -3,9 +3,22 @@ import { LayoutAnimation, Platform } from 'react-native';
 import { MOTION_DURATION_MS, useIsMotionEnabled } from '../theme';
 
 type Rows<Item> = readonly Item[] | null | undefined;
+type GetKey<Item> = (item: Item, index: number) => string;
 
 interface AnimatableList {
   prepareForLayoutAnimationRender(): void;
+}
+
+/** True if one row came or went. A paged list also fills the gap with the next row. */
+export function isSingleRowChange<Item>(
+  previousRows: readonly Item[],
+  rows: readonly Item[],
+  getKey: GetKey<Item>,
+): boolean {
+  if (Math.abs(rows.length - previousRows.length) > 1) return false;
+  const previousKeys = new Set(previousRows.map(getKey));
+  const keptCount = rows.filter((row, index) => previousKeys.has(getKey(row, index))).length;
+  return Math.max(rows.length, previousRows.length) - keptCount === 1;
 }
 
 /**
@@ -14,13 +27,17 @@ interface AnimatableList {
  */
 export function useRowTransition<Item>(
   rows: Rows<Item>,
+  getKey: GetKey<Item> | undefined,
   listRef: RefObject<AnimatableList | null>,
 ) {
   const isMotionEnabled = useIsMotionEnabled();
   const [previousRows, setPreviousRows] = useState(rows);
   const [isAnimating, setIsAnimating] = useState(false);
-  const lengthChange = Math.abs((rows?.length ?? 0) - (previousRows?.length ?? 0));
-  const shouldAnimate = isMotionEnabled && lengthChange === 1;
+  const shouldAnimate =
+    isMotionEnabled &&
+    getKey !== undefined &&
+    rows !== previousRows &&
+    isSingleRowChange(previousRows ?? [], rows ?? [], getKey);
   if (rows !== previousRows && !shouldAnimate) setPreviousRows(rows);
 
   useLayoutEffect(() => {

@@ -171,3 +171,17 @@ test('a toast moves above the keyboard', () => {
 
   expect(screen.getByTestId('toast')).toHaveStyle({ bottom: bottom + 300 });
 });
+
+test('a toast moves to the top while a sheet is open', () => {
+  const wrapper = ({ children }: { children: ReactNode }) => (
+    <Providers>
+      {children}
+      <NameSheet />
+    </Providers>
+  );
+  const { result } = renderHook(useToast, { wrapper });
+
+  act(() => result.current({ message: 'Not saved.' }));
+
+  expect(screen.getByTestId('toast')).toHaveStyle({ top: 8 });
+});

@@ -40,7 +40,14 @@ export function OverlayProvider({ children, isSuspended = false }: OverlayProvid
                 onClosed={removeLayer}
               />
             ))}
-            {toast && !isSuspended && <Toast key={toast.id} {...toast} onHidden={removeToast} />}
+            {toast && !isSuspended && (
+              <Toast
+                key={toast.id}
+                {...toast}
+                isAtTop={topmostEntry?.layer.isSheet ?? false}
+                onHidden={removeToast}
+              />
+            )}
           </View>
         </ChoiceContext.Provider>
       </ToastContext.Provider>

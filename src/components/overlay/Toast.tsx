@@ -27,6 +27,7 @@ const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
 /** Distance in dp from the bottom safe area, which clears a tab bar or an action bar. */
 const BOTTOM_OFFSET = 88;
+const TOP_OFFSET = 8;
 
 const styles = StyleSheet.create({ toast: { width: '100%', maxWidth: 480 } });
 
@@ -63,13 +64,20 @@ function useTimedVisibility(durationMs: number, onHidden: () => void): boolean {
   return isVisible;
 }
 
+interface ToastProps extends ToastOptions {
+  /** Keeps the toast clear of an open sheet. */
+  isAtTop: boolean;
+  onHidden: () => void;
+}
+
 export function Toast({
   message,
   tone = 'success',
   onUndo,
   action,
+  isAtTop,
   onHidden,
-}: ToastOptions & { onHidden: () => void }) {
+}: ToastProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -86,9 +94,13 @@ export function Toast({
       testID="toast"
       pointerEvents={shownAction ? 'box-none' : 'none'}
       className="absolute inset-x-0 items-center px-4"
-      style={{ bottom: keyboardHeight + insets.bottom + BOTTOM_OFFSET }}
+      style={
+        isAtTop
+          ? { top: insets.top + TOP_OFFSET }
+          : { bottom: keyboardHeight + insets.bottom + BOTTOM_OFFSET }
+      }
     >
-      <Fade isVisible={isVisible} offset={16} style={styles.toast}>
+      <Fade isVisible={isVisible} offset={isAtTop ? -16 : 16} style={styles.toast}>
         <View
           role="status"
           className="min-h-[60px] flex-row items-center gap-3 rounded-2xl border border-l-[5px] border-border bg-card px-4 py-2"

@@ -4,7 +4,10 @@ import type { DatePickerProps } from '../interfaces/views';
 import { FILL_STYLE } from './styles';
 
 const CONTAINER_STYLE: CSSProperties = { position: 'relative', display: 'grid', borderRadius: 12 };
-const FOCUSED_STYLE: CSSProperties = { ...CONTAINER_STYLE, outline: 'auto' };
+const FOCUSED_STYLE: CSSProperties = {
+  ...CONTAINER_STYLE,
+  outline: '2px solid rgb(var(--color-primary))',
+};
 const INPUT_STYLE: CSSProperties = { ...FILL_STYLE, opacity: 0, cursor: 'pointer' };
 
 /** Lays a transparent date input over `children`, so that the browser anchors its picker there. */
