@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { expect, getButton, signIn } from '../support';
+import { createTestOrg, expect, getButton, signIn } from '../support';
+import { findDemoAccountId } from '../support/demoAccounts';
 import { DEMO_USERS, test } from '../support/screenshots';
 
 test.use({
@@ -22,8 +23,15 @@ test('accounts list and map', async ({ page, capture }) => {
   await getButton(page, 'Filters').click();
   await getButton(page, 'Overdue').click();
   await capture('account-filters');
-  await getButton(page, 'Clear filters').click();
   await getButton(page, /^Show \d+ accounts/).click();
+
+  await getButton(page, 'Saved filters').click();
+  await capture('accounts-saved-filters');
+  await page.keyboard.press('Escape');
+
+  await page.getByRole('textbox', { name: 'Search accounts' }).fill('zzz');
+  await capture('accounts-no-matches');
+  await getButton(page, 'Clear search and filters').click();
 
   await page.getByRole('radio', { name: 'Map' }).click();
   await capture('accounts-map');
@@ -36,6 +44,20 @@ test('account detail and forms', async ({ page, capture }) => {
   await signIn(page, DEMO_USERS.field, '/accounts');
   await openAccount(page);
   await capture('account');
+
+  await getButton(page, 'More actions').click();
+  await capture('account-menu');
+  await page.keyboard.press('Escape');
+
+  await getButton(page, 'Add follow-up').click();
+  await capture('account-follow-up');
+  await getButton(page, 'Save follow-up').click();
+  await getButton(page, 'Add follow-up').scrollIntoViewIfNeeded();
+  await capture('account-next-steps');
+
+  await getButton(page, 'Note').click();
+  await capture('account-note');
+  await page.keyboard.press('Escape');
 
   await getButton(page, 'Add contact').click();
   await getButton(page, 'Save contact').click();
@@ -62,19 +84,54 @@ test('account beside the list', async ({ page, capture }) => {
   await capture('accounts-split');
 });
 
-test('visit', async ({ page, capture }) => {
-  await signIn(page, DEMO_USERS.field, '/accounts');
-  await openAccount(page);
-  await getButton(page, /^(Start|Resume) visit/).click();
-  await page
-    .getByRole('textbox', { name: 'Note' })
-    .fill('Marta will take five cases of the rye if we staff a Saturday tasting.');
-  await capture('visit');
+test('account states', async ({ page, capture, captureRequestStates }) => {
+  const accountPath = `/accounts/${await findDemoAccountId('Riverside Wine')}`;
+  await signIn(page, DEMO_USERS.field, '/accounts/unknown');
+  await capture('account-missing');
 
-  await getButton(page, 'Check out').click();
-  await capture('check-out');
-  await getButton(page, 'Complete visit').click();
-  await expect(page.getByText('Visit completed.')).toBeVisible();
+  await captureRequestStates('account', accountPath, '**/api/accounts/*/sales');
+});
+
+test('long names, location denied and archiving', async ({ page, context, capture }) => {
+  const org = await createTestOrg();
+  const account = await org.createAccount({
+    name: 'The Extraordinarily Long-Named Neighborhood Wine, Spirits & Artisanal Provisions Emporium',
+    address: '12345 Northwest Martin Luther King Junior Memorial Parkway, West Des Moines, IA 50266',
+    lat: null,
+    lng: null,
+  });
+  await org.adminApi.post('/contacts', {
+    accountId: account.id,
+    name: 'María de los Ángeles Fernández-Villaverde',
+    title: 'Senior regional beverage category manager',
+    phone: '+1 (515) 555-0142',
+    email: 'maria@example.com',
+  });
+  await context.clearPermissions();
+  await signIn(page, org.users.field, '/accounts?view=map');
+  await getButton(page, 'Go to my position').click();
+  await expect(page.getByText('Your position is not available')).toBeVisible();
+  await capture('accounts-map-denied');
+
+  await page.getByRole('radio', { name: 'List' }).click();
+  await getButton(page, /^Sort by/).click();
+  await capture('accounts-sort-denied');
+  await page.keyboard.press('Escape');
+
+  await page.getByTestId('account-row').click();
+  await capture('account-long-names');
+
+  await getButton(page, 'More actions').click();
+  await getButton(page, /^Archive account/).click();
+  await page.getByRole('tab', { name: 'Activity' }).click();
+  await capture('account-archived');
+});
+
+test('new account with errors', async ({ page, capture }) => {
+  await signIn(page, DEMO_USERS.field, '/account-form');
+  await page.getByRole('textbox', { name: 'Latitude' }).fill('123');
+  await getButton(page, 'Save account').click();
+  await capture('account-form-errors');
 });
 
 test('profile', async ({ page, capture }) => {

@@ -14,3 +14,8 @@ test('Home quick actions', async ({ page, capture }) => {
   await getButton(page, 'Quick actions').click();
   await capture('home-quick-actions');
 });
+
+test('Home states', async ({ page, captureRequestStates }) => {
+  await signIn(page, DEMO_USERS.executive);
+  await captureRequestStates('home', '/', '**/api/{insights,dashboards}**');
+});

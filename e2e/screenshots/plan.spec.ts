@@ -1,4 +1,4 @@
-import { getButton, signIn } from '../support';
+import { connectApi, createTestOrg, getButton, signIn } from '../support';
 import { DEMO_USERS, test } from '../support/screenshots';
 
 test('week plan', async ({ page, capture }) => {
@@ -19,4 +19,23 @@ test('empty week', async ({ page, capture }) => {
   await getButton(page, 'Add accounts').click();
   await page.getByRole('checkbox').first().click();
   await capture('plan-add');
+});
+
+test('copied week with skipped stops', async ({ page, capture }) => {
+  const org = await createTestOrg();
+  const api = await connectApi(org.users.field);
+  const activeAccount = await org.createAccount();
+  const closedAccount = await org.createAccount({ name: 'Lantern Taproom' });
+  for (const { id } of [activeAccount, closedAccount]) {
+    await api.post('/plan/2040-04-24/stops', { accountId: id });
+  }
+  await api.patch(`/accounts/${closedAccount.id}`, { archived: true });
+  await signIn(page, org.users.field, '/plan?date=2040-05-01');
+
+  await getButton(page, 'Copy last week').click();
+  await capture('plan-copy');
+  await getButton(page, 'Done').click();
+
+  await getButton(page, 'Add a note for the day').click();
+  await capture('plan-day-note');
 });

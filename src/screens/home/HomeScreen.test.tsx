@@ -74,7 +74,9 @@ test('an unplanned visit counts toward the day', async () => {
   const unplannedAccount = buildAccount();
   const visits = [buildVisit({ accountId: unplannedAccount.id, status: 'completed' })];
 
-  await renderApp({ records: { accounts: [...accounts, unplannedAccount], plannedVisits, visits } });
+  await renderApp({
+    records: { accounts: [...accounts, unplannedAccount], plannedVisits, visits },
+  });
 
   expect(await screen.findByText('1 of 2')).toBeOnTheScreen();
 });

@@ -115,7 +115,10 @@ describe('a visit left open overnight', () => {
 
     await pressButton('About 30 minutes');
 
-    expect(getVisit()).toMatchObject({ status: 'completed', checkOutAt: '2024-03-01T12:30:00.000Z' });
+    expect(getVisit()).toMatchObject({
+      status: 'completed',
+      checkOutAt: '2024-03-01T12:30:00.000Z',
+    });
   });
 
   test('stays open if the question about its duration is dismissed', async () => {
@@ -134,7 +137,10 @@ test("an open visit shows the note of the day's stop", async () => {
   const date = toPlainDate(visit.checkInAt);
   const plannedVisits = [buildPlannedVisit({ accountId: account.id, date, note: 'Bring rye' })];
 
-  await renderApp({ path: `visits/${visit.id}`, records: { accounts, visits: [visit], plannedVisits } });
+  await renderApp({
+    path: `visits/${visit.id}`,
+    records: { accounts, visits: [visit], plannedVisits },
+  });
 
   expect(await screen.findByText('Bring rye')).toBeOnTheScreen();
 });

@@ -29,7 +29,9 @@ export function useCompleteVisit(): (visit: Visit) => Promise<boolean> {
       })),
     });
     if (choice === null) return null;
-    return choice === 'now' ? Date.now() : Date.parse(checkInAt) + MINUTES_BY_CHOICE[choice] * 60_000;
+    return choice === 'now'
+      ? Date.now()
+      : Date.parse(checkInAt) + MINUTES_BY_CHOICE[choice] * 60_000;
   }
 
   return async visit => {

@@ -2,7 +2,13 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import type { Handler } from '../../../../dev/standIns/api/messages';
 import { pressButton } from '../../../../testing/pressButton';
-import { buildAccount, buildContact, buildFollowUp, buildNote, buildPlannedVisit } from '../../../../testing/records';
+import {
+  buildAccount,
+  buildContact,
+  buildFollowUp,
+  buildNote,
+  buildPlannedVisit,
+} from '../../../../testing/records';
 import { renderScreen } from '../../../../testing/renderScreen';
 import type { TestSetup } from '../../../../testing/testSession';
 import { addDays, toPlainDate } from '../../../utils/plainDates';
