@@ -96,7 +96,8 @@ test('long names, location denied and archiving', async ({ page, context, captur
   const org = await createTestOrg();
   const account = await org.createAccount({
     name: 'The Extraordinarily Long-Named Neighborhood Wine, Spirits & Artisanal Provisions Emporium',
-    address: '12345 Northwest Martin Luther King Junior Memorial Parkway, West Des Moines, IA 50266',
+    address:
+      '12345 Northwest Martin Luther King Junior Memorial Parkway, West Des Moines, IA 50266',
     lat: null,
     lng: null,
   });
@@ -108,6 +109,8 @@ test('long names, location denied and archiving', async ({ page, context, captur
     email: 'maria@example.com',
   });
   await context.clearPermissions();
+  // Chromium denies every permission that a grant omits.
+  await context.grantPermissions([]);
   await signIn(page, org.users.field, '/accounts?view=map');
   await getButton(page, 'Go to my position').click();
   await expect(page.getByText('Your position is not available')).toBeVisible();

@@ -17,5 +17,5 @@ test('Home quick actions', async ({ page, capture }) => {
 
 test('Home states', async ({ page, captureRequestStates }) => {
   await signIn(page, DEMO_USERS.executive);
-  await captureRequestStates('home', '/', '**/api/{insights,dashboards}**');
+  await captureRequestStates('home', '/', '**/api/reports/*');
 });

@@ -8,6 +8,10 @@ test('week plan', async ({ page, capture }) => {
   await page.getByTestId('plan-stop').first().getByRole('button').click();
   await capture('plan-stop');
 
+  await getButton(page, /^(Note for this visit|Add a note$)/).click();
+  await capture('plan-note');
+  await page.keyboard.press('Escape');
+
   await getButton(page, 'Move to another day').click();
   await capture('plan-move');
 });
@@ -34,8 +38,4 @@ test('copied week with skipped stops', async ({ page, capture }) => {
 
   await getButton(page, 'Copy last week').click();
   await capture('plan-copy');
-  await getButton(page, 'Done').click();
-
-  await getButton(page, 'Add a note for the day').click();
-  await capture('plan-day-note');
 });

@@ -39,7 +39,7 @@ export function SortableList<Item extends { id: string }>({
       data={items}
       rowGap={gap}
       scrollableRef={scrollRef}
-      overDrag="vertical"
+      overDrag="none"
       activeItemScale={1.02}
       dragActivationDelay={0}
       // A quick drag passes the default 5 dp before its first frame, which would cancel it.

@@ -1,6 +1,10 @@
 import { buildAccount, buildMarket } from '../../../testing/records';
 import { accountFormSchema, type AccountFormInput } from './accountSchemas';
-import { buildCreateAccount, buildUpdateAccount, getAccountFormInput } from './accountWrites';
+import {
+  buildCreateAccountWrite,
+  buildUpdateAccountWrite,
+  getAccountFormInput,
+} from './accountWrites';
 import type { Account } from './types';
 
 const exactAccount = buildAccount({ distributorIds: ['prairie'] });
@@ -11,7 +15,7 @@ function editForm(account: Account, fields: Partial<AccountFormInput>) {
 }
 
 function getPatch(account: Account, fields: Partial<AccountFormInput>) {
-  const write = buildUpdateAccount(account, editForm(account, fields));
+  const write = buildUpdateAccountWrite(account, editForm(account, fields));
   return write && 'endpoint' in write && write.endpoint === 'updateAccount'
     ? write.args.accountUpdate
     : null;
@@ -22,7 +26,7 @@ test('an edit sends only the changed field', () => {
 });
 
 test('an unchanged form makes no write', () => {
-  expect(buildUpdateAccount(geocodedAccount, editForm(geocodedAccount, {}))).toBeNull();
+  expect(buildUpdateAccountWrite(geocodedAccount, editForm(geocodedAccount, {}))).toBeNull();
 });
 
 test('a new address keeps the coordinates that the form shows', () => {
@@ -42,7 +46,7 @@ test('emptying the coordinates asks the server to geocode', () => {
 test('a new account without coordinates is shown at the center of its market', () => {
   const market = buildMarket({ centerLat: 42, centerLng: -91 });
 
-  const write = buildCreateAccount('id', editForm(geocodedAccount, {}), market);
+  const write = buildCreateAccountWrite('id', editForm(geocodedAccount, {}), market);
 
   expect(write.changes?.[0].fields).toMatchObject({
     lat: 42,

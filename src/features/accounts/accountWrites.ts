@@ -40,7 +40,11 @@ function getExactLocation({ lat, lng }: Pick<AccountFormValues, 'lat' | 'lng'>) 
 }
 
 /** Without coordinates, the account sits at the center of `market` until the server geocodes it. */
-export function buildCreateAccount(id: string, values: AccountFormValues, market: Market): Write {
+export function buildCreateAccountWrite(
+  id: string,
+  values: AccountFormValues,
+  market: Market,
+): Write {
   const location = getExactLocation(values) ?? {
     lat: market.centerLat,
     lng: market.centerLng,
@@ -58,7 +62,7 @@ export function buildCreateAccount(id: string, values: AccountFormValues, market
  * Sends only the fields that differ from `account`, the record that the form was opened with.
  * Returns null if there are none.
  */
-export function buildUpdateAccount(account: Account, values: AccountFormValues): Write | null {
+export function buildUpdateAccountWrite(account: Account, values: AccountFormValues): Write | null {
   const { lat, lng, ...otherValues } = values;
   const fields = pickChangedFields(account, otherValues);
   const hasNewCoordinates = !shallowEqual(getFormCoordinates(account), { lat, lng });
@@ -72,7 +76,7 @@ export function buildUpdateAccount(account: Account, values: AccountFormValues):
   };
 }
 
-export function buildSetArchived(accountId: string, archived: boolean): Write {
+export function buildSetArchivedWrite(accountId: string, archived: boolean): Write {
   return {
     endpoint: 'updateAccount',
     args: { accountId, accountUpdate: { archived } },
@@ -80,7 +84,7 @@ export function buildSetArchived(accountId: string, archived: boolean): Write {
   };
 }
 
-export function buildMoveAccount(accountId: string, { lat, lng }: Coordinates): Write {
+export function buildMoveAccountWrite(accountId: string, { lat, lng }: Coordinates): Write {
   return {
     endpoint: 'updateAccount',
     args: { accountId, accountUpdate: { lat, lng } },
@@ -88,7 +92,7 @@ export function buildMoveAccount(accountId: string, { lat, lng }: Coordinates): 
   };
 }
 
-export function buildCreateContact(contact: Contact): Write {
+export function buildCreateContactWrite(contact: Contact): Write {
   return {
     endpoint: 'createContact',
     args: { contactCreate: contact },
@@ -96,7 +100,7 @@ export function buildCreateContact(contact: Contact): Write {
   };
 }
 
-export function buildUpdateContact(contact: Contact, values: ContactFormValues): Write {
+export function buildUpdateContactWrite(contact: Contact, values: ContactFormValues): Write {
   const fields = pickChangedFields(contact, values);
   return {
     endpoint: 'updateContact',
@@ -105,7 +109,7 @@ export function buildUpdateContact(contact: Contact, values: ContactFormValues):
   };
 }
 
-export function buildDeleteContact(contactId: string): Write {
+export function buildDeleteContactWrite(contactId: string): Write {
   return {
     endpoint: 'deleteContact',
     args: { contactId },

@@ -22,13 +22,6 @@ export function getNoteDraftKey({ accountId, visitId }: NoteTarget): string {
   return visitId ? `note/visit/${visitId}` : `note/account/${accountId}`;
 }
 
-/** Returns `notes` oldest first. */
-export function sortNotes(notes: readonly Note[]): Note[] {
-  return [...notes].sort(
-    (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
-  );
-}
-
 /** Adds a dictated utterance after the draft's current text. */
 export function appendDictation(target: NoteTarget, utterance: string): AppThunk<Promise<void>> {
   return (dispatch, getState) => {
@@ -76,6 +69,6 @@ export function buildUpdateNoteWrite(noteId: string, text: string): Write {
   };
 }
 
-export function buildDeleteNote(noteId: string): Write {
+export function buildDeleteNoteWrite(noteId: string): Write {
   return { endpoint: 'deleteNote', args: { noteId }, changes: [deleteRecord('notes', noteId)] };
 }

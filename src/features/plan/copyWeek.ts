@@ -1,13 +1,17 @@
 import { addDays, DAYS_PER_WEEK, type PlainDate } from '../../utils/plainDates';
 import { countFreeSlots, getDayStops, hasStopAt, type Plan } from './stops';
 
-export const SKIP_REASONS = ['archived', 'duplicate', 'dayFull'] as const;
+const SKIP_REASONS = ['archived', 'duplicate', 'dayFull'] as const;
 
 export interface WeekCopy {
   days: { date: PlainDate; accountIds: string[] }[];
   copiedCount: number;
   /** The names of the accounts that were not copied. */
   skippedNames: Record<(typeof SKIP_REASONS)[number], string[]>;
+}
+
+export function listSkipReasons({ skippedNames }: WeekCopy) {
+  return SKIP_REASONS.filter(reason => skippedNames[reason].length > 0);
 }
 
 /** Works out which of the previous week's stops can be appended to each of `weekDates`. */

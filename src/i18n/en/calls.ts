@@ -22,6 +22,8 @@ export const calls = {
     noRecentContact: 'No recent contact',
     emptyTitle: 'Nobody left to call',
     emptyMessage: 'Accounts appear here when a follow-up, an action or a check-in is due.',
+    findAccount: 'Find an account',
+    noCallsTodayMessage: 'Call an account from the list, then save how it went.',
     noCallsToday: 'No calls logged today',
   },
   log: {
@@ -46,7 +48,8 @@ export const calls = {
     presets: { tomorrow: 'Tomorrow', nextWeek: 'In a week', twoWeeks: 'In two weeks' },
     date: 'Follow-up date',
     text: 'Remind me to',
-    summary: '{{text}} · due {{date}}',
+    due: 'Due {{date}}',
+    overdue: 'Was due {{date}}',
     complete: 'Mark the follow-up as done: {{name}}',
     completed: 'Follow-up done.',
     emptyTitle: 'No open follow-ups',

@@ -35,6 +35,7 @@ export const sales = {
   noProducts: 'Nothing bought in the last 12 months',
   definitions:
     'Cases are 9-liter cases, net of returns. Last year is cut at the same date. New and lost placements compare the last {{count}} days with the {{count}} before.',
+  notLoaded: 'Sales not loaded',
   emptyTitle: 'No sales yet',
   emptyMessage: 'Sales appear once a distributor file with this account is imported.',
 };

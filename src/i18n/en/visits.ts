@@ -31,7 +31,7 @@ export const visits = {
   },
   duration: {
     title: 'How long did the visit take?',
-    message: 'It has been open since {{time}}.',
+    message: 'You checked in at {{name}} ({{time}}) and did not check out.',
     choices: {
       quarterHour: 'About 15 minutes',
       halfHour: 'About 30 minutes',

@@ -85,7 +85,7 @@ export const dashboards: typeof english = {
     activeAccounts: 'Cuentas activas',
     openActions: 'Acciones abiertas',
     visits: 'Visitas',
-    visitsToPlan: 'Visitas según el plan',
+    visitsToPlan: 'Plan cumplido',
     calls: 'Llamadas',
     timeInAccount: 'Tiempo medio en la cuenta',
     flaggedCheckIns: 'Llegadas marcadas',

@@ -37,6 +37,7 @@ export const sales: typeof english = {
   noProducts: 'Sin compras en los últimos 12 meses',
   definitions:
     'Las cajas son de 9 litros, netas de devoluciones. El año anterior se corta en la misma fecha. Las colocaciones nuevas y perdidas comparan los últimos {{count}} días con los {{count}} anteriores.',
+  notLoaded: 'Ventas sin cargar',
   emptyTitle: 'Aún no hay ventas',
   emptyMessage: 'Las ventas aparecen al importar un archivo del distribuidor con esta cuenta.',
 };

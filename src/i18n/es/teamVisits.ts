@@ -7,7 +7,8 @@ export const teamVisits: typeof english = {
   anyStatus: 'Cualquier estado',
   distance: 'Distancia de entrada',
   flaggedDistance: 'Marcada · {{distance}}',
-  emptyTitle: 'Ninguna visita coincide',
+  emptyTitle: 'No hay visitas en este periodo',
+  noMatchesTitle: 'Ninguna visita coincide',
   emptyMessage:
     'Las visitas de tu equipo aparecen aquí al sincronizarse. Prueba con un periodo más largo.',
   export: 'Exportar visitas',

@@ -35,7 +35,7 @@ export const visits: typeof english = {
   },
   duration: {
     title: '¿Cuánto duró la visita?',
-    message: 'Sigue abierta desde el {{time}}',
+    message: 'Registraste tu entrada en {{name}} ({{time}}), pero no tu salida.',
     choices: {
       quarterHour: 'Unos 15 minutos',
       halfHour: 'Unos 30 minutos',

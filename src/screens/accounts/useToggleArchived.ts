@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components';
-import { buildSetArchived } from '../../features/accounts/accountWrites';
+import { buildSetArchivedWrite } from '../../features/accounts/accountWrites';
 import type { Account } from '../../features/accounts/types';
 import { useEnqueueWrite } from '../../hooks';
 
@@ -11,10 +11,10 @@ export function useToggleArchived() {
   const enqueueWrite = useEnqueueWrite();
   const showToast = useToast();
   return async ({ id, archived }: Account) => {
-    if (await enqueueWrite(buildSetArchived(id, !archived))) {
+    if (await enqueueWrite(buildSetArchivedWrite(id, !archived))) {
       showToast({
         message: t(archived ? 'accounts.actions.restored' : 'accounts.actions.archived'),
-        onUndo: () => enqueueWrite(buildSetArchived(id, archived)),
+        onUndo: () => enqueueWrite(buildSetArchivedWrite(id, archived)),
       });
     }
   };

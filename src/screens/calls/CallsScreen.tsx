@@ -13,12 +13,14 @@ import { CallListRows } from './components/CallListRows';
 import { LoggedCallRows } from './components/LoggedCallRows';
 import { UnloggedCalls } from './components/UnloggedCalls';
 import { useCallList } from './useCallList';
+import { useFindAccountAction } from './useFindAccountAction';
 
 const VIEWS = ['toCall', 'followUps', 'calledToday'] as const;
 
 export function CallsScreen({ navigation, route }: ScreenProps<'Calls'>) {
   const { t } = useTranslation();
   const refreshRecords = useSyncRefresh();
+  const findAccountAction = useFindAccountAction();
   const hasPane = useWindowDimensions().width >= SPLIT_BREAKPOINT;
   const { entries, callsToday } = useCallList();
   const followUps = listOpenFollowUps(useRecords('followUps'));
@@ -74,10 +76,10 @@ export function CallsScreen({ navigation, route }: ScreenProps<'Calls'>) {
                 />
               ) : (
                 <EmptyState
-                  isCompact
                   icon="bell-ring-outline"
                   title={t('calls.followUps.emptyTitle')}
                   message={t('calls.followUps.emptyMessage')}
+                  action={findAccountAction}
                 />
               ))}
             {view === 'calledToday' && <LoggedCallRows calls={callsToday} />}

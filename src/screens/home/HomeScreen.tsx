@@ -83,7 +83,7 @@ export function HomeScreen() {
           title={t(`home.greeting.${getDayPeriod(nowMs)}`, { name: user.name.split(' ')[0] })}
         />
       }
-      fab={!isNewOrg && <QuickActions today={today} />}
+      fab={user.role !== 'executive' && !isNewOrg && <QuickActions today={today} />}
       onRefresh={refreshHome}
     >
       <OpenVisitCard nowMs={nowMs} />

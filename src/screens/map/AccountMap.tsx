@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { IconButton, Sheet, Text, useToast } from '../../components';
+import { IconButton, Text, useToast } from '../../components';
 import { hasApproximateLocation, type Account } from '../../features/accounts/types';
 import { VISIT_STATUSES, type VisitStatusContext } from '../../features/accounts/visitStatus';
 import { AccountClusters, type MapItem } from '../../features/map/AccountClusters';
@@ -12,12 +11,13 @@ import { useDebouncedValue, type PositionState } from '../../hooks';
 import { useFormatters } from '../../i18n';
 import {
   usePlatform,
+  type Coordinates,
   type MapHandle,
   type MapMarker,
   type MapView as MapViewType,
 } from '../../platform';
 import { useTheme } from '../../theme';
-import { AccountRow } from '../accounts/list/AccountRow';
+import { ColocatedAccountsSheet } from './ColocatedAccountsSheet';
 import { MapLegend } from './MapLegend';
 import { AccountPin, ClusterMarker } from './markers';
 import { useInitialRegion } from './useInitialRegion';
@@ -85,6 +85,17 @@ export function AccountMap(props: AccountMapProps) {
     showToast({ tone: 'warning', message: t('map.noPosition'), action });
   }
 
+  /** Zooms in until the cluster splits, or lists its accounts if no zoom level splits it. */
+  function expandCluster(clusterId: number, { lat, lng }: Coordinates) {
+    const lngDelta = clusters.getExpansionSpan(clusterId, widthDp);
+    if (lngDelta === null) {
+      setColocatedAccounts(clusters.getAccounts(clusterId));
+      return;
+    }
+    const latDelta = (lngDelta * region.latDelta) / region.lngDelta;
+    mapRef.current?.moveToRegion({ lat, lng, latDelta, lngDelta });
+  }
+
   function createMarker(item: MapItem): MapMarker {
     if (item.kind === 'cluster') {
       const { clusterId, accountCount, statusCounts, lat, lng } = item;
@@ -100,17 +111,7 @@ export function AccountMap(props: AccountMapProps) {
             statusCounts={statusCounts}
           />
         ),
-        onPress: () => {
-          const spanDegrees = clusters.getExpansionSpan(clusterId, widthDp);
-          if (spanDegrees === null) setColocatedAccounts(clusters.getAccounts(clusterId));
-          else
-            mapRef.current?.moveToRegion({
-              lat,
-              lng,
-              lngDelta: spanDegrees,
-              latDelta: (spanDegrees * region.latDelta) / region.lngDelta,
-            });
-        },
+        onPress: () => expandCluster(clusterId, item),
       };
     }
     const { id, name, lat, lng } = item.account;
@@ -128,11 +129,6 @@ export function AccountMap(props: AccountMapProps) {
       content: <AccountPin status={status} isApproximate={isApproximate} />,
       onPress: () => onOpen(id),
     };
-  }
-
-  function openColocatedAccount(accountId: string) {
-    setColocatedAccounts([]);
-    onOpen(accountId);
   }
 
   return (
@@ -175,28 +171,13 @@ export function AccountMap(props: AccountMapProps) {
         </View>
       </View>
       <MapLegend />
-      <Sheet
-        isOpen={colocatedAccounts.length > 0}
+      <ColocatedAccountsSheet
+        accounts={colocatedAccounts}
+        statusContext={statusContext}
+        position={position}
+        onOpen={onOpen}
         onClose={() => setColocatedAccounts([])}
-        title={t('map.sharedPinTitle')}
-        subtitle={t('accounts.count', { count: colocatedAccounts.length })}
-        isScrollable={false}
-      >
-        <FlashList
-          data={colocatedAccounts}
-          keyExtractor={account => account.id}
-          renderItem={({ item }) => (
-            <View className="px-5 py-1.5">
-              <AccountRow
-                account={item}
-                statusContext={statusContext}
-                position={position}
-                onOpen={openColocatedAccount}
-              />
-            </View>
-          )}
-        />
-      </Sheet>
+      />
     </>
   );
 }

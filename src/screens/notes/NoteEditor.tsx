@@ -19,7 +19,7 @@ export function useHasNoteDraft(target: NoteTarget): boolean {
 }
 
 /** Edits the target's note draft, by keyboard or dictation. Every change is stored. */
-export function NoteEditor({ target }: { target: NoteTarget }) {
+export function NoteEditor({ target, autoFocus }: { target: NoteTarget; autoFocus?: boolean }) {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const dispatch = useAppDispatch();
@@ -34,6 +34,7 @@ export function NoteEditor({ target }: { target: NoteTarget }) {
     >
       <TextInput
         multiline
+        autoFocus={autoFocus}
         aria-label={t('accounts.notes.label')}
         placeholder={t('accounts.notes.placeholder')}
         placeholderTextColor={colors.muted}

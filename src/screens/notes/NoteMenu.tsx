@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionMenu, useConfirm } from '../../components';
 import {
-  buildDeleteNote,
+  buildDeleteNoteWrite,
   buildUpdateNoteWrite,
   MAX_NOTE_LENGTH,
   type Note,
@@ -27,7 +27,7 @@ export function NoteMenu({ note }: { note: Note }) {
       confirmLabel: t('common.actions.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) await enqueueWrite(buildDeleteNote(note.id));
+    if (isConfirmed) await enqueueWrite(buildDeleteNoteWrite(note.id));
   }
 
   /** A note cannot be blank, so erasing its text offers to delete it. */

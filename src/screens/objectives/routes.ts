@@ -7,7 +7,6 @@ export type ObjectivesParams = {
   ObjectiveForm: { objectiveId?: string } | undefined;
   ObjectiveChecklist: Interaction;
   ObjectiveExecution: Interaction & { objectiveId: string };
-  TeamVisits: undefined;
 };
 
 export const objectivesRoutes: RouteTable<ObjectivesParams> = {
@@ -41,11 +40,5 @@ export const objectivesRoutes: RouteTable<ObjectivesParams> = {
     path: 'accounts/:accountId/objectives/:objectiveId',
     section: 'Accounts',
     access: 'everyone',
-  },
-  TeamVisits: {
-    loadComponent: async () => (await import('../teamVisits/TeamVisitsScreen')).TeamVisitsScreen,
-    path: 'team-visits',
-    section: 'TeamVisits',
-    access: 'managers',
   },
 };

@@ -6,7 +6,7 @@ import { pressButton } from '../../../testing/pressButton';
 import { buildAccount, buildVisit } from '../../../testing/records';
 import { renderApp } from '../../../testing/renderApp';
 import { getDayStops, selectPlan } from '../../features/plan/stops';
-import { toPlainDate } from '../../utils/plainDates';
+import { addDays, toPlainDate } from '../../utils/plainDates';
 
 const DATE = '2030-05-01';
 const PAST_DATE = '2020-05-01';
@@ -127,4 +127,18 @@ test('the first day offered for a missed stop is today', async () => {
   await fireEventAsync.press(screen.getAllByRole('radio')[0]);
 
   expect(listNames(toPlainDate(Date.now()))).toEqual(['Alpha']);
+});
+
+test('an account that was missed yesterday is the first suggestion', async () => {
+  const today = toPlainDate(Date.now());
+  const { accounts, plannedVisits } = buildDayRecords(addDays(today, -1), ['Zulu']);
+  await renderPlan(
+    { accounts: [...accounts, buildAccount({ name: 'Alpha' })], plannedVisits },
+    today,
+  );
+
+  await pressButton(/^Add accounts to Sunday/);
+
+  const [firstRow] = await screen.findAllByRole('checkbox');
+  expect(firstRow).toHaveTextContent(/Zulu.*Missed/);
 });

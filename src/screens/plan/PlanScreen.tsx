@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 
-import { EmptyState, Fab, Screen } from '../../components';
+import { Button, EmptyState, Fab, Screen } from '../../components';
 import { getDayStops, selectPlan } from '../../features/plan/stops';
 import { useAppSelector, useSyncRefresh, useToday } from '../../hooks';
 import type { ScreenProps } from '../../navigation';
 import { useBreakpoint } from '../../theme';
 import { isPlainDate, listWeekDates, type PlainDate } from '../../utils/plainDates';
 import { AddStopsSheet } from './AddStopsSheet';
-import { CopyWeekButton } from './components/CopyWeekButton';
 import { DayAgenda } from './components/DayAgenda';
 import { DayColumn } from './components/DayColumn';
 import { DayNote } from './components/DayNote';
@@ -19,6 +18,7 @@ import { ShortestRouteButton } from './components/ShortestRouteButton';
 import { WeekHeader } from './components/WeekHeader';
 import { WeekProgress } from './components/WeekProgress';
 import { StopSheet } from './StopSheet';
+import { useWeekCopy } from './useWeekCopy';
 
 export function PlanScreen({ navigation, route }: ScreenProps<'Plan'>) {
   const { t } = useTranslation();
@@ -34,6 +34,8 @@ export function PlanScreen({ navigation, route }: ScreenProps<'Plan'>) {
   const selectDate = (date: PlainDate) => navigation.setParams({ date });
   const weekDates = listWeekDates(selectedDate);
   const weekStops = weekDates.flatMap(date => getDayStops(plan, date));
+  const selectedStops = getDayStops(plan, selectedDate);
+  const { copyLastWeek, isCopying, reportSheet } = useWeekCopy(plan, weekDates);
   const openStop = weekStops.find(stop => stop.id === openStopId);
   const addToSelectedDay = () => setAddingDate(selectedDate);
 
@@ -47,6 +49,17 @@ export function PlanScreen({ navigation, route }: ScreenProps<'Plan'>) {
   });
 
   const weekHeader = <WeekHeader selectedDate={selectedDate} today={today} onSelect={selectDate} />;
+  const copyButton = (
+    <Button
+      variant="secondary"
+      size="medium"
+      icon="content-copy"
+      label={t('plan.copy.action')}
+      isLoading={isCopying}
+      onPress={copyLastWeek}
+      className={hasColumns ? undefined : 'grow'}
+    />
+  );
   const emptyWeek = weekStops.length === 0 && (
     <EmptyState
       icon="calendar-week-outline"
@@ -64,7 +77,9 @@ export function PlanScreen({ navigation, route }: ScreenProps<'Plan'>) {
       scrollRef={scrollRef}
       fab={
         !hasColumns &&
-        !emptyWeek && <Fab accessibilityLabel={t('plan.add.title')} onPress={addToSelectedDay} />
+        selectedStops.length > 0 && (
+          <Fab accessibilityLabel={t('plan.add.title')} onPress={addToSelectedDay} />
+        )
       }
     >
       {hasColumns ? (
@@ -72,7 +87,7 @@ export function PlanScreen({ navigation, route }: ScreenProps<'Plan'>) {
           <View className="flex-row items-center justify-between gap-3">
             {weekHeader}
             <WeekProgress stops={weekStops} today={today} />
-            <CopyWeekButton plan={plan} weekDates={weekDates} />
+            {copyButton}
           </View>
           <View className={emptyWeek ? 'flex-row gap-1.5' : 'grow flex-row gap-1.5'}>
             {weekDates.map(date => (
@@ -85,14 +100,15 @@ export function PlanScreen({ navigation, route }: ScreenProps<'Plan'>) {
           {weekHeader}
           <DayStrip plan={plan} selectedDate={selectedDate} today={today} onSelect={selectDate} />
           <View className="flex-row gap-2">
-            <CopyWeekButton plan={plan} weekDates={weekDates} className="grow" />
-            <ShortestRouteButton stops={getDayStops(plan, selectedDate)} />
+            {copyButton}
+            <ShortestRouteButton stops={selectedStops} />
           </View>
           <DayNote date={selectedDate} />
           {!emptyWeek && <DayAgenda {...getDayProps(selectedDate)} />}
         </>
       )}
       {emptyWeek}
+      {reportSheet}
       {addingDate && <AddStopsSheet date={addingDate} onClose={() => setAddingDate(null)} />}
       {openStop && <StopSheet stop={openStop} onClose={() => setOpenStopId(null)} />}
     </Screen>

@@ -38,7 +38,7 @@ test('shows no change when last year had no sales', async () => {
   expect(screen.queryByText(/%/)).toBeNull();
 });
 
-test('an account without sales says how they arrive', async () => {
+test('an account without sales says so', async () => {
   await renderOverview(null);
 
   expect(await screen.findByText('No sales yet')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BarChart, Button, Card, EmptyState, QueryState, Skeleton, Tag } from '../../components';
+import { BarChart, Button, Card, QueryState, Skeleton, StatCard, Tag } from '../../components';
 import { countProductFlags } from '../../features/sales/salesMeasures';
 import { useFormatters } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
@@ -56,14 +56,29 @@ export function AccountSalesOverview({ account, shelfStat }: AccountSalesOvervie
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = useGetAccountSalesQuery({ accountId: account.id });
-  const period = query.currentData?.summary?.recent;
+  const summary = query.currentData?.summary;
   const openDetails = () => navigation.navigate('AccountSales', { accountId: account.id });
+
+  function renderCasesStat() {
+    if (summary) return <CasesStat period={summary.recent} onPress={openDetails} />;
+    if (!query.currentData && !query.error)
+      return <Skeleton className="h-32 flex-1 rounded-card" />;
+    return (
+      <StatCard
+        label={t('sales.casesLabel')}
+        value="–"
+        icon="package-variant-closed"
+        tone="success"
+        details={[{ label: t(query.currentData ? 'sales.emptyTitle' : 'sales.notLoaded') }]}
+        onPress={openDetails}
+      />
+    );
+  }
 
   return (
     <>
       <View className="flex-row flex-wrap gap-3">
-        {period && <CasesStat period={period} onPress={openDetails} />}
-        {!query.currentData && !query.error && <Skeleton className="h-32 flex-1 rounded-card" />}
+        {renderCasesStat()}
         {shelfStat}
       </View>
       <QueryState
@@ -72,18 +87,7 @@ export function AccountSalesOverview({ account, shelfStat }: AccountSalesOvervie
         offlineIcon="chart-bar"
         isCompact
       >
-        {({ summary }) =>
-          summary ? (
-            <MonthlyCasesCard summary={summary} onOpen={openDetails} />
-          ) : (
-            <EmptyState
-              isCompact
-              icon="chart-bar"
-              title={t('sales.emptyTitle')}
-              message={t('sales.emptyMessage')}
-            />
-          )
-        }
+        {() => summary && <MonthlyCasesCard summary={summary} onOpen={openDetails} />}
       </QueryState>
     </>
   );

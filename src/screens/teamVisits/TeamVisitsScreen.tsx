@@ -50,7 +50,7 @@ export function TeamVisitsScreen() {
   const emptyState = (
     <EmptyState
       icon="map-marker-check-outline"
-      title={t('teamVisits.emptyTitle')}
+      title={t(hasFilters ? 'teamVisits.noMatchesTitle' : 'teamVisits.emptyTitle')}
       message={t('teamVisits.emptyMessage')}
       action={
         hasFilters

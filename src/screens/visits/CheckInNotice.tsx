@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice } from '../../components';
-import { buildMoveAccount } from '../../features/accounts/accountWrites';
+import { buildMoveAccountWrite } from '../../features/accounts/accountWrites';
 import { hasApproximateLocation } from '../../features/accounts/types';
 import type { Visit } from '../../features/visits/visits';
 import { useCurrentUser, useEnqueueWrite } from '../../hooks';
@@ -56,7 +56,7 @@ export function CheckInNotice({ visit, account }: VisitProps) {
           variant="secondary"
           size="medium"
           label={t('visits.location.usePosition')}
-          onPress={() => enqueueWrite(buildMoveAccount(account.id, { lat, lng }))}
+          onPress={() => enqueueWrite(buildMoveAccountWrite(account.id, { lat, lng }))}
           className="shrink"
         />
       )}

@@ -1,5 +1,6 @@
 import { RowGroup } from '../../components';
-import { sortNotes, type Note } from '../../features/notes/notes';
+import type { Note } from '../../features/notes/notes';
+import { sortNewestFirst } from '../accounts/detail/ActivityItem';
 import { ActivityRow } from '../accounts/detail/ActivityRow';
 import { useNoteItem } from '../notes/useNoteItem';
 
@@ -8,8 +9,8 @@ export function VisitNotes({ notes }: { notes: readonly Note[] }) {
   if (notes.length === 0) return null;
   return (
     <RowGroup>
-      {sortNotes(notes).map(note => (
-        <ActivityRow key={note.id} item={createNoteItem(note)} />
+      {sortNewestFirst(notes.map(createNoteItem)).map(item => (
+        <ActivityRow key={item.id} item={item} />
       ))}
     </RowGroup>
   );

@@ -2,6 +2,7 @@ import type { RouteTable } from '../../navigation';
 
 export type VisitsParams = {
   Visit: { visitId: string };
+  TeamVisits: undefined;
 };
 
 export const visitsRoutes: RouteTable<VisitsParams> = {
@@ -10,5 +11,11 @@ export const visitsRoutes: RouteTable<VisitsParams> = {
     path: 'visits/:visitId',
     section: 'Accounts',
     access: 'everyone',
+  },
+  TeamVisits: {
+    loadComponent: async () => (await import('../teamVisits/TeamVisitsScreen')).TeamVisitsScreen,
+    path: 'team-visits',
+    section: 'TeamVisits',
+    access: 'managers',
   },
 };

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useChoice } from '../../components';
 import { endVisit, isLeftOpen, type Visit } from '../../features/visits/visits';
-import { useAppDispatch } from '../../hooks';
+import { useAppDispatch, useRecordsById } from '../../hooks';
 import { useFormatters } from '../../i18n';
 
 const MINUTES_BY_CHOICE = { quarterHour: 15, halfHour: 30, oneHour: 60, twoHours: 120 };
@@ -16,12 +16,14 @@ export function useCompleteVisit(): (visit: Visit) => Promise<boolean> {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const dispatch = useAppDispatch();
+  const accountsById = useRecordsById('accounts');
   const requestChoice = useChoice();
 
-  async function askForCheckOutMs({ checkInAt }: Visit): Promise<number | null> {
+  async function askForCheckOutMs({ accountId, checkInAt }: Visit): Promise<number | null> {
+    const name = accountsById[accountId]?.name ?? t('visits.openPrompt.unknownAccount');
     const choice = await requestChoice({
       title: t('visits.duration.title'),
-      message: t('visits.duration.message', { time: formatDateTime(checkInAt) }),
+      message: t('visits.duration.message', { name, time: formatDateTime(checkInAt) }),
       choices: CHOICES.map(value => ({
         value,
         label: t(`visits.duration.choices.${value}`),

@@ -35,7 +35,7 @@ function NoteButton({ account }: AccountProps) {
           <SaveNoteButton target={target} onSaved={() => setIsOpen(false)} className="flex-1" />
         }
       >
-        <NoteEditor target={target} />
+        <NoteEditor target={target} autoFocus />
       </Sheet>
     </>
   );

@@ -10,3 +10,9 @@ export interface ActivityItem {
   /** Free text below the row's title, such as a note. */
   text?: string | null;
 }
+
+export function sortNewestFirst(items: readonly ActivityItem[]): ActivityItem[] {
+  return [...items].sort(
+    (first, second) => Date.parse(second.occurredAt) - Date.parse(first.occurredAt),
+  );
+}

@@ -13,9 +13,9 @@ import {
 } from '../../../components';
 import { contactFormSchema } from '../../../features/accounts/accountSchemas';
 import {
-  buildCreateContact,
-  buildDeleteContact,
-  buildUpdateContact,
+  buildCreateContactWrite,
+  buildDeleteContactWrite,
+  buildUpdateContactWrite,
 } from '../../../features/accounts/accountWrites';
 import type { Contact } from '../../../features/accounts/types';
 import { useEnqueueWrite } from '../../../hooks';
@@ -48,8 +48,8 @@ export function ContactSheet({ accountId, contact, onClose }: ContactSheetProps)
 
   const saveContact = handleSubmit(async values => {
     const write = contact
-      ? buildUpdateContact(contact, values)
-      : buildCreateContact({ id: random.createUuid(), accountId, ...values });
+      ? buildUpdateContactWrite(contact, values)
+      : buildCreateContactWrite({ id: random.createUuid(), accountId, ...values });
     if (isDirty && !(await enqueueWrite(write))) return;
     onClose();
     showToast({ message: t('accounts.contacts.saved') });
@@ -62,7 +62,7 @@ export function ContactSheet({ accountId, contact, onClose }: ContactSheetProps)
       confirmLabel: t('common.actions.delete'),
       isDestructive: true,
     });
-    if (isConfirmed && (await enqueueWrite(buildDeleteContact(id)))) {
+    if (isConfirmed && (await enqueueWrite(buildDeleteContactWrite(id)))) {
       onClose();
       showToast({ message: t('accounts.contacts.deleted') });
     }

@@ -7,7 +7,7 @@ import { listOpenFollowUps } from '../../../features/calls/followUps';
 import type { FollowUp } from '../../../features/calls/types';
 import { listUpcomingStops, selectPlan, type Stop } from '../../../features/plan/stops';
 import { useAppSelector, useRecords, useToday } from '../../../hooks';
-import { useFormatters } from '../../../i18n';
+import { capitalizeFirst, useFormatters } from '../../../i18n';
 import { useOpenSection } from '../../../navigation';
 import { addDays } from '../../../utils/plainDates';
 import { CompleteFollowUpButton } from '../../followUps/CompleteFollowUpButton';
@@ -25,20 +25,21 @@ function StopRow({ stop: { date, note } }: { stop: Stop }) {
   return (
     <ListRow
       icon="calendar-check-outline"
-      title={t('accounts.nextSteps.visit', { date: formatRelativeDay(date) })}
-      subtitle={[formatDate(date, 'weekdayDate'), note].filter(Boolean).join(' · ')}
+      overline={t('accounts.nextSteps.visit', { date: formatRelativeDay(date) })}
+      title={capitalizeFirst(formatDate(date, 'long'))}
+      subtitle={note ?? undefined}
       onPress={() => openSection('Plan', { date })}
     />
   );
 }
 
 function FollowUpRow({ followUp, onEdit }: { followUp: FollowUp; onEdit: () => void }) {
-  const { t } = useTranslation();
   const getAppearance = useFollowUpAppearance();
-  const title = followUp.text || t('calls.followUps.untitled');
+  // The account needs no naming here, so the follow-up's text is the title.
+  const { subtitle: title, ...appearance } = getAppearance(followUp);
   return (
     <ListRow
-      {...getAppearance({ dueDate: followUp.dueDate, text: '' })}
+      {...appearance}
       title={title}
       onPress={onEdit}
       actions={<CompleteFollowUpButton followUpId={followUp.id} name={title} />}

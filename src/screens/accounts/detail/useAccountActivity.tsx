@@ -5,15 +5,14 @@ import {
   useAccountNotesInfiniteQuery,
   useAccountVisitsInfiniteQuery,
 } from '../../../features/accounts/activityApi';
-import type { PhoneCall } from '../../../features/calls/types';
 import { getVisitSeconds, type Visit } from '../../../features/visits/visits';
 import { useMergedRecords, useRecords } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation';
-import { OUTCOME_APPEARANCE } from '../../calls/outcomeAppearance';
+import { useCallItem } from '../../calls/useCallItem';
 import { useNoteItem } from '../../notes/useNoteItem';
 import { VisitTag } from '../../visits/VisitTag';
-import type { ActivityItem } from './ActivityItem';
+import { sortNewestFirst, type ActivityItem } from './ActivityItem';
 
 /** Returns the account's visits, notes and calls, newest first, from the replica and the server. */
 export function useAccountActivity(accountId: string) {
@@ -21,6 +20,7 @@ export function useAccountActivity(accountId: string) {
   const navigation = useAppNavigation();
   const { formatDuration } = useFormatters();
   const createNoteItem = useNoteItem();
+  const createCallItem = useCallItem();
   const visitsQuery = useAccountVisitsInfiniteQuery(accountId);
   const notesQuery = useAccountNotesInfiniteQuery(accountId);
   const callsQuery = useAccountCallsInfiniteQuery(accountId);
@@ -39,20 +39,6 @@ export function useAccountActivity(accountId: string) {
     useRecords('phoneCalls').filter(call => call.accountId === accountId),
     callsQuery.currentData?.pages.flatMap(page => page.items),
   );
-
-  function createCallItem({ id, calledAt, userId, note, outcome }: PhoneCall): ActivityItem {
-    return {
-      id,
-      occurredAt: calledAt,
-      userId,
-      text: note,
-      row: {
-        ...OUTCOME_APPEARANCE[outcome],
-        title: `${t('calls.call')} · ${t(`calls.outcomes.${outcome}`)}`,
-        onPress: () => navigation.navigate('PhoneCall', { callId: id }),
-      },
-    };
-  }
 
   function createVisitItem(visit: Visit): ActivityItem {
     const seconds = getVisitSeconds(visit);
@@ -73,11 +59,11 @@ export function useAccountActivity(accountId: string) {
 
   const queries = [visitsQuery, notesQuery, callsQuery];
   return {
-    items: [
+    items: sortNewestFirst([
       ...visits.map(createVisitItem),
       ...notes.map(createNoteItem),
       ...calls.map(createCallItem),
-    ].sort((first, second) => Date.parse(second.occurredAt) - Date.parse(first.occurredAt)),
+    ]),
     isLoading: queries.some(query => query.isLoading),
     error: queries.find(query => query.error)?.error,
     isFetchingNextPage: queries.some(query => query.isFetchingNextPage),

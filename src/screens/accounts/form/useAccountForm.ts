@@ -11,8 +11,8 @@ import {
   type AccountFormValues,
 } from '../../../features/accounts/accountSchemas';
 import {
-  buildCreateAccount,
-  buildUpdateAccount,
+  buildCreateAccountWrite,
+  buildUpdateAccountWrite,
   getAccountFormInput,
 } from '../../../features/accounts/accountWrites';
 import type { Account } from '../../../features/accounts/types';
@@ -73,8 +73,8 @@ export function useAccountForm(account: Account | undefined) {
       return;
     }
     const write = initialAccount
-      ? buildUpdateAccount(initialAccount, values)
-      : buildCreateAccount(accountId, values, market);
+      ? buildUpdateAccountWrite(initialAccount, values)
+      : buildCreateAccountWrite(accountId, values, market);
     if (write && !(await enqueueWrite(write))) return;
 
     disableGuard();

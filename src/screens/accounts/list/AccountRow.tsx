@@ -13,7 +13,7 @@ import { computeDistanceM } from '../../../utils/geo';
 import { CHANNEL_ICONS } from '../accountAppearance';
 import { VisitStatusTag } from '../VisitStatusTag';
 
-interface AccountRowProps {
+export interface AccountRowProps {
   account: Account;
   statusContext: VisitStatusContext;
   position: Coordinates | null;

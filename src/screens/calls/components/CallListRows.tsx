@@ -9,16 +9,21 @@ import { useAccountContacts } from '../../accounts/detail/useAccountContacts';
 import { useFollowUpAppearance } from '../../followUps/useFollowUpAppearance';
 import { INSIGHT_STYLES } from '../../insights/insightStyles';
 import { useContactCall } from '../useContactCall';
+import { useFindAccountAction } from '../useFindAccountAction';
 
 interface CallListRowsProps {
   entries: CallListEntry[];
   selectedAccountId?: string;
+  /** Renders the empty state as one row, for a section among others. */
+  isCompact?: boolean;
   onOpen: (accountId: string) => void;
   /** Called when a row's phone button is pressed. */
   onCall?: (accountId: string) => void;
 }
 
-function useReasonAppearance(reason: CallReason): Pick<ListRowProps, 'icon' | 'tone' | 'subtitle'> {
+function useReasonAppearance(
+  reason: CallReason,
+): Pick<ListRowProps, 'icon' | 'tone' | 'overline' | 'subtitle'> {
   const { t } = useTranslation();
   const { formatRelativeDay } = useFormatters();
   const getInsightText = useInsightText();
@@ -74,8 +79,15 @@ function CallRow({ account, reason, onCall, ...rowProps }: CallRowProps) {
   );
 }
 
-export function CallListRows({ entries, selectedAccountId, onOpen, onCall }: CallListRowsProps) {
+export function CallListRows({
+  entries,
+  selectedAccountId,
+  isCompact,
+  onOpen,
+  onCall,
+}: CallListRowsProps) {
   const { t } = useTranslation();
+  const findAccountAction = useFindAccountAction();
   const { startCall, openCallLog, callSheet } = useContactCall();
 
   function callAccount(accountId: string, contact: Contact | undefined) {
@@ -100,11 +112,12 @@ export function CallListRows({ entries, selectedAccountId, onOpen, onCall }: Cal
         </RowGroup>
       ) : (
         <EmptyState
-          isCompact
+          isCompact={isCompact}
           icon="phone-check-outline"
           tone="success"
           title={t('calls.list.emptyTitle')}
           message={t('calls.list.emptyMessage')}
+          action={isCompact ? undefined : findAccountAction}
         />
       )}
       {callSheet}

@@ -13,7 +13,13 @@ export function LoggedCallRows({ calls }: { calls: PhoneCall[] }) {
   const navigation = useAppNavigation();
   const accountsById = useRecordsById('accounts');
   if (calls.length === 0) {
-    return <EmptyState isCompact icon="phone-log-outline" title={t('calls.list.noCallsToday')} />;
+    return (
+      <EmptyState
+        icon="phone-log-outline"
+        title={t('calls.list.noCallsToday')}
+        message={t('calls.list.noCallsTodayMessage')}
+      />
+    );
   }
   return (
     <RowGroup>

@@ -40,6 +40,7 @@ export function TodayCalls() {
         action={{ label: t('home.calls.openList'), onPress: () => openSection('Calls') }}
       />
       <CallListRows
+        isCompact
         entries={entries.slice(0, VISIBLE_CALL_COUNT)}
         onOpen={accountId => navigation.navigate('AccountDetail', { accountId })}
       />

@@ -50,10 +50,10 @@ export function DayAgenda({ date, today, stops, scrollRef, onAdd, onOpenStop }: 
         </Card>
       ) : (
         <EmptyState
-          isCompact
           icon="calendar-blank-outline"
           title={t('plan.day.empty')}
-          action={{ label: t('common.actions.add'), onPress: onAdd }}
+          message={t('plan.day.emptyMessage')}
+          action={{ label: t('plan.add.title'), icon: 'plus', onPress: onAdd }}
         />
       )}
     </>

@@ -1,22 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { EmptyState, Icon, joinClasses, SearchField, Tag, Text } from '../../../components';
-import { EMPTY_FILTERS } from '../../../features/accounts/accountFilters';
-import { getAccountIndex } from '../../../features/accounts/accountIndex';
-import { searchAccounts } from '../../../features/accounts/searchAccounts';
 import type { Account } from '../../../features/accounts/types';
-import { getDayStops, type Plan } from '../../../features/plan/stops';
-import { suggestAccounts } from '../../../features/plan/suggestions';
-import { useCurrentUser, useRecords } from '../../../hooks';
+import type { Plan } from '../../../features/plan/stops';
 import { useFormatters } from '../../../i18n';
-import { listWeekDates, type PlainDate } from '../../../utils/plainDates';
-import { useVisitStatusContext } from '../../accounts/useVisitStatusContext';
+import type { PlainDate } from '../../../utils/plainDates';
 import { VisitStatusTag } from '../../accounts/VisitStatusTag';
-
-const MAX_SUGGESTION_COUNT = 20;
+import { useStopCandidates, type CandidateRow } from '../useStopCandidates';
 
 interface StopCandidateListProps {
   plan: Plan;
@@ -24,41 +17,6 @@ interface StopCandidateListProps {
   selectedIds: string[];
   isFull: boolean;
   onToggle: (accountId: string) => void;
-}
-
-/** A section heading or an account. */
-type Row = 'suggested' | 'others' | Account;
-
-function useCandidateRows(plan: Plan, date: PlainDate, query: string) {
-  const userId = useCurrentUser().id;
-  const statusContext = useVisitStatusContext();
-  const index = getAccountIndex(useRecords('accounts'), useRecords('contacts'));
-  return useMemo(() => {
-    const weekStops = listWeekDates(date).flatMap(weekDate => getDayStops(plan, weekDate));
-    const plannedDates = new Map(weekStops.map(stop => [stop.accountId, stop.date]));
-    const dayAccountIds = new Set(getDayStops(plan, date).map(stop => stop.accountId));
-    const accounts = searchAccounts(index, {
-      query,
-      filters: EMPTY_FILTERS,
-      sort: 'name',
-      position: null,
-      statusContext,
-    }).filter(account => !dayAccountIds.has(account.id));
-
-    const unplanned = query ? [] : accounts.filter(account => !plannedDates.has(account.id));
-    const suggested = suggestAccounts(unplanned, userId, statusContext).slice(
-      0,
-      MAX_SUGGESTION_COUNT,
-    );
-    const others = accounts.filter(account => !suggested.includes(account));
-    const rows: Row[] =
-      suggested.length > 0 ? ['suggested', ...suggested, 'others', ...others] : others;
-    return {
-      rows: rows.at(-1) === 'others' ? rows.slice(0, -1) : rows,
-      plannedDates,
-      statusContext,
-    };
-  }, [date, index, plan, query, statusContext, userId]);
 }
 
 export function StopCandidateList({
@@ -71,9 +29,23 @@ export function StopCandidateList({
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const [query, setQuery] = useState('');
-  const { rows, plannedDates, statusContext } = useCandidateRows(plan, date, query);
+  const { rows, plannedDates, missedDates, statusContext } = useStopCandidates(plan, date, query);
 
-  function renderRow(row: Row) {
+  function renderTag(account: Account) {
+    const plannedDate = plannedDates.get(account.id);
+    const missedDate = missedDates.get(account.id);
+    if (plannedDate) {
+      const day = formatDate(plannedDate, 'weekday');
+      return <Tag tone="primary" label={t('plan.add.plannedOn', { day })} />;
+    }
+    if (missedDate) {
+      const day = formatDate(missedDate, 'weekday');
+      return <Tag tone="warning" label={t('plan.add.missedOn', { day })} />;
+    }
+    return <VisitStatusTag account={account} statusContext={statusContext} />;
+  }
+
+  function renderRow(row: CandidateRow) {
     if (typeof row === 'string') {
       return (
         <Text role="heading" variant="label" className="px-5 pb-1 pt-3">
@@ -83,7 +55,6 @@ export function StopCandidateList({
     }
     const isChecked = selectedIds.includes(row.id);
     const isDisabled = isFull && !isChecked;
-    const plannedDate = plannedDates.get(row.id);
     return (
       <Pressable
         role="checkbox"
@@ -106,14 +77,7 @@ export function StopCandidateList({
           <Text variant="secondary" numberOfLines={1} className="mb-1">
             {`${t('common.tier', { tier: row.tier })} · ${row.address}`}
           </Text>
-          {plannedDate ? (
-            <Tag
-              tone="primary"
-              label={t('plan.add.plannedOn', { day: formatDate(plannedDate, 'weekday') })}
-            />
-          ) : (
-            <VisitStatusTag account={row} statusContext={statusContext} />
-          )}
+          {renderTag(row)}
         </View>
       </Pressable>
     );
