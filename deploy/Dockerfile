@@ -29,7 +29,7 @@ RUN useradd --uid 10001 --create-home caskline \
 WORKDIR /app
 COPY --from=server-build /app .
 COPY --from=web-build /build/out/dashboard dashboard
-# Without the MALLOC settings, glibc keeps each thread's freed image buffers in that thread's arena.
+# Without the MALLOC settings, glibc keeps large freed buffers in each thread's arena.
 ENV PATH=/app/.venv/bin:$PATH \
     MALLOC_ARENA_MAX=2 \
     MALLOC_MMAP_THRESHOLD_=1048576 \

@@ -18,17 +18,25 @@ UNREFERENCED_PHOTO_RETENTION = timedelta(days=90)
 
 
 def delete_unreferenced_photos(session: Session, org_id: UUID) -> None:
+    # A record refers only to photos of its own account, which lets both subqueries use an index.
+    is_execution_evidence = exists().where(
+        ObjectiveExecution.account_id == EvidencePhoto.account_id,
+        ObjectiveExecution.photo_id == EvidencePhoto.id,
+    )
     answers = func.jsonb_each_text(SurveyResponse.answers).table_valued("value")
     is_answer = (
         select(SurveyResponse.id)
         .join(answers, true())
-        .where(SurveyResponse.org_id == org_id, answers.c.value == cast(EvidencePhoto.id, Text))
+        .where(
+            SurveyResponse.account_id == EvidencePhoto.account_id,
+            answers.c.value == cast(EvidencePhoto.id, Text),
+        )
         .exists()
     )
     photos = select(EvidencePhoto).where(
         EvidencePhoto.org_id == org_id,
         EvidencePhoto.created_at < get_current_time() - UNREFERENCED_PHOTO_RETENTION,
-        ~exists().where(ObjectiveExecution.photo_id == EvidencePhoto.id),
+        ~is_execution_evidence,
         ~is_answer,
     )
     # A write locks the photo that it refers to. The second query sees those that committed
