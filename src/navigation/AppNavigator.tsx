@@ -10,7 +10,7 @@ import { useMemo, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StatusBar } from 'react-native';
 import { InertView } from '../components';
-import { useBreakpoint, useTheme } from '../theme';
+import { PERMANENT_DRAWER_WIDTH, useBreakpoint, useTheme } from '../theme';
 import { DrawerContent } from './DrawerContent';
 import { createLinking } from './linking';
 import { RouteFrame } from './RouteFrame';
@@ -104,7 +104,7 @@ export function AppNavigator() {
           swipeEdgeWidth: 0,
           overlayAccessibilityLabel: t('common.actions.close'),
           drawerStyle: {
-            width: isWide ? 240 : 312,
+            width: isWide ? PERMANENT_DRAWER_WIDTH : 312,
             borderTopRightRadius: 0,
             borderBottomRightRadius: 0,
           },

@@ -75,6 +75,7 @@ export const SHADOWS = {
 
 /** Window width in dp from which the drawer is permanent. */
 export const WIDE_BREAKPOINT = 900;
+export const PERMANENT_DRAWER_WIDTH = 240;
 /** Window width in dp from which a list and its detail both fit beside the drawer. */
 export const SPLIT_BREAKPOINT = 1024;
 /** Window width in dp from which sheets are dialogs and tables show their columns. */

@@ -12,7 +12,7 @@ import { getDeviceLanguage } from '../../src/i18n/i18n';
 import { I18nProvider } from '../../src/i18n/I18nProvider';
 import { useFormatters } from '../../src/i18n/useFormatters';
 import { generatedApi, type Currency } from '../../src/services/generatedApi';
-import { applyColorScheme, getPalette, getSystemColorScheme } from './appearance';
+import { applyColorScheme, applyFontScale, getPalette, getSystemColorScheme } from './appearance';
 import type { Host } from './host';
 import { createMeasureFormats } from './measureFormats';
 import { PageContext, type Page } from './PageContext';
@@ -34,6 +34,7 @@ function createStandaloneState(): HostState {
   return {
     view: {},
     colorScheme: getSystemColorScheme(),
+    fontScale: 1,
     language: getDeviceLanguage(),
     dataVersion: 0,
   };
@@ -73,15 +74,16 @@ interface CurrentReportProps extends Pick<Page, 'changeView' | 'openAccount' | '
 }
 
 function CurrentReport({ state, currency, ...actions }: CurrentReportProps) {
-  const { view, colorScheme, language, dataVersion } = state;
+  const { view, colorScheme, fontScale, language, dataVersion } = state;
   const dispatch = useDispatch();
   const formats = createMeasureFormats(useFormatters(), currency);
   const [initialDataVersion] = useState(dataVersion);
 
   useLayoutEffect(() => {
     applyColorScheme(colorScheme);
+    applyFontScale(fontScale);
     document.documentElement.lang = language;
-  }, [colorScheme, language]);
+  }, [colorScheme, fontScale, language]);
 
   useEffect(() => {
     if (dataVersion !== initialDataVersion) {

@@ -26,6 +26,10 @@ export function applyColorScheme(scheme: ColorScheme) {
   style.setProperty('--muted-tint', `${COLORS[scheme].muted}${TINT_ALPHA}`);
 }
 
+export function applyFontScale(fontScale: number) {
+  document.documentElement.style.setProperty('--font-scale', String(fontScale));
+}
+
 export function getSystemColorScheme(): ColorScheme {
   return window.matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light';
 }

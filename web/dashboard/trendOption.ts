@@ -12,7 +12,7 @@ const NARROW_CHART_WIDTH = 520;
 const NARROW_LABEL_COUNTS = { month: 6, short: 5, monthYear: 4 };
 const MOMENT_UNITS = { day: 'day', week: 'isoWeek', month: 'month' } as const;
 
-export interface Bucket {
+interface Bucket {
   startDate: string;
   endDate: string;
 }

@@ -1,12 +1,14 @@
 /** The messages between the Dashboards screen (the host) and the page in its WebView. */
 import { z } from 'zod';
-import { parseView } from './view';
+import { parseView } from './viewSchema';
 
 const viewSchema = z.unknown().transform(parseView);
 
 const hostStateSchema = z.object({
   view: viewSchema,
   colorScheme: z.enum(['light', 'dark']),
+  /** The device's text size, which a WebView does not follow by itself on iOS. */
+  fontScale: z.number().positive(),
   language: z.enum(['en', 'es']),
   /** Changes when the server reports new data, which makes the page request its report again. */
   dataVersion: z.number(),

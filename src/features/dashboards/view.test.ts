@@ -1,11 +1,6 @@
 import { dateRangeSchema } from './dateRangeSchema';
-import {
-  buildReportQuery,
-  buildSalesView,
-  parseView,
-  resolveDates,
-  resolveDimension,
-} from './view';
+import { buildReportQuery, buildSalesView, resolveDates, resolveDimension } from './view';
+import { parseView } from './viewSchema';
 
 const MARKET_ID = '00000000-0000-4000-8000-000000000003';
 const SUNDAY = '2024-03-31';

@@ -1,10 +1,7 @@
 import moment from 'moment';
-import { z } from 'zod';
 import type { GetOverviewReportApiArg } from '../../services/generatedApi';
 import { toPlainDate } from '../../utils/plainDates';
-import { CHANNELS, TIERS } from '../accounts/types';
-import { CATEGORIES } from '../catalog/categories';
-import { SHELF_SECTIONS } from '../shelf/types';
+import type { DashboardFilters, DashboardView } from './viewSchema';
 
 export const REPORT_NAMES = ['overview', 'sales', 'shelf', 'execution', 'team'] as const;
 export const DIMENSIONS = ['market', 'distributor', 'rep', 'account'] as const;
@@ -25,50 +22,14 @@ export const UNASSIGNED = 'none';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 
-/** A view comes from a URL or a saved filter, so an invalid field is dropped and the rest kept. */
-function optional<Schema extends z.ZodType>(schema: Schema) {
-  return schema.optional().catch(undefined);
-}
-
-const filtersSchema = z.object({
-  marketId: optional(z.guid()),
-  supplierId: optional(z.guid()),
-  distributorId: optional(z.guid().or(z.literal(UNASSIGNED))),
-  repId: optional(z.guid().or(z.literal(UNASSIGNED))),
-  channel: optional(z.enum(CHANNELS)),
-  tier: optional(z.enum(TIERS)),
-  category: optional(z.enum(CATEGORIES)),
-  brand: optional(z.string().min(1)),
-  section: optional(z.enum(SHELF_SECTIONS)),
-  caseUnit: optional(z.enum(CASE_UNITS)),
-  range: optional(z.enum(RANGE_NAMES)),
-  startDate: optional(z.iso.date()),
-  endDate: optional(z.iso.date()),
-});
-
-const viewSchema = filtersSchema.extend({
-  report: optional(z.enum(REPORT_NAMES)),
-  groupBy: optional(z.enum(DIMENSIONS)),
-});
-
 export type ReportName = (typeof REPORT_NAMES)[number];
 export type Dimension = (typeof DIMENSIONS)[number];
 export type RangeName = (typeof RANGE_NAMES)[number];
-export type DashboardFilters = z.infer<typeof filtersSchema>;
-/** Everything that selects what the dashboard shows. An absent field takes its default. */
-export type DashboardView = z.infer<typeof viewSchema>;
+export type { DashboardFilters, DashboardView };
 export type ReportQuery = GetOverviewReportApiArg;
 
 export const DEFAULT_REPORT: ReportName = 'overview';
 export const DEFAULT_RANGE: RangeName = 'last12Months';
-
-export function parseView(value: unknown): DashboardView {
-  return viewSchema.catch({}).parse(value);
-}
-
-export function parseFilters(value: unknown): DashboardFilters {
-  return filtersSchema.catch({}).parse(value);
-}
 
 function getRangeBounds(range: Exclude<RangeName, 'custom'>, today: string) {
   const date = () => moment(today, DATE_FORMAT);

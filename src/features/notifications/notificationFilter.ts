@@ -13,7 +13,7 @@ export const NOTIFICATION_TYPES: Notification['type'][] = [
 ];
 
 /** The number of calendar days in each period, today included. */
-export const PERIOD_DAYS = { today: 1, week: 7, month: 30 };
+const PERIOD_DAYS = { today: 1, week: 7, month: 30 };
 
 export type Period = keyof typeof PERIOD_DAYS;
 

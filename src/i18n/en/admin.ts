@@ -10,7 +10,6 @@ export const admin = {
   activated: '{{name}} is active',
   deactivated: '{{name}} is inactive',
   actionsFor: 'Actions for {{name}}',
-  editRecord: 'Edit {{name}}',
   showMore: 'Show more ({{count, number}} left)',
   noMatchTitle: 'Nothing matches',
   noMatchMessage: 'Try another search or filter.',

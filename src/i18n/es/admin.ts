@@ -12,7 +12,6 @@ export const admin: typeof english = {
   activated: 'Se activó {{name}}',
   deactivated: 'Se desactivó {{name}}',
   actionsFor: 'Acciones para {{name}}',
-  editRecord: 'Editar {{name}}',
   showMore: 'Mostrar más (quedan {{count, number}})',
   noMatchTitle: 'No hay coincidencias',
   noMatchMessage: 'Prueba con otra búsqueda u otro filtro.',

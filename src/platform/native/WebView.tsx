@@ -29,6 +29,8 @@ export function WebView({ ref, url, title, onMessage, onLoad, onError }: WebView
         source={{ uri: url }}
         accessibilityLabel={title}
         setSupportMultipleWindows={false}
+        // The page applies the font scale itself, on both platforms.
+        textZoom={100}
         style={styles.webView}
         onShouldStartLoadWithRequest={request => hasSameOrigin(request.url)}
         onMessage={({ nativeEvent }) => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { buildObjective } from '../../../testing/execution';
 import { pressAndroidBack, testOnAndroid } from '../../../testing/pressAndroidBack';
 import { pressButton } from '../../../testing/pressButton';
@@ -41,6 +42,14 @@ test('sends the view in the URL to the page once it is ready', async () => {
   await sendFromPage({ type: 'ready' });
 
   expect(getHostState(session).view).toEqual({ report: 'sales', tier: 'A' });
+});
+
+test("sends the device's font scale to the page", async () => {
+  const session = await renderDashboards();
+
+  await sendFromPage({ type: 'ready' });
+
+  expect(getHostState(session).fontScale).toBe(Dimensions.get('window').fontScale);
 });
 
 test('a drill-down in the page becomes the view', async () => {

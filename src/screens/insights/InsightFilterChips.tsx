@@ -5,6 +5,7 @@ import { useAccountOwnerId } from '../../features/insights/useTopInsights';
 import { useCurrentUser, useRecordOptions } from '../../hooks';
 import { hasAccess } from '../../navigation';
 import { useCountInsightsQuery, type InsightCode } from '../../services/generatedApi';
+import { useBreakpoint } from '../../theme';
 import { INSIGHT_STYLES } from './insightStyles';
 
 interface InsightFilterChipsProps {
@@ -17,6 +18,7 @@ const RESOLVED_STATUSES = ['done', 'dismissed'] as const;
 
 export function InsightFilterChips({ filters, onChange }: InsightFilterChipsProps) {
   const { t } = useTranslation();
+  const { isWide } = useBreakpoint();
   const ownerId = useAccountOwnerId();
   const isManager = hasAccess(useCurrentUser(), 'managers');
   const users = useRecordOptions('users');
@@ -28,7 +30,7 @@ export function InsightFilterChips({ filters, onChange }: InsightFilterChipsProp
   return (
     <>
       {(counts.length > 0 || selectedCode) && (
-        <ChipRow>
+        <ChipRow isWrapping={isWide}>
           <Chip
             label={t('common.all')}
             count={counts.reduce((sum, { count }) => sum + count, 0)}
@@ -46,7 +48,7 @@ export function InsightFilterChips({ filters, onChange }: InsightFilterChipsProp
           ))}
         </ChipRow>
       )}
-      <ChipRow>
+      <ChipRow isWrapping={isWide}>
         {isManager && users.length > 1 && (
           <SelectChip
             label={t('dashboards.dimensions.rep')}

@@ -30,7 +30,8 @@
 .stats {
   display: grid;
   gap: inherit;
-  grid-template-columns: repeat(2, minmax(0, 1fr));
+  /* Two columns, or one when large text leaves no room for two. */
+  grid-template-columns: repeat(auto-fit, minmax(max(8.5rem, 40%), 1fr));
 }
 
 .stats .skeleton {
@@ -114,7 +115,7 @@
 
 @media (min-width: 640px) {
   .stats {
-    grid-template-columns: repeat(4, minmax(0, 1fr));
+    grid-template-columns: repeat(auto-fit, minmax(max(8.5rem, 20%), 1fr));
   }
 }
 
@@ -158,12 +159,13 @@
   display: flex;
   align-items: baseline;
   margin-bottom: 4px;
-  gap: 10px;
+  flex-wrap: wrap;
+  column-gap: 10px;
   white-space: nowrap;
 }
 
 .bar-text > :first-child {
-  flex: 1;
+  flex: 1 1 7rem;
 }
 
 .bar-text strong {

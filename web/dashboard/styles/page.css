@@ -9,7 +9,7 @@ html {
   background: var(--background);
   color: var(--foreground);
   font-family: system-ui, sans-serif;
-  font-size: 15px;
+  font-size: calc(15px * var(--font-scale, 1));
   line-height: 1.35;
   -webkit-tap-highlight-color: transparent;
   text-size-adjust: 100%;

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import {
   ActionMenu,
   Card,
   Fade,
-  IconButton,
   ListRow,
   SwipeRow,
   Table,
@@ -15,7 +14,6 @@ import {
   type MenuAction,
   type TableColumn,
 } from '../../../components';
-import { useBreakpoint } from '../../../theme';
 import type { RowTag } from './rowTags';
 
 export interface NamedRow {
@@ -86,13 +84,16 @@ export function AdminTable<Row extends NamedRow>({
   onSelect,
 }: RowsProps<Row>) {
   const { t } = useTranslation();
-  const { isWide } = useBreakpoint();
 
   const renderName = (row: Row) => (
     <View className="w-full flex-row items-center gap-3">
       {renderLeading(row)}
-      <View className="flex-1">
-        <Text variant="bodyStrong" numberOfLines={2}>
+      <Pressable
+        role="button"
+        onPress={() => (onSelect ?? onEdit)(row)}
+        className="min-h-11 flex-1 justify-center active:opacity-60"
+      >
+        <Text variant="bodyStrong" color="primary" numberOfLines={2}>
           {row.name}
         </Text>
         {getCaption && (
@@ -100,7 +101,7 @@ export function AdminTable<Row extends NamedRow>({
             {getCaption(row)}
           </Text>
         )}
-      </View>
+      </Pressable>
     </View>
   );
 
@@ -112,18 +113,7 @@ export function AdminTable<Row extends NamedRow>({
   );
 
   const renderControls = (row: Row) =>
-    !onSelect && (
-      <View className="flex-row">
-        {isWide && (
-          <IconButton
-            icon="pencil-outline"
-            accessibilityLabel={t('admin.editRecord', { name: row.name })}
-            onPress={() => onEdit(row)}
-          />
-        )}
-        <RowMenu name={row.name} actions={getActions(row)} onEdit={() => onEdit(row)} />
-      </View>
-    );
+    !onSelect && <RowMenu name={row.name} actions={getActions(row)} onEdit={() => onEdit(row)} />;
 
   return (
     <Table
@@ -133,7 +123,7 @@ export function AdminTable<Row extends NamedRow>({
         { title: t('admin.name'), flex: 2.4, renderCell: renderName },
         ...columns,
         { title: t('admin.status'), flex: 1.5, renderCell: renderStatus },
-        { title: '', flex: isWide ? 0.9 : 0.4, align: 'right', renderCell: renderControls },
+        { title: '', flex: 0.4, align: 'right', renderCell: renderControls },
       ]}
     />
   );

@@ -4,10 +4,10 @@ import { ChipRow, joinClasses, SegmentedControl, Tabs } from '../../../component
 import {
   DEFAULT_REPORT,
   omitUnsetFields,
-  parseFilters,
   REPORT_NAMES,
   type ReportName,
 } from '../../../features/dashboards/view';
+import { parseFilters } from '../../../features/dashboards/viewSchema';
 import { useBreakpoint } from '../../../theme';
 import { SavedFiltersChip } from '../../savedFilters/SavedFiltersChip';
 import { FilterChips } from './FilterChips';

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { ErrorState } from '../../../components';
 import { parsePageMessage, type HostState } from '../../../features/dashboards/messages';
 import { useDataVersion } from '../../../features/dashboards/useDataVersion';
@@ -45,6 +45,7 @@ function DashboardFrame({
   const navigation = useAppNavigation();
   const { WebView } = usePlatform();
   const { scheme } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const dispatch = useAppDispatch();
   const apiClient = useApiClient();
   const reportActivity = useReportActivity();
@@ -74,10 +75,10 @@ function DashboardFrame({
   const language = i18n.language === 'es' ? 'es' : 'en';
   useEffect(() => {
     if (status === 'ready') {
-      const state: HostState = { view, colorScheme: scheme, language, dataVersion };
+      const state: HostState = { view, colorScheme: scheme, fontScale, language, dataVersion };
       webViewRef.current?.postMessage(JSON.stringify(state));
     }
-  }, [status, view, scheme, language, dataVersion]);
+  }, [status, view, scheme, fontScale, language, dataVersion]);
 
   function handleMessage(text: string) {
     const message = parsePageMessage(text);

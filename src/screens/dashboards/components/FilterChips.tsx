@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Chip, SelectChip, SelectField, Sheet } from '../../../components';
-import { CASE_UNITS, parseView, resolveCaseUnit } from '../../../features/dashboards/view';
+import { CASE_UNITS, resolveCaseUnit } from '../../../features/dashboards/view';
+import { parseView } from '../../../features/dashboards/viewSchema';
 import { DateRangeChip } from './DateRangeChip';
 import { useFilterFields, type FilterName } from './useFilterFields';
 import type { ViewControlProps } from './ViewControlProps';
