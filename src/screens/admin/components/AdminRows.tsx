@@ -91,7 +91,7 @@ export function AdminTable<Row extends NamedRow>({
       <Pressable
         role="button"
         onPress={() => (onSelect ?? onEdit)(row)}
-        className="min-h-11 flex-1 justify-center active:opacity-60"
+        className="-mx-2 min-h-11 flex-1 justify-center rounded-field px-2 active:opacity-60"
       >
         <Text variant="bodyStrong" color="primary" numberOfLines={2}>
           {row.name}

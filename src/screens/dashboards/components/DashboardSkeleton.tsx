@@ -1,22 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { joinClasses, Skeleton } from '../../../components';
+import { Skeleton } from '../../../components';
 import { useBreakpoint } from '../../../theme';
 
 /** Covers the WebView while its page loads, in the layout of a report. */
 export function DashboardSkeleton() {
   const { t } = useTranslation();
-  const { isMedium, isWide } = useBreakpoint();
+  const { isMedium } = useBreakpoint();
   const statRows = isMedium ? [4] : [2, 2];
   return (
     <View
       accessible
       role="progressbar"
       aria-label={t('common.loading')}
-      className={joinClasses(
-        'absolute inset-0 gap-3 overflow-hidden bg-background',
-        isWide ? 'px-6' : 'px-4',
-      )}
+      className="absolute inset-0 gap-3 overflow-hidden bg-background px-4"
     >
       <Skeleton className="h-[18px] w-56 rounded-full" />
       {statRows.map((statCount, rowIndex) => (

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { ErrorState } from '../../../components';
+import { ErrorState, joinClasses } from '../../../components';
 import { parsePageMessage, type HostState } from '../../../features/dashboards/messages';
 import { useDataVersion } from '../../../features/dashboards/useDataVersion';
 import type { DashboardView } from '../../../features/dashboards/view';
@@ -10,7 +10,7 @@ import { useApiClient, useAppDispatch, useOrg, useReportActivity } from '../../.
 import { useAppNavigation } from '../../../navigation';
 import { usePlatform, type WebViewHandle } from '../../../platform';
 import { generatedApi } from '../../../services/generatedApi';
-import { useTheme } from '../../../theme';
+import { useBreakpoint, useTheme } from '../../../theme';
 import { DashboardSkeleton } from './DashboardSkeleton';
 
 const LOAD_TIMEOUT_MS = 30_000;
@@ -46,6 +46,7 @@ function DashboardFrame({
   const { WebView } = usePlatform();
   const { scheme } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const { isWide } = useBreakpoint();
   const dispatch = useAppDispatch();
   const apiClient = useApiClient();
   const reportActivity = useReportActivity();
@@ -102,8 +103,9 @@ function DashboardFrame({
   if (status === 'failed') {
     return <ErrorState message={t('dashboards.loadFailed')} onRetry={onReload} />;
   }
+  // The page has a 16 dp margin of its own, and a wide screen has 24 dp.
   return (
-    <View className="flex-1">
+    <View className={joinClasses('flex-1', isWide && 'mx-2')}>
       {url && (
         <WebView
           ref={webViewRef}
