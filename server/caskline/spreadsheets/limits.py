@@ -16,9 +16,11 @@ MAX_FILE_BYTES = 250 * 1024 * 1024
 MAX_ROW_COUNT = 1_000_000
 # On average, counting blank lines and line breaks within cells.
 MAX_LINES_PER_ROW = 10
+MAX_ARCHIVE_MEMBER_COUNT = 20_000
 CHUNK_BYTES = 1024 * 1024
 
 _QUOTED_CELL = re.compile(rb'"[^"]*"')
+_ZIP_DIRECTORY_ENTRY = b"PK\x01\x02"
 _BLANK_BYTES = b" \t,;\x00"
 
 
@@ -133,6 +135,13 @@ def _check_line_count(chunks: Iterable[bytes]) -> None:
 
 
 def _check_workbook(file: BinaryIO) -> None:
+    # Counted by signature, because opening an archive loads every member's entry into memory.
+    member_count = sum(chunk.count(_ZIP_DIRECTORY_ENTRY) for chunk in read_chunks(file))
+    if member_count > MAX_ARCHIVE_MEMBER_COUNT:
+        raise FileError(
+            FileErrorCode.UNREADABLE,
+            f"The workbook has more than {MAX_ARCHIVE_MEMBER_COUNT:,} parts. Save it as CSV.",
+        )
     with zipfile.ZipFile(file) as archive:
         _check_byte_count(sum(member.file_size for member in archive.infolist()))
         worksheets = list_worksheet_members(archive)

@@ -62,3 +62,11 @@ def test_blank_lines_and_quoted_line_breaks_are_not_rows(
     text = 'name,note\r\n\r\nab,"one\r\ntwo"\r\n,\r\ncd,""""\r\nef,x\r\n\r\n'
 
     assert find_refusal(text.encode(encoding)) is None
+
+
+def test_workbook_with_too_many_members_is_refused(monkeypatch):
+    monkeypatch.setattr(limits, "MAX_ARCHIVE_MEMBER_COUNT", 0)
+    workbook = build_archive("xl/worksheets/sheet1.xml", b"")
+
+    with pytest.raises(FileError, match="more than 0 parts"):
+        limits.check_limits(io.BytesIO(workbook))
