@@ -2,7 +2,7 @@ import { v4 as createUuid } from 'uuid';
 
 import type { Collection, RecordOf } from '../src/sync';
 
-export const ORG_ID = '00000000-0000-4000-8000-000000000001';
+const ORG_ID = '00000000-0000-4000-8000-000000000001';
 export const USER_ID = '00000000-0000-4000-8000-000000000002';
 export const MARKET_ID = '00000000-0000-4000-8000-000000000003';
 
@@ -52,11 +52,6 @@ export const buildSupplier = defineBuilder('suppliers', {
   name: 'Solano Spirits',
   active: true,
   isCompetitor: false,
-});
-
-export const buildDistributor = defineBuilder('distributors', {
-  name: 'Prairie Beverage',
-  active: true,
 });
 
 export const buildProduct = defineBuilder('products', {

@@ -16,8 +16,19 @@ OUTCOME_WEIGHTS = {
     CallOutcome.NO_ANSWER: 1,
 }
 NOTES_BY_OUTCOME = {
-    CallOutcome.CONNECTED: "Stock is fine for now. Interested in the next seasonal release.",
-    CallOutcome.ORDER_PLACED: "Took three cases for the next delivery.",
+    CallOutcome.CONNECTED: [
+        "Stock is fine for now. Interested in the next seasonal release.",
+        "Asked for the updated price list before deciding on the rye.",
+        "New buyer starts next month. Call back to introduce the range.",
+        "Slow week. Will reorder after the weekend count.",
+        "Last delivery came a day late. Passed it on to the distributor.",
+    ],
+    CallOutcome.ORDER_PLACED: [
+        "Took three cases for the next delivery.",
+        "Repeated the last order and added a case of rosé.",
+        "Ordered five cases ahead of a private event.",
+        "Trial order of two cases. Check the sell-through in a month.",
+    ],
 }
 # Days from today, and the reminder.
 FOLLOW_UPS = [
@@ -33,7 +44,8 @@ def build_calls(demo: Demo, rep: User, account: Account) -> list[PhoneCall]:
     calls = []
     for days_ago in range(random.randint(1, 45), HISTORY_DAYS, random.randint(16, 30)):
         [outcome] = random.choices(list(OUTCOME_WEIGHTS), list(OUTCOME_WEIGHTS.values()))
-        note = NOTES_BY_OUTCOME.get(outcome)
+        notes = NOTES_BY_OUTCOME.get(outcome)
+        note = notes[days_ago % len(notes)] if notes else None
         local_time = time(random.randint(9, 16), random.randint(0, 59), tzinfo=ZoneInfo(TIME_ZONE))
         calls.append(
             PhoneCall(

@@ -5,7 +5,7 @@ import { getLastVisitMs, getVisitStatus, type VisitStatusContext } from '../acco
 import { listDueFollowUps } from './followUps';
 import { isConversation, type FollowUp, type PhoneCall } from './types';
 
-export const MAX_CALL_LIST_LENGTH = 50;
+const MAX_CALL_LIST_LENGTH = 50;
 
 export type CallReason =
   | { kind: 'followUp'; followUp: FollowUp }

@@ -120,3 +120,17 @@ test('a call that the server does not have is not available', async () => {
 
   expect(await screen.findByText('Call not available')).toBeOnTheScreen();
 });
+
+test('the list fetches no contacts for the accounts of an unassigned market', async () => {
+  const listContacts = jest.fn(() => ({ body: { items: [], nextCursor: null } }));
+  await renderApp({
+    path: 'calls',
+    user: { role: 'executive', marketIds: [] },
+    records: { accounts: [buildAccount()] },
+    handlers: { 'GET /contacts': listContacts },
+  });
+
+  await screen.findByTestId('call-row');
+
+  expect(listContacts).not.toHaveBeenCalled();
+});

@@ -4,6 +4,7 @@ import { EmptyState, IconButton, ListRow, RowGroup, type ListRowProps } from '..
 import type { Contact } from '../../../features/accounts/types';
 import type { CallListEntry, CallReason } from '../../../features/calls/callList';
 import { useInsightText } from '../../../features/insights/useInsightText';
+import { useCurrentUser } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
 import { useAccountContacts } from '../../accounts/detail/useAccountContacts';
 import { useFollowUpAppearance } from '../../followUps/useFollowUpAppearance';
@@ -52,29 +53,35 @@ interface CallRowProps extends CallListEntry, Pick<ListRowProps, 'isSelected' | 
   onCall: (contact: Contact | undefined) => void;
 }
 
-/** The button dials the first contact with a number, so that a call takes one tap. */
-function CallRow({ account, reason, onCall, ...rowProps }: CallRowProps) {
+/** Dials the first contact with a number, so that a call takes one tap. */
+function CallButton({ account, onCall }: Pick<CallRowProps, 'account' | 'onCall'>) {
   const { t } = useTranslation();
   const contact = useAccountContacts(account).contacts.find(({ phone }) => phone);
+  return (
+    <IconButton
+      variant="tinted"
+      tone={contact ? 'success' : 'neutral'}
+      icon={contact ? 'phone-outline' : 'phone-log-outline'}
+      accessibilityLabel={
+        contact
+          ? t('accounts.contacts.call', { name: contact.name })
+          : t('calls.log.withAccount', { name: account.name })
+      }
+      onPress={() => onCall(contact)}
+    />
+  );
+}
+
+function CallRow({ account, reason, onCall, ...rowProps }: CallRowProps) {
+  // Outside the user's markets a button would cost a request per row, so the row opens the account.
+  const hasReplicatedContacts = useCurrentUser().marketIds.includes(account.marketId);
   return (
     <ListRow
       {...rowProps}
       {...useReasonAppearance(reason)}
       testID="call-row"
       title={account.name}
-      actions={
-        <IconButton
-          variant="tinted"
-          tone={contact ? 'success' : 'neutral'}
-          icon={contact ? 'phone-outline' : 'phone-log-outline'}
-          accessibilityLabel={
-            contact
-              ? t('accounts.contacts.call', { name: contact.name })
-              : t('calls.log.withAccount', { name: account.name })
-          }
-          onPress={() => onCall(contact)}
-        />
-      }
+      actions={hasReplicatedContacts && <CallButton account={account} onCall={onCall} />}
     />
   );
 }
