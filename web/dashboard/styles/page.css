@@ -79,9 +79,6 @@ ol {
 }
 
 @media (min-width: 960px) {
-  .page {
-    padding-inline: 24px;
-  }
   .report {
     gap: 16px;
   }
