@@ -96,7 +96,7 @@ export const objectives = {
     newTitle: 'New objective',
     editTitle: 'Edit objective',
     title: 'Title',
-    titleExample: 'Build a floor display',
+    titleExample: 'For example: Build a floor display',
     description: 'Instructions',
     supplier: 'Supplier',
     markets: 'Markets',

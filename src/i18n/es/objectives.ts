@@ -98,7 +98,7 @@ export const objectives: typeof english = {
     newTitle: 'Nuevo objetivo',
     editTitle: 'Editar objetivo',
     title: 'Título',
-    titleExample: 'Montar una exhibición de piso',
+    titleExample: 'Ej.: Montar una exhibición de piso',
     description: 'Instrucciones',
     supplier: 'Proveedor',
     markets: 'Mercados',

@@ -38,7 +38,7 @@ export const shelf: typeof english = {
     title: 'Resultado',
     missingTitle: 'Esta foto ya no está',
     missingMessage: 'Se eliminó o su cuenta está en otro mercado.',
-    ourShare: 'Nuestra cuota de estante',
+    ourShare: 'Nuestra cuota',
     ourFacings_one: '{{ourFacings}} de {{count}} frente',
     ourFacings_other: '{{ourFacings}} de {{count}} frentes',
     points_one: '{{count}} pt',

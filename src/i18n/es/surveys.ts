@@ -96,7 +96,7 @@ export const surveys: typeof english = {
     reps_other: 'vend.',
     latest: 'Última: {{date}}',
     accounts: 'Cuentas',
-    eligible: 'de {{total}} en sus mercados',
+    eligible: 'de {{total}} posibles',
     answerCount_one: '{{count, number}} respuesta',
     answerCount_other: '{{count, number}} respuestas',
     removed: 'Ya no se pregunta',

@@ -61,8 +61,8 @@ export function ShareCard({
   const checkCount = sumFacings(brands.flatMap(brand => brand.detections).filter(needsCheck));
   return (
     <Card testID={testID}>
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <View className="shrink">
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
           <Text variant="label">{t('shelf.result.ourShare')}</Text>
           <View aria-live="polite" className="flex-row flex-wrap items-baseline gap-x-1.5">
             <Text variant="figure">

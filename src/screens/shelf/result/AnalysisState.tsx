@@ -79,7 +79,7 @@ export function AnalysisState({ photoId, status, onRetry }: AnalysisStateProps) 
           subtitle={t(`shelf.progress.${status}Message`)}
         />
       </Card>
-      <SkeletonList rowCount={4} />
+      <SkeletonList rowCount={2} />
     </>
   );
 }

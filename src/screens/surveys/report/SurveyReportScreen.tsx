@@ -65,7 +65,7 @@ export function SurveyReportScreen({ navigation, route }: ScreenProps<'SurveyRep
         onChange={surveyId => navigation.setParams({ surveyId })}
         className="max-w-[480px]"
       />
-      <ChipRow isWrapping>
+      <ChipRow>
         <SelectChip
           label={t('accounts.fields.market')}
           emptyLabel={t('common.allMarkets')}
