@@ -5,6 +5,7 @@ import { enableScreens } from 'react-native-screens';
 import '../global.css';
 import { i18n } from '../src/i18n';
 import { enableKeyboardActivation } from './keyboardActivation';
+import { enableVirtualListTabOrder } from './virtualListTabOrder';
 import './web.css';
 
 const FONTS = ['1em "Inter Variable"', '1em MaterialDesignIcons'];
@@ -17,6 +18,7 @@ export function mountApp(app: ReactNode): void {
   // Gives inactive tabs `display: none`, which removes their controls from the focus order.
   enableScreens();
   enableKeyboardActivation();
+  enableVirtualListTabOrder();
   document.documentElement.lang = i18n.language;
   i18n.on('languageChanged', language => {
     document.documentElement.lang = language;

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { TINT_CLASSES, TONE_COLOR_NAMES, type Tone } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { joinClasses } from './joinClasses';
@@ -17,8 +17,14 @@ interface NoticeProps {
 /** An inline message on a tint. Screen readers announce the `danger` tone when it appears. */
 export function Notice({ message, title, tone = 'primary', icon, children }: NoticeProps) {
   const defaultIcon = tone === 'danger' ? 'alert-circle-outline' : 'information-outline';
+  // A phone's screen reader, unlike a browser's, does not announce the `alert` role by itself.
+  useEffect(() => {
+    if (tone === 'danger') AccessibilityInfo.announceForAccessibility(message);
+  }, [message, tone]);
+
   return (
     <View
+      accessible={!children}
       role={tone === 'danger' ? 'alert' : undefined}
       className={joinClasses(
         'flex-row gap-3 rounded-2xl px-4 py-3',

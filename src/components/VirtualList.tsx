@@ -13,10 +13,12 @@ interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'onScroll'> 
 const IsAnimatingContext = createContext(false);
 
 /** A browser has no `LayoutAnimation`, so its cells move by a CSS transition. */
-function WebCell(props: ViewProps & { ref?: Ref<View> }) {
+function WebCell({ index, ...props }: ViewProps & { index: number; ref?: Ref<View> }) {
+  // The web client orders the Tab key by `data-row-index`.
+  const dataProps = { dataSet: { rowIndex: index } };
   const isAnimating = useContext(IsAnimatingContext);
   return (
-    <View {...props} className={isAnimating ? 'transition-[top] duration-200 ease-out' : ''} />
+    <View {...props} {...dataProps} className={isAnimating ? 'transition-[top] duration-200 ease-out' : ''} />
   );
 }
 
