@@ -1,4 +1,4 @@
-import { cleanupAsync } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
 import { ApiStandIn } from '../dev/standIns/api/ApiStandIn';
 import { STAND_IN_PASSWORD } from '../dev/standIns/api/AuthStandIn';
@@ -26,6 +26,9 @@ export interface TestSetup {
   handlers?: Record<string, Handler>;
   platform?: FakePlatform;
 }
+
+// With an empty cache, a lazy component is transformed while a query waits for it.
+configure({ asyncUtilTimeout: 5000 });
 
 const runningControllers = new Set<() => void>();
 

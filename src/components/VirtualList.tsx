@@ -18,7 +18,11 @@ function WebCell({ index, ...props }: ViewProps & { index: number; ref?: Ref<Vie
   const dataProps = { dataSet: { rowIndex: index } };
   const isAnimating = useContext(IsAnimatingContext);
   return (
-    <View {...props} {...dataProps} className={isAnimating ? 'transition-[top] duration-200 ease-out' : ''} />
+    <View
+      {...props}
+      {...dataProps}
+      className={isAnimating ? 'web:transition-[top] web:duration-200 web:ease-out' : ''}
+    />
   );
 }
 
