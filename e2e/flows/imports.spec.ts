@@ -26,7 +26,7 @@ test('an account list is imported, and its rejected row is explained', async ({ 
   expect(await downloadText(page, 'Download these rows')).toContain(
     '6,Rejected,Trading As is blank.',
   );
-  await page.goto('/accounts');
+  await getButton(page, 'See accounts').click();
   await expect(page.getByTestId('account-row')).toContainText([
     'Anchor Liquor',
     'Café Münster',

@@ -31,5 +31,5 @@ export const notifications: typeof english = {
   noMatchTitle: 'No hay coincidencias',
   noMatchMessage: 'Ninguna notificación coincide con estos filtros.',
   emptyTitle: 'Estás al día',
-  emptyMessage: 'Aquí aparecen los nuevos objetivos, recomendaciones y documentos.',
+  emptyMessage: 'Aquí aparecen los nuevos objetivos, ideas y documentos.',
 };
