@@ -21,7 +21,8 @@ export const calls = {
     lastContact: 'Last contact {{date}}',
     noRecentContact: 'No recent contact',
     emptyTitle: 'Nobody left to call',
-    emptyMessage: 'Accounts appear here when a follow-up, an action or a check-in is due.',
+    emptyMessage:
+      'Accounts appear here when they have a follow-up or an action, or are due a call.',
     findAccount: 'Find an account',
     noCallsTodayMessage: 'Call an account from the list, then save how it went.',
     noCallsToday: 'No calls logged today',

@@ -1,4 +1,5 @@
 export const teamVisits = {
+  title: 'Team visits',
   flaggedOnly: 'Flagged',
   rep: 'Rep',
   allReps: 'All reps',

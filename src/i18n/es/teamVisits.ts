@@ -1,6 +1,7 @@
 import type { teamVisits as english } from '../en/teamVisits';
 
 export const teamVisits: typeof english = {
+  title: 'Visitas',
   flaggedOnly: 'Marcadas',
   rep: 'Vendedor',
   allReps: 'Todos los vendedores',

@@ -21,7 +21,7 @@ export function CallsScreen({ navigation, route }: ScreenProps<'Calls'>) {
   const { t } = useTranslation();
   const refreshRecords = useSyncRefresh();
   const findAccountAction = useFindAccountAction();
-  const hasPane = useWindowDimensions().width >= SPLIT_BREAKPOINT;
+  const canSplit = useWindowDimensions().width >= SPLIT_BREAKPOINT;
   const { entries, callsToday } = useCallList();
   const followUps = listOpenFollowUps(useRecords('followUps'));
   const [view, setView] = useState<(typeof VIEWS)[number]>('toCall');
@@ -31,21 +31,21 @@ export function CallsScreen({ navigation, route }: ScreenProps<'Calls'>) {
   // The pane moves on to the top of the call list once the chosen account leaves that list.
   const selectedAccountId =
     (view === 'toCall' && isChosenCalled ? undefined : chosenAccountId) ?? entries[0]?.account.id;
-  const highlightedAccountId = hasPane ? selectedAccountId : undefined;
+  const paneAccountId = canSplit ? selectedAccountId : undefined;
   const counts = {
     toCall: entries.length,
     followUps: followUps.length,
     calledToday: callsToday.length,
   };
   const openAccount = (accountId: string) =>
-    hasPane
+    canSplit
       ? navigation.setParams({ accountId })
       : navigation.navigate('AccountDetail', { accountId });
 
   return (
     <Screen title={t('calls.title')} isScrollable={false}>
       <View className="flex-1 flex-row">
-        <View className={hasPane ? 'w-[420px]' : 'flex-1'}>
+        <View className={paneAccountId ? 'w-[420px]' : 'flex-1'}>
           <ScreenBody onRefresh={refreshRecords}>
             <ChipRow>
               {VIEWS.map(name => (
@@ -62,16 +62,16 @@ export function CallsScreen({ navigation, route }: ScreenProps<'Calls'>) {
             {view === 'toCall' && (
               <CallListRows
                 entries={entries}
-                selectedAccountId={highlightedAccountId}
+                selectedAccountId={paneAccountId}
                 onOpen={openAccount}
-                onCall={hasPane ? openAccount : undefined}
+                onCall={canSplit ? openAccount : undefined}
               />
             )}
             {view === 'followUps' &&
               (followUps.length > 0 ? (
                 <FollowUpRows
                   followUps={followUps}
-                  selectedAccountId={highlightedAccountId}
+                  selectedAccountId={paneAccountId}
                   onOpen={openAccount}
                 />
               ) : (
@@ -85,9 +85,9 @@ export function CallsScreen({ navigation, route }: ScreenProps<'Calls'>) {
             {view === 'calledToday' && <LoggedCallRows calls={callsToday} />}
           </ScreenBody>
         </View>
-        {hasPane && (
+        {paneAccountId && (
           <View className="flex-1 border-l border-border">
-            <SelectedAccount accountId={selectedAccountId} />
+            <SelectedAccount accountId={paneAccountId} />
           </View>
         )}
       </View>

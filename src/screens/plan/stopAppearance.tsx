@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '../../components';
+import { splitAddress } from '../../features/accounts/address';
 import { getStopStatus, type Stop } from '../../features/plan/stops';
 import { selectOpenVisit } from '../../features/visits/visits';
 import { useAppSelector } from '../../hooks';
@@ -39,6 +40,6 @@ export function useStopSummary(today: PlainDate) {
     if (getStopStatus(stop, today) === 'missed') return t('plan.stop.missed');
     if (stop.date === today && openVisit?.accountId === account.id) return t('visits.status.open');
     if (account.archived) return t('accounts.archivedTag');
-    return note ?? account.address.split(',')[0];
+    return note ?? splitAddress(account.address).street;
   };
 }

@@ -65,7 +65,7 @@ export function TeamVisitsScreen() {
   );
   return (
     <Screen
-      title={t('common.navigation.sections.TeamVisits')}
+      title={t('teamVisits.title')}
       width="wide"
       onRefresh={refreshVisits}
       actions={

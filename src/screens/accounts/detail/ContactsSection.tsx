@@ -9,6 +9,7 @@ import {
   QueryState,
   RowGroup,
   SectionTitle,
+  Text,
 } from '../../../components';
 import type { Contact } from '../../../features/accounts/types';
 import { useExternalApps } from '../../../hooks';
@@ -31,7 +32,7 @@ export function ContactsSection({ account }: AccountProps) {
         key={id}
         leading={<Avatar name={name} />}
         title={name}
-        subtitle={[title, phone].filter(Boolean).join('\n')}
+        subtitle={title}
         onPress={() => setEditing({ contact })}
         actions={
           <>
@@ -53,7 +54,9 @@ export function ContactsSection({ account }: AccountProps) {
             )}
           </>
         }
-      />
+      >
+        {!!phone && <Text variant="secondary">{phone}</Text>}
+      </ListRow>
     );
   }
 

@@ -10,7 +10,9 @@ import {
   RowGroup,
   SectionTitle,
   Tag,
+  Text,
 } from '../../../components';
+import { splitAddress } from '../../../features/accounts/address';
 import { hasApproximateLocation } from '../../../features/accounts/types';
 import { useExternalApps, useRecord, useRecordsById } from '../../../hooks';
 import { useFormatters } from '../../../i18n';
@@ -27,19 +29,23 @@ function AddressCard({ account }: AccountProps) {
   const { t } = useTranslation();
   const { openAddress } = useExternalApps();
   const distributorsById = useRecordsById('distributors');
+  const { street, locality } = splitAddress(account.address);
   const names = account.distributorIds.flatMap(id => distributorsById[id]?.name ?? []).join(', ');
   return (
     <RowGroup>
       <ListRow
         icon="map-marker-outline"
         tone="neutral"
-        title={account.address}
-        subtitle={
-          names ? t('accounts.overview.servedBy', { names }) : t('accounts.overview.noDistributor')
-        }
+        title={street}
+        subtitle={locality}
         trailing={<Icon name="open-in-new" />}
         onPress={() => openAddress(account.address)}
       >
+        <Text variant="secondary">
+          {names
+            ? t('accounts.overview.servedBy', { names })
+            : t('accounts.overview.noDistributor')}
+        </Text>
         {hasApproximateLocation(account) && (
           <View className="mt-1">
             <Tag icon="map-marker-radius-outline" label={t('accounts.overview.approximatePin')} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { joinClasses, ListRow, Tag, Text } from '../../../components';
+import { splitAddress } from '../../../features/accounts/address';
 import { hasApproximateLocation, type Account } from '../../../features/accounts/types';
 import type { VisitStatusContext } from '../../../features/accounts/visitStatus';
 import { useAppSelector } from '../../../hooks';
@@ -31,6 +32,7 @@ export const AccountRow = memo(function AccountCard({
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const isUnsynced = useAppSelector(state => selectUnsyncedIds(state).has(account.id));
+  const { street, city } = splitAddress(account.address);
   const distance = position && (
     <Text variant="secondaryStrong" color="muted">
       {`${hasApproximateLocation(account) ? '~' : ''}${formatDistance(computeDistanceM(position, account))}`}
@@ -46,7 +48,7 @@ export const AccountRow = memo(function AccountCard({
       <ListRow
         icon={CHANNEL_ICONS[account.channel]}
         title={account.name}
-        subtitle={account.address.split(',', 2).join(',')}
+        subtitle={[street, city].filter(Boolean).join(', ')}
         trailing={distance}
         isSelected={isSelected}
         onPress={() => onOpen(account.id)}

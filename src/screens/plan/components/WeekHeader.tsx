@@ -13,7 +13,7 @@ export interface DateSelectionProps {
 
 export function WeekHeader({ selectedDate, today, onSelect }: DateSelectionProps) {
   const { t } = useTranslation();
-  const { formatDateRange } = useFormatters();
+  const { formatDate } = useFormatters();
   const weekDates = listWeekDates(selectedDate);
   const [monday] = weekDates;
 
@@ -31,7 +31,7 @@ export function WeekHeader({ selectedDate, today, onSelect }: DateSelectionProps
       />
       <View className="shrink flex-row flex-wrap items-center justify-center gap-x-3">
         <Text role="heading" variant="section">
-          {formatDateRange(monday, weekDates[DAYS_PER_WEEK - 1])}
+          {`${formatDate(monday, 'short')} – ${formatDate(weekDates[DAYS_PER_WEEK - 1])}`}
         </Text>
         {!weekDates.includes(today) && (
           <Button variant="text" label={t('plan.week.today')} onPress={() => onSelect(today)} />
