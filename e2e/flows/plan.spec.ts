@@ -45,3 +45,22 @@ test('the shortest route reorders a day offline and can be undone', async ({
   await getButton(page, 'Undo').click();
   await expect(stops).toHaveText([/South/, /North/, /Middle/]);
 });
+
+test('holding a dragged stop at the bottom edge scrolls the day', async ({ page, org }) => {
+  await planAccounts(
+    org,
+    Array.from({ length: 12 }, (_, index) => ({ name: `Stop ${index}` })),
+  );
+  await signIn(page, org.users.field, `/plan?date=${MAY_FIRST}`);
+  const lastStop = page.getByText('Stop 11', { exact: true });
+  await expect(lastStop).not.toBeInViewport();
+
+  // A list ignores presses until it has measured its rows, so the whole gesture is retried.
+  await expect(async () => {
+    await page.mouse.up();
+    await page.getByTestId('drag-handle').first().hover();
+    await page.mouse.down();
+    await page.mouse.move(340, 770, { steps: 20 });
+    await expect(lastStop).toBeInViewport({ timeout: 5000 });
+  }).toPass();
+});

@@ -75,6 +75,24 @@ function HeadlineStats({ totals, onOpen }: { totals: OverviewFiguresRead; onOpen
   );
 }
 
+/** Has the height of `HeadlineStats`, so that the sections below stay in position. */
+function HeadlineSkeleton() {
+  const { isMedium } = useBreakpoint();
+  const card = <Skeleton className="h-32 flex-1 rounded-card" />;
+  const pair = (
+    <View className="flex-row gap-3">
+      {card}
+      {card}
+    </View>
+  );
+  return (
+    <>
+      {pair}
+      {!isMedium && pair}
+    </>
+  );
+}
+
 export function TeamHeadline() {
   const { t } = useTranslation();
   const openSection = useOpenSection();
@@ -90,7 +108,7 @@ export function TeamHeadline() {
         query={query}
         isCompact
         offlineIcon="chart-box-outline"
-        skeleton={<Skeleton className="h-32 rounded-card" />}
+        skeleton={<HeadlineSkeleton />}
       >
         {({ totals }) => <HeadlineStats totals={totals} onOpen={openDashboards} />}
       </QueryState>
