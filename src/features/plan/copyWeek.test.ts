@@ -7,7 +7,7 @@ const TUESDAY = '2030-04-30';
 test('stops are copied to the same weekday in order', () => {
   const stops = [buildStop(), buildStop()];
 
-  const copy = prepareWeekCopy({ [LAST_TUESDAY]: stops }, [TUESDAY]);
+  const copy = prepareWeekCopy({ [LAST_TUESDAY]: stops }, [TUESDAY], TUESDAY);
 
   expect(copy.days).toEqual([{ date: TUESDAY, accountIds: stops.map(stop => stop.accountId) }]);
 });
@@ -15,7 +15,7 @@ test('stops are copied to the same weekday in order', () => {
 test('an archived account is skipped', () => {
   const stop = buildStop({ name: 'Closed Bar', archived: true });
 
-  const copy = prepareWeekCopy({ [LAST_TUESDAY]: [stop] }, [TUESDAY]);
+  const copy = prepareWeekCopy({ [LAST_TUESDAY]: [stop] }, [TUESDAY], TUESDAY);
 
   expect(copy).toMatchObject({ copiedCount: 0, skippedNames: { archived: ['Closed Bar'] } });
 });
@@ -23,7 +23,7 @@ test('an archived account is skipped', () => {
 test('an account that is already planned that day is skipped', () => {
   const stop = buildStop({ name: 'Copper Still' });
 
-  const copy = prepareWeekCopy({ [LAST_TUESDAY]: [stop], [TUESDAY]: [stop] }, [TUESDAY]);
+  const copy = prepareWeekCopy({ [LAST_TUESDAY]: [stop], [TUESDAY]: [stop] }, [TUESDAY], TUESDAY);
 
   expect(copy).toMatchObject({ copiedCount: 0, skippedNames: { duplicate: ['Copper Still'] } });
 });
@@ -34,7 +34,15 @@ test('stops beyond the daily cap are skipped', () => {
     [TUESDAY]: Array.from({ length: 19 }, () => buildStop()),
   };
 
-  const copy = prepareWeekCopy(plan, [TUESDAY]);
+  const copy = prepareWeekCopy(plan, [TUESDAY], TUESDAY);
 
   expect(copy).toMatchObject({ copiedCount: 1, skippedNames: { dayFull: ['Extra'] } });
+});
+
+test('a stop is not copied to a past day', () => {
+  const stop = buildStop({ name: 'Copper Still' });
+
+  const copy = prepareWeekCopy({ [LAST_TUESDAY]: [stop] }, [TUESDAY], '2030-05-01');
+
+  expect(copy).toMatchObject({ copiedCount: 0, skippedNames: { dayPast: ['Copper Still'] } });
 });

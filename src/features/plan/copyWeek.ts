@@ -1,7 +1,7 @@
 import { addDays, DAYS_PER_WEEK, type PlainDate } from '../../utils/plainDates';
 import { countFreeSlots, getDayStops, hasStopAt, type Plan } from './stops';
 
-const SKIP_REASONS = ['archived', 'duplicate', 'dayFull'] as const;
+const SKIP_REASONS = ['archived', 'duplicate', 'dayPast', 'dayFull'] as const;
 
 export interface WeekCopy {
   days: { date: PlainDate; accountIds: string[] }[];
@@ -15,11 +15,11 @@ export function listSkipReasons({ skippedNames }: WeekCopy) {
 }
 
 /** Works out which of the previous week's stops can be appended to each of `weekDates`. */
-export function prepareWeekCopy(plan: Plan, weekDates: PlainDate[]): WeekCopy {
+export function prepareWeekCopy(plan: Plan, weekDates: PlainDate[], today: PlainDate): WeekCopy {
   const copy: WeekCopy = {
     days: [],
     copiedCount: 0,
-    skippedNames: { archived: [], duplicate: [], dayFull: [] },
+    skippedNames: { archived: [], duplicate: [], dayPast: [], dayFull: [] },
   };
   for (const date of weekDates) {
     const existingStops = getDayStops(plan, date);
@@ -29,6 +29,8 @@ export function prepareWeekCopy(plan: Plan, weekDates: PlainDate[]): WeekCopy {
         copy.skippedNames.archived.push(account.name);
       } else if (hasStopAt(existingStops, account.id)) {
         copy.skippedNames.duplicate.push(account.name);
+      } else if (date < today) {
+        copy.skippedNames.dayPast.push(account.name);
       } else if (accountIds.length >= countFreeSlots(existingStops)) {
         copy.skippedNames.dayFull.push(account.name);
       } else {

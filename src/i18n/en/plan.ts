@@ -70,6 +70,8 @@ export const plan = {
     archived_other: '{{count}} skipped: the accounts are archived',
     duplicate_one: '{{count}} skipped: already planned',
     duplicate_other: '{{count}} skipped: already planned',
+    dayPast_one: '{{count}} skipped: the day has passed',
+    dayPast_other: '{{count}} skipped: the day has passed',
     dayFull_one: '{{count}} skipped: the day is full',
     dayFull_other: '{{count}} skipped: the day is full',
   },

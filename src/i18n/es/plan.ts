@@ -72,6 +72,8 @@ export const plan: typeof english = {
     archived_other: '{{count}} omitidas: las cuentas están archivadas',
     duplicate_one: '{{count}} omitida: ya estaba en el plan',
     duplicate_other: '{{count}} omitidas: ya estaban en el plan',
+    dayPast_one: '{{count}} omitida: el día ya pasó',
+    dayPast_other: '{{count}} omitidas: el día ya pasó',
     dayFull_one: '{{count}} omitida: el día está completo',
     dayFull_other: '{{count}} omitidas: el día está completo',
   },

@@ -35,7 +35,7 @@ export function PlanScreen({ navigation, route }: ScreenProps<'Plan'>) {
   const weekDates = listWeekDates(selectedDate);
   const weekStops = weekDates.flatMap(date => getDayStops(plan, date));
   const selectedStops = getDayStops(plan, selectedDate);
-  const { copyLastWeek, isCopying, reportSheet } = useWeekCopy(plan, weekDates);
+  const { copyLastWeek, isCopying, reportSheet } = useWeekCopy(plan, weekDates, today);
   const openStop = weekStops.find(stop => stop.id === openStopId);
   const addToSelectedDay = () => setAddingDate(selectedDate);
 

@@ -10,7 +10,7 @@ import type { PlainDate } from '../../utils/plainDates';
 import { CopyReportSheet } from './components/CopyReportSheet';
 
 /** `copyLastWeek` appends the previous week's stops to `weekDates`. The caller renders `reportSheet`. */
-export function useWeekCopy(plan: Plan, weekDates: PlainDate[]) {
+export function useWeekCopy(plan: Plan, weekDates: PlainDate[], today: PlainDate) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
@@ -23,7 +23,7 @@ export function useWeekCopy(plan: Plan, weekDates: PlainDate[]) {
   }
 
   async function applyCopy() {
-    const copy = prepareWeekCopy(plan, weekDates);
+    const copy = prepareWeekCopy(plan, weekDates, today);
     await Promise.all(copy.days.map(day => dispatch(addStops(day.date, day.accountIds))));
     if (listSkipReasons(copy).length > 0) {
       setReport(copy);
