@@ -6,7 +6,7 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 import numpy as np
-from sqlalchemy import Select
+from sqlalchemy import Select, func, select
 from sqlalchemy.orm import Session
 
 from caskline.core.database import begin_transaction
@@ -38,16 +38,23 @@ class CountQuery:
 
     def __init__(self, statement: CountStatement) -> None:
         self._measure_names = statement.selected_columns.keys()[2:]
-        self._rows = start_query(lambda session: session.execute(statement).all())
+        key, subject_id, *measures = statement.subquery().columns
+        is_group = subject_id.is_(None)
+        # Arrays load several times faster than the 50,000 rows of a breakdown by account.
+        arrays = select(
+            *(func.array_agg(column).filter(is_group) for column in (key, *measures)),
+            *(func.array_agg(column).filter(~is_group) for column in (subject_id, measures[0])),
+        )
+        self._arrays = start_query(
+            lambda session: [array or [] for array in session.execute(arrays).one()]
+        )
 
     def add_to(self, sums: GroupedSums) -> None:
-        rows = [row for row in self._rows.result() if row[1] is None]
-        columns = {
-            name: np.array([row[index] for row in rows], np.float64)
-            for index, name in enumerate(self._measure_names, start=2)
-        }
-        sums.add([row[0] for row in rows], columns)
+        keys, *measures, _, _ = self._arrays.result()
+        columns = zip(self._measure_names, measures, strict=True)
+        sums.add(keys, {name: np.array(values, np.float64) for name, values in columns})
 
     def get_subject_counts(self) -> dict[UUID, int]:
         """Return the first measure of each subject."""
-        return {row[1]: int(row[2]) for row in self._rows.result() if row[1] is not None}
+        *_, subject_ids, counts = self._arrays.result()
+        return dict(zip(subject_ids, map(int, counts), strict=True))

@@ -39,7 +39,7 @@ class GroupedSums:
 
     def __init__(self) -> None:
         self.totals: dict[str, float] = {}
-        self._group_indexes: defaultdict[str, int] = defaultdict(count().__next__)
+        self._key_indexes: defaultdict[str, int] = defaultdict(count().__next__)
         self._columns: dict[str, Values] = {}
 
     def add(self, group_keys: Sequence[str], columns: Columns) -> None:
@@ -50,17 +50,9 @@ class GroupedSums:
         self.totals.update({name: float(values.sum()) for name, values in columns.items()})
 
     def add_groups(self, group_keys: Sequence[str], columns: Columns) -> None:
-        key_indexes: defaultdict[str, int] = defaultdict(count().__next__)
-        item_indexes = np.fromiter(map(key_indexes.__getitem__, group_keys), np.intp)
-        memberships = [
-            (key_index, self._group_indexes[group_id])
-            for key, key_index in key_indexes.items()
-            for group_id in key.split(",")
-        ]
-        member_indexes, group_indexes = np.array(memberships, np.intp).reshape(-1, 2).T
+        item_indexes = np.fromiter(map(self._key_indexes.__getitem__, group_keys), np.intp)
         for name, values in columns.items():
-            key_sums = sum_by_index(item_indexes, values, len(key_indexes))
-            self._columns[name] = sum_by_index(group_indexes, key_sums[member_indexes], 0)
+            self._columns[name] = sum_by_index(item_indexes, values, 0)
 
     def list_groups(
         self, sort_name: str, limit: int | None
@@ -69,12 +61,9 @@ class GroupedSums:
 
         A group whose sums are all zero is left out.
         """
-        group_ids = list(self._group_indexes)
         names = [sort_name, *self._columns]
-        table = np.zeros((len(group_ids), len(names)))
-        for column_index, name in enumerate(names):
-            values = self._columns.get(name, np.zeros(0))
-            table[: len(values), column_index] = values
+        table = self._build_table(names)
+        group_ids = list(self._key_indexes)
         indexes = np.flatnonzero(table.any(axis=1))
         largest = indexes[np.argsort(-table[indexes, 0], kind="stable")][:limit]
         groups = {
@@ -82,6 +71,23 @@ class GroupedSums:
             for index in largest
         }
         return groups, len(indexes)
+
+    def _build_table(self, names: list[str]) -> Values:
+        """Return a row for each key. The sums of a key with several ids move to each id's row."""
+        memberships = [
+            (self._key_indexes[key], self._key_indexes[group_id])
+            for key in list(self._key_indexes)
+            if "," in key
+            for group_id in key.split(",")
+        ]
+        table = np.zeros((len(self._key_indexes), len(names)), order="F")
+        for column_index, name in enumerate(names):
+            values = self._columns.get(name, np.zeros(0))
+            table[: len(values), column_index] = values
+        shared_indexes, group_indexes = np.array(memberships, np.intp).reshape(-1, 2).T
+        np.add.at(table, group_indexes, table[shared_indexes])
+        table[shared_indexes] = 0
+        return table
 
 
 class MeasureSource(Protocol):

@@ -120,12 +120,13 @@ def _aggregate_answers(responses: CTE, survey: Survey, question: Question) -> Co
             )
         )
     elif question.type is QuestionType.NUMBER:
+        # The percentiles share one sorted input, so each answer is converted once for all three.
         number = answer.as_float()
         details["number_summary"] = _build_object(
-            minimum=func.min(number),
+            minimum=func.percentile_cont(0).within_group(number),
             median=func.percentile_cont(0.5).within_group(number),
             mean=func.avg(number),
-            maximum=func.max(number),
+            maximum=func.percentile_cont(1).within_group(number),
         )
     return case(
         (answer_count == 0, _build_object(answer_count=0)),
