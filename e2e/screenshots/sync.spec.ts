@@ -1,4 +1,4 @@
-import { addNote, expect, getButton, signIn, submitSignIn } from '../support';
+import { addNote, createTestOrg, expect, getButton, signIn, submitSignIn } from '../support';
 import { DEMO_USERS, test } from '../support/screenshots';
 
 test('first sync', async ({ page, capture }) => {
@@ -19,7 +19,9 @@ test('first sync', async ({ page, capture }) => {
 });
 
 test('pending changes', async ({ page, capture }) => {
-  await signIn(page, DEMO_USERS.field, '/pending-changes');
+  const org = await createTestOrg();
+  await org.createAccount();
+  await signIn(page, org.users.field, '/pending-changes');
   await expect(page.getByText('Everything is synced')).toBeVisible();
   await capture('pending-changes-empty');
 
