@@ -91,7 +91,7 @@ test('a saved filter applies again after a reload', async ({ page, org }) => {
   await getButton(page, 'Saved filters').click();
   await page.getByRole('textbox', { name: 'Save current filters as' }).fill('Mid tier');
   await getButton(page, 'Save').click();
-  await expect(page.getByText('Filter saved.')).toBeVisible();
+  await expect(page.getByText('Filter saved')).toBeVisible();
   await page.goto('/dashboards');
   const cases = getDashboardCard(page, 'Cases (9 L)');
   await expect(cases).toContainText('370');

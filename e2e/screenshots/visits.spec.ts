@@ -20,7 +20,7 @@ test('visit', async ({ page, capture }) => {
   await getButton(page, 'Check out').click();
   await capture('check-out');
   await getButton(page, 'Complete visit').click();
-  await expect(page.getByText('Visit completed.')).toBeVisible();
+  await expect(page.getByText('Visit completed')).toBeVisible();
 });
 
 test('flagged visit left open overnight', async ({ page, capture }) => {

@@ -107,8 +107,8 @@ export const accounts = {
     restoreShort: 'Restore',
     archiveHint: 'Hides it from lists and keeps its history.',
     restore: 'Restore account',
-    archived: 'Account archived.',
-    restored: 'Account restored.',
+    archived: 'Account archived',
+    restored: 'Account restored',
   },
   form: {
     editTitle: 'Edit account',
@@ -117,7 +117,7 @@ export const accounts = {
     mapPinHint: 'Leave these empty to place the pin from the address.',
     useMyPosition: 'Use my position',
     save: 'Save account',
-    saved: 'Account saved.',
+    saved: 'Account saved',
   },
   validation: {
     name: 'Enter a name of 2 to 120 characters.',
@@ -143,11 +143,11 @@ export const accounts = {
     write: 'E-mail {{name}}',
     callTitle: 'Call a contact',
     save: 'Save contact',
-    saved: 'Contact saved.',
+    saved: 'Contact saved',
     delete: 'Delete contact',
     deleteTitle: 'Delete {{name}}?',
     deleteMessage: 'The contact is removed for everyone on your team.',
-    deleted: 'Contact deleted.',
+    deleted: 'Contact deleted',
   },
   notes: {
     button: 'Note',
@@ -164,7 +164,7 @@ export const accounts = {
     voiceLabel: 'Voice note',
     placeholder: 'What did you agree? What comes next?',
     save: 'Save note',
-    saved: 'Note saved.',
+    saved: 'Note saved',
   },
   activity: {
     emptyTitle: 'No activity yet',

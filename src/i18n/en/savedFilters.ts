@@ -4,7 +4,7 @@ export const savedFilters = {
   emptyTitle: 'No saved filters',
   emptyMessage: 'Set some filters, then save them here by name.',
   name: 'Save current filters as',
-  saved: 'Filter saved.',
-  deleted: 'Filter deleted.',
+  saved: 'Filter saved',
+  deleted: 'Filter deleted',
   delete: 'Delete {{name}}',
 };

@@ -46,7 +46,7 @@ export const visits = {
     abandon: 'Abandon visit',
     abandonTitle: 'Abandon this visit?',
     abandonMessage: 'It will not count as a visit. Its notes, photos and answers are kept.',
-    abandoned: 'Visit abandoned.',
+    abandoned: 'Visit abandoned',
   },
   checkOut: {
     button: 'Check out',
@@ -57,7 +57,7 @@ export const visits = {
     nothingRecorded: 'Nothing was recorded in this visit. You can still complete it.',
 
     complete: 'Complete visit',
-    completed: 'Visit completed.',
+    completed: 'Visit completed',
     completedOffline: 'Visit saved. It syncs when you are online.',
   },
   past: {

@@ -109,8 +109,8 @@ export const accounts: typeof english = {
     restoreShort: 'Restaurar',
     archiveHint: 'La oculta de las listas y conserva su historial.',
     restore: 'Restaurar cuenta',
-    archived: 'Cuenta archivada.',
-    restored: 'Cuenta restaurada.',
+    archived: 'Cuenta archivada',
+    restored: 'Cuenta restaurada',
   },
   form: {
     editTitle: 'Editar cuenta',
@@ -119,7 +119,7 @@ export const accounts: typeof english = {
     mapPinHint: 'Déjalas vacías para ubicar la cuenta por su dirección.',
     useMyPosition: 'Usar mi posición',
     save: 'Guardar cuenta',
-    saved: 'Cuenta guardada.',
+    saved: 'Cuenta guardada',
   },
   validation: {
     name: 'Escribe un nombre de 2 a 120 caracteres.',
@@ -145,11 +145,11 @@ export const accounts: typeof english = {
     write: 'Escribir a {{name}}',
     callTitle: 'Llamar a un contacto',
     save: 'Guardar contacto',
-    saved: 'Contacto guardado.',
+    saved: 'Contacto guardado',
     delete: 'Eliminar contacto',
     deleteTitle: '¿Eliminar a {{name}}?',
     deleteMessage: 'El contacto se elimina para todo tu equipo.',
-    deleted: 'Contacto eliminado.',
+    deleted: 'Contacto eliminado',
   },
   notes: {
     button: 'Nota',
@@ -166,7 +166,7 @@ export const accounts: typeof english = {
     voiceLabel: 'Nota de voz',
     placeholder: '¿Qué acordaron? ¿Qué sigue?',
     save: 'Guardar nota',
-    saved: 'Nota guardada.',
+    saved: 'Nota guardada',
   },
   activity: {
     emptyTitle: 'Aún no hay actividad',

@@ -6,7 +6,7 @@ export const savedFilters: typeof english = {
   emptyTitle: 'No hay filtros guardados',
   emptyMessage: 'Elige algunos filtros y guárdalos aquí con un nombre.',
   name: 'Guardar los filtros actuales como',
-  saved: 'Filtro guardado.',
-  deleted: 'Filtro eliminado.',
+  saved: 'Filtro guardado',
+  deleted: 'Filtro eliminado',
   delete: 'Eliminar {{name}}',
 };

@@ -50,7 +50,7 @@ export const visits: typeof english = {
     abandon: 'Abandonar visita',
     abandonTitle: '¿Abandonar esta visita?',
     abandonMessage: 'No contará como visita. Se conservan sus notas, fotos y respuestas.',
-    abandoned: 'Visita abandonada.',
+    abandoned: 'Visita abandonada',
   },
   checkOut: {
     button: 'Registrar salida',
@@ -61,7 +61,7 @@ export const visits: typeof english = {
     nothingRecorded: 'No se registró nada en esta visita. Aun así puedes completarla.',
 
     complete: 'Completar visita',
-    completed: 'Visita completada.',
+    completed: 'Visita completada',
     completedOffline: 'Visita guardada. Se sincronizará cuando tengas conexión.',
   },
   past: {
