@@ -16,7 +16,8 @@ test('shelf share of an account', async ({ page, capture }) => {
 });
 
 test('shelf photo and corrections', async ({ page, context, capture }) => {
-  await signIn(page, DEMO_USERS.field, `/accounts/${await findPhotographedAccountId()}`);
+  // A user can have one open visit, and visits.spec.ts opens the field rep's at the same time.
+  await signIn(page, DEMO_USERS.executive, `/accounts/${await findPhotographedAccountId()}`);
   await getButton(page, 'Start visit').click();
   await getButton(page, /^Shelf photos/).click();
   await getButton(page, /library/).waitFor();
