@@ -4,7 +4,7 @@ import { useEffect, useState, type ComponentType } from 'react';
 
 import { AppProviders } from './context/AppProviders';
 import { SessionController } from './features/auth/SessionController';
-import { useScreenPreloading } from './navigation/useScreenPreloading';
+import { useScreenPreloading } from './navigation/screenPreloading';
 import type { AppConfig, Platform } from './platform';
 import { AppGate } from './screens/auth/AppGate';
 import { ErrorBoundary } from './screens/auth/ErrorBoundary';

@@ -149,6 +149,7 @@ export function createFakePlatform(clientKind: Platform['clientKind'] = 'phone')
       getAppVersion: () => state.appVersion,
       getLocale: () => state.locale,
       openSettings: isPhone ? async () => {} : null,
+      isAppCached: () => true,
       reloadApp: isPhone ? null : () => {},
       clearLocation() {},
       subscribeToInput: () => () => {},

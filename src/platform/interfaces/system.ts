@@ -41,6 +41,8 @@ export interface Device {
   getLocale(): string;
   /** Opens the app's page in the system settings. Null where no such page exists. */
   openSettings: (() => Promise<void>) | null;
+  /** Whether the app's code loads without a connection. A browser needs its service worker for that. */
+  isAppCached(): boolean;
   /** Loads the deployed version of the web client. Null on the phone, which updates in a store. */
   reloadApp: (() => void) | null;
   /** Sets the browser's address to the root, without navigating. It does nothing on the phone. */

@@ -24,6 +24,7 @@ export const device: Device = {
   getAppVersion: getVersion,
   getLocale: () => Intl.DateTimeFormat().resolvedOptions().locale,
   openSettings: () => Linking.openSettings(),
+  isAppCached: () => true,
   reloadApp: null,
   clearLocation() {},
   subscribeToInput: () => () => {},

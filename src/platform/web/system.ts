@@ -64,6 +64,7 @@ export function createDevice(appVersion: string): Device {
     getAppVersion: () => appVersion,
     getLocale: () => navigator.language,
     openSettings: null,
+    isAppCached: () => Boolean(navigator.serviceWorker?.controller),
     reloadApp,
     clearLocation: () => window.history.replaceState(null, '', '/'),
     subscribeToInput: listener => listenOnWindow(INPUT_EVENT_TYPES, listener),

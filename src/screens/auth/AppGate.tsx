@@ -1,11 +1,11 @@
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { ErrorState, Logo, OverlayProvider } from '../../components';
+import { ErrorState, OverlayProvider } from '../../components';
 import { useSessionController, useSessionState } from '../../context/SessionContext';
 import { UpdateGate } from '../update/UpdateGate';
 import { CenteredPage } from './components/CenteredPage';
+import { LaunchScreen } from './components/LaunchScreen';
 import { SetPasswordScreen } from './SetPasswordScreen';
 import { SignedInApp } from './SignedInApp';
 import { SignInScreen, type SignInAccessoryProps } from './SignInScreen';
@@ -22,11 +22,7 @@ function SessionScreen({ signInAccessory }: AppGateProps) {
   const { link, closeLink } = usePasswordLink();
 
   if (status === 'loading' || link === undefined) {
-    return (
-      <View className="flex-1 items-center justify-center bg-header">
-        <Logo size={72} />
-      </View>
-    );
+    return <LaunchScreen />;
   }
   if (status === 'storageError') {
     return (

@@ -7,13 +7,18 @@ import type { Session } from '../../features/auth/SessionController';
 import { useOfflineFiles } from '../../features/downloads/useOfflineFiles';
 import { useAppSelector } from '../../hooks';
 import { AppNavigator } from '../../navigation/AppNavigator';
+import { useAreScreensAvailable } from '../../navigation/screenPreloading';
 import { selectHasReplica } from '../../sync';
 import { FirstSyncScreen } from '../sync/FirstSyncScreen';
+import { LaunchScreen } from './components/LaunchScreen';
 import { LockScreen } from './LockScreen';
 
 function Workspace() {
   useOfflineFiles();
-  return useAppSelector(selectHasReplica) ? <AppNavigator /> : <FirstSyncScreen />;
+  const hasReplica = useAppSelector(selectHasReplica);
+  const areScreensAvailable = useAreScreensAvailable();
+  if (!hasReplica) return <FirstSyncScreen />;
+  return areScreensAvailable ? <AppNavigator /> : <LaunchScreen />;
 }
 
 /** The navigator stays mounted below the lock screen, so the current screen survives a lock. */

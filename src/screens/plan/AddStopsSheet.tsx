@@ -9,7 +9,7 @@ import { capitalizeFirst, useFormatters } from '../../i18n';
 import type { PlainDate } from '../../utils/plainDates';
 
 // Home imports this sheet, and would otherwise load FlashList before its first frame.
-const StopCandidateList = createLazyComponent(
+export const StopCandidateList = createLazyComponent(
   async () => (await import('./components/StopCandidateList')).StopCandidateList,
   onRetry => (onRetry ? <ErrorState onRetry={onRetry} /> : null),
 );
