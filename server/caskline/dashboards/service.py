@@ -129,7 +129,7 @@ class ReportBuilder:
         sources = [done, surveys, presentations, coverage, eligible]
         return ExecutionReport(
             **self._build_common_fields(ExecutionFigures, "done_objective_count", *sources),
-            objectives=objectives.rank_objectives(self.context, eligible, done),
+            objectives=objectives.rank_objectives(self.context, done),
             surveys=activity.rank_by_usage(self.context, Survey, surveys),
             documents=activity.rank_by_usage(self.context, Document, presentations),
         )

@@ -46,7 +46,10 @@ def count_open_actions(context: ReportContext) -> CountQuery:
         context.select_groups()
         .add_columns(func.count().label("open_action_count"))
         .where(
-            Insight.account_id == Account.id, Insight.status == InsightStatus.NEW, ~Account.archived
+            Insight.org_id == context.scope.org_id,
+            Insight.account_id == Account.id,
+            Insight.status == InsightStatus.NEW,
+            ~Account.archived,
         )
     )
 

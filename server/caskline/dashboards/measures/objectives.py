@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, any_, func, or_, select
+from sqlalchemy import ColumnElement, Integer, SQLColumnExpression, any_, func, or_, select
 from sqlalchemy.dialects.postgresql import distinct_on
 
 from caskline.accounts.models import Account
@@ -10,6 +10,7 @@ from caskline.dashboards.context import ReportContext
 from caskline.dashboards.queries import CountQuery
 from caskline.dashboards.schemas import RANKING_LENGTH, ObjectiveRank
 from caskline.objectives.models import ExecutionStatus, Objective, ObjectiveExecution
+from caskline.orgs.models import Market
 
 
 def filter_objectives(
@@ -28,22 +29,16 @@ def filter_objectives(
 
 
 def count_eligible_pairs(context: ReportContext) -> CountQuery:
-    group_column = context.get_group_column()
-    accounts = (
-        select(
-            context.format_group_key(group_column).label("group_key"),
-            Account.market_id,
-            func.count().label("account_count"),
-        )
-        .where(~Account.archived, *context.filter_served_accounts())
-        .group_by(group_column, Account.market_id)
+    markets = (
+        select(Market.id, func.count().cast(Integer).label("objective_count"))
+        .where(Market.org_id == context.scope.org_id, *filter_objectives(context, Market.id))
+        .group_by(Market.id)
         .subquery()
     ).c
-    pair_count = func.sum(accounts.account_count).label("eligible_objective_count")
     return CountQuery(
-        select(accounts.group_key, Objective.id, pair_count)
-        .where(*filter_objectives(context, accounts.market_id))
-        .group_by(func.grouping_sets(accounts.group_key, Objective.id))
+        context.select_groups()
+        .add_columns(func.sum(markets.objective_count).label("eligible_objective_count"))
+        .where(markets.id == Account.market_id, ~Account.archived)
     )
 
 
@@ -74,23 +69,28 @@ def count_done_pairs(context: ReportContext) -> CountQuery:
     )
 
 
-def rank_objectives(
-    context: ReportContext, eligible: CountQuery, done: CountQuery
-) -> list[ObjectiveRank]:
+def rank_objectives(context: ReportContext, done: CountQuery) -> list[ObjectiveRank]:
     """Return the progress of the objectives that end last."""
-    eligible_counts, done_counts = eligible.get_subject_counts(), done.get_subject_counts()
+    markets = (
+        select(Account.market_id, func.count().label("account_count"))
+        .where(~Account.archived, *context.filter_served_accounts())
+        .group_by(Account.market_id)
+        .subquery()
+    ).c
     objectives = context.session.execute(
-        select(Objective.id, Objective.title)
-        .where(Objective.id.in_(eligible_counts))
+        select(Objective.id, Objective.title, func.sum(markets.account_count).cast(Integer))
+        .where(*filter_objectives(context, markets.market_id))
+        .group_by(Objective.id)
         .order_by(Objective.end_date.desc(), Objective.title)
         .limit(RANKING_LENGTH)
     )
+    done_counts = done.get_subject_counts()
     return [
         ObjectiveRank(
             id=objective_id,
             name=title,
             done_objective_count=done_counts.get(objective_id, 0),
-            eligible_objective_count=eligible_counts[objective_id],
+            eligible_objective_count=eligible_count,
         )
-        for objective_id, title in objectives
+        for objective_id, title, eligible_count in objectives
     ]
