@@ -1,6 +1,7 @@
 import { COLORS, TONE_COLOR_NAMES, type ColorName, type Tone } from './tokens';
 
 const MIN_CONTRAST_RATIO = 4.5;
+const MIN_CONTROL_CONTRAST_RATIO = 3;
 const TINT_OPACITY = 0.12;
 
 function parseChannels(hexColor: string): number[] {
@@ -35,6 +36,12 @@ describe.each(['light', 'dark'] as const)('%s colors', scheme => {
     expect(computeContrast(getChannels(text), getChannels(surface))).toBeGreaterThanOrEqual(
       MIN_CONTRAST_RATIO,
     );
+  });
+
+  test.each<ColorName>(['background', 'card'])('a field border on %s meets WCAG AA', surface => {
+    expect(
+      computeContrast(getChannels('fieldBorder'), getChannels(surface)),
+    ).toBeGreaterThanOrEqual(MIN_CONTROL_CONTRAST_RATIO);
   });
 
   test.each<Tone>(['primary', 'success', 'warning', 'danger', 'gold', 'neutral'])(

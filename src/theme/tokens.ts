@@ -5,6 +5,8 @@ const lightColors = {
   card: '#FFFFFF',
   elevated: '#F1F5F9',
   border: '#E2E8F0',
+  /** The edge of an input, which is all that shows an empty one. */
+  fieldBorder: '#8491A5',
   foreground: '#0F172A',
   muted: '#556379',
   header: '#4F46E5',
@@ -38,6 +40,7 @@ const darkColors: Colors = {
   card: '#1E293B',
   elevated: '#334155',
   border: '#2C3A52',
+  fieldBorder: '#66778F',
   foreground: '#F1F5F9',
   muted: '#A3B1C6',
   header: '#312E81',

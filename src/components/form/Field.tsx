@@ -41,7 +41,7 @@ export function Field({
 }
 
 export function getInputBoxClasses(isFocused: boolean, hasError: boolean): string {
-  const idleBorder = isFocused ? 'border-primary' : 'border-border';
+  const idleBorder = isFocused ? 'border-primary' : 'border-field-border';
   // The padding compensates for the wider focus border, so the content does not shift.
   return joinClasses(
     'min-h-[50px] flex-row items-center rounded-field bg-card',
