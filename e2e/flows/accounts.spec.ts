@@ -90,3 +90,14 @@ test('swiping a row reveals Archive and does not open the account', async ({ pag
   await expect(page).toHaveURL('/accounts');
   await expect.poll(() => org.adminApi.list('/accounts?archived=true')).toHaveLength(1);
 });
+
+test('a search without matches does not ask to choose an account', async ({ page, org }) => {
+  await org.createAccount();
+  await page.setViewportSize({ width: 1440, height: 900 });
+  await signIn(page, org.users.field, '/accounts');
+  await expect(page.getByText('Choose an account')).toBeVisible();
+
+  await page.getByLabel('Search accounts').fill('tavern');
+
+  await expect(page.getByText('Choose an account')).toBeHidden();
+});

@@ -28,9 +28,16 @@ export function CallsScreen({ navigation, route }: ScreenProps<'Calls'>) {
 
   const chosenAccountId = route.params?.accountId;
   const isChosenCalled = callsToday.some(call => call.accountId === chosenAccountId);
+  const firstAccountIds = {
+    toCall: entries[0]?.account.id,
+    followUps: followUps[0]?.accountId,
+    calledToday: callsToday[0]?.accountId,
+  };
   // The pane moves on to the top of the call list once the chosen account leaves that list.
   const selectedAccountId =
-    (view === 'toCall' && isChosenCalled ? undefined : chosenAccountId) ?? entries[0]?.account.id;
+    (view === 'toCall' && isChosenCalled ? undefined : chosenAccountId) ??
+    firstAccountIds[view] ??
+    firstAccountIds.toCall;
   const paneAccountId = canSplit ? selectedAccountId : undefined;
   const counts = {
     toCall: entries.length,

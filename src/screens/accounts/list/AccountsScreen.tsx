@@ -50,7 +50,8 @@ export function AccountsScreen({ navigation, route }: ScreenProps<'Accounts'>) {
   const view = route.params?.view ?? 'list';
   const selectedId = route.params?.accountId;
   const isMapShown = view === 'map' && MapView !== null && !hasMapFailed;
-  const hasPane = canSplit && hasAnyAccount && (!isMapShown || !!selectedId);
+  const hasRows = !isMapShown && accounts.length > 0;
+  const hasPane = canSplit && (hasRows || !!selectedId);
   // A new search starts at the top of the list and frames its own results on the map.
   const searchKey = JSON.stringify([query, filters, sort]);
 
