@@ -292,7 +292,7 @@ export const imports: typeof english = {
       all: 'Todo el historial',
     },
     formats: {
-      xlsx: { label: 'Excel', description: 'Hasta 100 000 filas' },
+      xlsx: { label: 'Excel', description: 'Hasta 100 mil filas' },
       csv: { label: 'CSV', description: 'Hasta 1 millón de filas, para cualquier programa' },
     },
   },

@@ -46,7 +46,7 @@ export const shelf: typeof english = {
     pointsUp: 'Sube {{points}} desde la última visita',
     pointsDown: 'Baja {{points}} desde la última visita',
     noChange: 'Sin cambios',
-    competitor: 'competencia',
+    competitor: 'competidor',
     notInCatalog: 'fuera del catálogo',
     corrected: 'Corregido',
     confirmed: 'Confirmado',

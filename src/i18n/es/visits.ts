@@ -65,7 +65,7 @@ export const visits: typeof english = {
     completedOffline: 'Visita guardada. Se sincronizará cuando tengas conexión.',
   },
   past: {
-    rep: 'Representante',
+    rep: 'Vendedor',
     checkIn: 'Entrada',
     checkOut: 'Salida',
     duration: 'Duración',

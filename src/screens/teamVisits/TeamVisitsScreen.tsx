@@ -71,7 +71,7 @@ export function TeamVisitsScreen() {
       actions={
         <IconButton
           variant="header"
-          icon="tray-arrow-down"
+          icon="download"
           accessibilityLabel={t('teamVisits.export')}
           onPress={() => setIsExportOpen(true)}
         />

@@ -79,16 +79,18 @@ function HeadlineStats({ totals, onOpen }: { totals: OverviewFiguresRead; onOpen
 function HeadlineSkeleton() {
   const { isMedium } = useBreakpoint();
   const card = <Skeleton className="h-32 flex-1 rounded-card" />;
-  const pair = (
+  const row = (
     <View className="flex-row gap-3">
       {card}
       {card}
+      {isMedium && card}
+      {isMedium && card}
     </View>
   );
   return (
     <>
-      {pair}
-      {!isMedium && pair}
+      {row}
+      {!isMedium && row}
     </>
   );
 }

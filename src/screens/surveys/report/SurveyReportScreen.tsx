@@ -75,7 +75,7 @@ export function SurveyReportScreen({ navigation, route }: ScreenProps<'SurveyRep
         />
         <DateRangeChip view={period} onChange={setPeriod} />
         <Chip
-          icon="tray-arrow-down"
+          icon="download"
           label={t('common.actions.export')}
           onPress={() => setIsExportOpen(true)}
         />
