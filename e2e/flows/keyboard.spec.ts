@@ -52,3 +52,13 @@ test('a rep filters accounts with the keyboard alone', async ({ page, org }) => 
     await expect(getButton(page, /^Filters/)).toBeFocused();
   });
 });
+
+test('the keyboard skips the closed drawer', async ({ page, org }) => {
+  await signIn(page, org.users.field, '/profile');
+  await page.reload();
+  await expect(getButton(page, 'Open menu')).toBeVisible();
+
+  await page.keyboard.press('Tab');
+
+  await expect(getButton(page, 'Open menu')).toBeFocused();
+});
