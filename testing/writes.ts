@@ -1,6 +1,6 @@
 import type { ApiStandIn } from '../dev/standIns/api/ApiStandIn';
 import { createErrorReply } from '../dev/standIns/api/messages';
-import { createRecord, deleteRecord, updateRecord, type RecordOf, type Write } from '../src/sync';
+import { createRecord, type RecordOf, type Write } from '../src/sync';
 
 /** The text that the note handlers refuse with a 422. */
 export const INVALID_TEXT = 'invalid';
@@ -11,18 +11,6 @@ export function buildCreateNoteWrite(note: RecordOf<'notes'>): Write {
     args: { noteCreate: note },
     changes: [createRecord('notes', note)],
   };
-}
-
-export function buildUpdateNoteWrite(noteId: string, text: string): Write {
-  return {
-    endpoint: 'updateNote',
-    args: { noteId, noteUpdate: { text } },
-    changes: [updateRecord('notes', noteId, { text })],
-  };
-}
-
-export function buildDeleteNoteWrite(noteId: string): Write {
-  return { endpoint: 'deleteNote', args: { noteId }, changes: [deleteRecord('notes', noteId)] };
 }
 
 export function buildCreateAccountWrite(account: RecordOf<'accounts'>): Write {

@@ -1,6 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { connectApi, expect, getButton, signIn, test } from '../support';
-import { createObjective, createSurvey, openTask, POSITION_QUESTION } from '../support/execution';
+import {
+  createObjective,
+  createSurvey,
+  openNewCall,
+  openTask,
+  POSITION_QUESTION,
+} from '../support/execution';
 
 test('an executive creates an objective with a target', async ({ page, org }) => {
   await org.createAccount();
@@ -27,10 +33,7 @@ test('an executive deletes an objective without results', async ({ page, org }) 
 test('an inside rep records an objective and a survey on a call', async ({ page, org }) => {
   await createObjective(org, { evidence: 'yes_no' });
   await createSurvey(org, [POSITION_QUESTION]);
-  const account = await org.createAccount();
-  const repApi = await connectApi(org.users.inside);
-  const call = await repApi.post('/phone-calls', { accountId: account.id, outcome: 'connected' });
-  await signIn(page, org.users.inside, `/calls/${call.id}`);
+  await openNewCall(page, org);
 
   await openTask(page, 'Objectives');
   await page.getByRole('radio', { name: 'Yes' }).click();

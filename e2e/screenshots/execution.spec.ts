@@ -1,9 +1,10 @@
-import { connectApi, createTestOrg, expect, getButton, signIn } from '../support';
+import { createTestOrg, expect, getButton, signIn } from '../support';
 import {
   addEvidencePhoto,
   COMMENT_QUESTION,
   createObjective,
   createSurvey,
+  openNewCall,
   openTask,
   PHOTO_QUESTION,
   POSITION_QUESTION,
@@ -67,10 +68,7 @@ test('a survey on a call', async ({ page, capture }) => {
     COMMENT_QUESTION,
   ]);
   await org.adminApi.post('/surveys', { title: LONG_TITLE, questions: [COMMENT_QUESTION] });
-  const account = await org.createAccount();
-  const repApi = await connectApi(org.users.inside);
-  const call = await repApi.post('/phone-calls', { accountId: account.id, outcome: 'connected' });
-  await signIn(page, org.users.inside, `/calls/${call.id}`);
+  await openNewCall(page, org);
   await openTask(page, 'Objectives');
   await page.getByRole('radio', { name: 'Yes' }).click();
   await capture('objective-yes-no');

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import moment from 'moment';
-import { expect, getButton } from '.';
+import { connectApi, expect, getButton, signIn } from '.';
 import type { TestOrg } from './testOrg';
 
 export const POSITION_QUESTION = {
@@ -37,4 +37,12 @@ export async function addEvidencePhoto(page: Page) {
   await getButton(page, 'Add a photo').click();
   await getButton(page, 'Take photo').click();
   await expect(getButton(page, 'Retake')).toBeVisible();
+}
+
+/** Logs a call with a new account and opens it as the inside rep. */
+export async function openNewCall(page: Page, org: TestOrg) {
+  const account = await org.createAccount();
+  const repApi = await connectApi(org.users.inside);
+  const call = await repApi.post('/phone-calls', { accountId: account.id, outcome: 'connected' });
+  await signIn(page, org.users.inside, `/calls/${call.id}`);
 }

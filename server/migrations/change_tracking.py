@@ -1,4 +1,4 @@
-"""Migration operations for tables that use the `ChangeTracked` mixin."""
+"""The migration operation for tables that use the `ChangeTracked` mixin."""
 
 from typing import Literal
 
@@ -18,7 +18,3 @@ def enable_change_tracking(table_name: str, audience: Audience) -> None:
         f"CREATE TRIGGER track_change BEFORE INSERT OR UPDATE OR DELETE ON {table_name} "
         f"FOR EACH ROW EXECUTE FUNCTION track_change('{audience}')"
     )
-
-
-def disable_change_tracking(table_name: str) -> None:
-    op.execute(f"DROP TRIGGER track_change ON {table_name}")

@@ -5,11 +5,8 @@ import { createErrorReply, NETWORK_ERROR } from '../../dev/standIns/api/messages
 import { buildNote, USER_ID } from '../../testing/records';
 import { advanceTime, RETRY_WINDOW_MS, startSyncSession } from '../../testing/syncSession';
 import { getStore, launchController } from '../../testing/testSession';
-import {
-  buildCreateNoteWrite,
-  buildDeleteNoteWrite,
-  buildUpdateNoteWrite,
-} from '../../testing/writes';
+import { buildCreateNoteWrite } from '../../testing/writes';
+import { buildDeleteNoteWrite, buildUpdateNoteWrite } from '../features/notes/notes';
 import { enqueueWrite, selectRecords, type SyncRootState, type Write } from '.';
 
 jest.useFakeTimers();

@@ -6,13 +6,8 @@ import {
   RETRY_WINDOW_MS,
   startSyncSession,
 } from '../../testing/syncSession';
-import {
-  buildCreateAccountWrite,
-  buildCreateNoteWrite,
-  buildDeleteNoteWrite,
-  buildUpdateNoteWrite,
-  INVALID_TEXT,
-} from '../../testing/writes';
+import { buildCreateAccountWrite, buildCreateNoteWrite, INVALID_TEXT } from '../../testing/writes';
+import { buildDeleteNoteWrite, buildUpdateNoteWrite } from '../features/notes/notes';
 import { enqueueWrite, selectAttentionItems, selectIsOnline, selectPendingCount } from '.';
 
 jest.useFakeTimers();

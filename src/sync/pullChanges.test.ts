@@ -6,7 +6,8 @@ import {
   RETRY_WINDOW_MS,
   startSyncSession,
 } from '../../testing/syncSession';
-import { buildCreateNoteWrite, buildUpdateNoteWrite } from '../../testing/writes';
+import { buildCreateNoteWrite } from '../../testing/writes';
+import { buildUpdateNoteWrite } from '../features/notes/notes';
 import { enqueueWrite, selectPendingCount, selectRecords } from '.';
 import { pullChanges } from './pullChanges';
 

@@ -5,29 +5,29 @@ import { SHELF_SECTIONS } from '../shelf/types';
 import { CASE_UNITS, DIMENSIONS, RANGE_NAMES, REPORT_NAMES, UNASSIGNED } from './view';
 
 /** A view comes from a URL or a saved filter, so an invalid field is dropped and the rest kept. */
-function optional<Schema extends z.ZodType>(schema: Schema) {
+function makeOptional<Schema extends z.ZodType>(schema: Schema) {
   return schema.optional().catch(undefined);
 }
 
 const filtersSchema = z.object({
-  marketId: optional(z.guid()),
-  supplierId: optional(z.guid()),
-  distributorId: optional(z.guid().or(z.literal(UNASSIGNED))),
-  repId: optional(z.guid().or(z.literal(UNASSIGNED))),
-  channel: optional(z.enum(CHANNELS)),
-  tier: optional(z.enum(TIERS)),
-  category: optional(z.enum(CATEGORIES)),
-  brand: optional(z.string().min(1)),
-  section: optional(z.enum(SHELF_SECTIONS)),
-  caseUnit: optional(z.enum(CASE_UNITS)),
-  range: optional(z.enum(RANGE_NAMES)),
-  startDate: optional(z.iso.date()),
-  endDate: optional(z.iso.date()),
+  marketId: makeOptional(z.guid()),
+  supplierId: makeOptional(z.guid()),
+  distributorId: makeOptional(z.guid().or(z.literal(UNASSIGNED))),
+  repId: makeOptional(z.guid().or(z.literal(UNASSIGNED))),
+  channel: makeOptional(z.enum(CHANNELS)),
+  tier: makeOptional(z.enum(TIERS)),
+  category: makeOptional(z.enum(CATEGORIES)),
+  brand: makeOptional(z.string().min(1)),
+  section: makeOptional(z.enum(SHELF_SECTIONS)),
+  caseUnit: makeOptional(z.enum(CASE_UNITS)),
+  range: makeOptional(z.enum(RANGE_NAMES)),
+  startDate: makeOptional(z.iso.date()),
+  endDate: makeOptional(z.iso.date()),
 });
 
 const viewSchema = filtersSchema.extend({
-  report: optional(z.enum(REPORT_NAMES)),
-  groupBy: optional(z.enum(DIMENSIONS)),
+  report: makeOptional(z.enum(REPORT_NAMES)),
+  groupBy: makeOptional(z.enum(DIMENSIONS)),
 });
 
 export type DashboardFilters = z.infer<typeof filtersSchema>;

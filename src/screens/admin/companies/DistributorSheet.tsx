@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormTextField } from '../../../components';
 import { distributorSchema } from '../../../features/admin/adminSchemas';
 import { pickChangedFields } from '../../../features/admin/listRows';
 import {
@@ -9,6 +8,7 @@ import {
   type DistributorRead,
 } from '../../../services/generatedApi';
 import { FormSheet } from '../components/FormSheet';
+import { NameField } from '../components/NameField';
 import type { RecordSheetProps } from '../components/RecordSheetProps';
 import { useAdminForm } from '../useAdminForm';
 
@@ -39,14 +39,7 @@ export function DistributorSheet({
       status={status}
       onClose={onClose}
     >
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('admin.name')}
-        autoCapitalize="words"
-        returnKeyType="done"
-        onSubmitEditing={() => status.submit()}
-      />
+      <NameField control={control} returnKeyType="done" onSubmitEditing={() => status.submit()} />
     </FormSheet>
   );
 }

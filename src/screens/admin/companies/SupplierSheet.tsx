@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormSwitchField, FormTextField } from '../../../components';
+import { FormSwitchField } from '../../../components';
 import { supplierSchema } from '../../../features/admin/adminSchemas';
 import { pickChangedFields } from '../../../features/admin/listRows';
 import {
@@ -9,6 +9,7 @@ import {
   type SupplierRead,
 } from '../../../services/generatedApi';
 import { FormSheet } from '../components/FormSheet';
+import { NameField } from '../components/NameField';
 import type { RecordSheetProps } from '../components/RecordSheetProps';
 import { useAdminForm } from '../useAdminForm';
 
@@ -36,14 +37,7 @@ export function SupplierSheet({ record: supplier, onClose }: RecordSheetProps<Su
       status={status}
       onClose={onClose}
     >
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('admin.name')}
-        autoCapitalize="words"
-        returnKeyType="done"
-        onSubmitEditing={() => status.submit()}
-      />
+      <NameField control={control} returnKeyType="done" onSubmitEditing={() => status.submit()} />
       <FormSwitchField
         control={control}
         name="isCompetitor"

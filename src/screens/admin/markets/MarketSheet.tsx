@@ -12,6 +12,7 @@ import {
   type MarketRead,
 } from '../../../services/generatedApi';
 import { FormSheet } from '../components/FormSheet';
+import { NameField } from '../components/NameField';
 import type { RecordSheetProps } from '../components/RecordSheetProps';
 import { useAdminForm, USER_EDIT } from '../useAdminForm';
 import { CitySearch, type City } from './CitySearch';
@@ -55,7 +56,7 @@ export function MarketSheet({ record: market, onClose }: RecordSheetProps<Market
       onClose={onClose}
     >
       <CitySearch onSelect={applyCity} />
-      <FormTextField control={control} name="name" label={t('admin.name')} autoCapitalize="words" />
+      <NameField control={control} />
       <FormSelectField
         control={control}
         name="timeZone"

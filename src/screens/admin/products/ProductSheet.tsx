@@ -13,6 +13,7 @@ import {
 } from '../../../services/generatedApi';
 import { AddRecordButton } from '../components/AddRecordButton';
 import { FormSheet } from '../components/FormSheet';
+import { NameField } from '../components/NameField';
 import type { RecordSheetProps } from '../components/RecordSheetProps';
 import { useAdminForm, USER_EDIT } from '../useAdminForm';
 
@@ -49,14 +50,7 @@ export function ProductSheet({ record: product, onClose }: RecordSheetProps<Prod
       status={status}
       onClose={onClose}
     >
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('admin.name')}
-        autoCapitalize="words"
-        returnKeyType="next"
-        onSubmitEditing={() => setFocus('brand')}
-      />
+      <NameField control={control} returnKeyType="next" onSubmitEditing={() => setFocus('brand')} />
       <FormTextField
         control={control}
         name="brand"

@@ -17,6 +17,7 @@ import {
 } from '../../../services/generatedApi';
 import { AddRecordButton } from '../components/AddRecordButton';
 import { FormSheet } from '../components/FormSheet';
+import { NameField } from '../components/NameField';
 import type { RecordSheetProps } from '../components/RecordSheetProps';
 import { useAdminForm, USER_EDIT } from '../useAdminForm';
 
@@ -52,11 +53,8 @@ export function UserSheet({ record: user, onClose }: RecordSheetProps<UserRead>)
       status={status}
       onClose={onClose}
     >
-      <FormTextField
+      <NameField
         control={control}
-        name="name"
-        label={t('admin.name')}
-        autoCapitalize="words"
         returnKeyType={user ? 'done' : 'next'}
         onSubmitEditing={() => (user ? status.submit() : setFocus('email'))}
       />
