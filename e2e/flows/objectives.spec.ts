@@ -33,7 +33,7 @@ test('an executive deletes an objective without results', async ({ page, org }) 
 test('an inside rep records an objective and a survey on a call', async ({ page, org }) => {
   await createObjective(org, { evidence: 'yes_no' });
   await createSurvey(org, [POSITION_QUESTION]);
-  await openNewCall(page, org);
+  const { call, repApi } = await openNewCall(page, org);
 
   await openTask(page, 'Objectives');
   await page.getByRole('radio', { name: 'Yes' }).click();

@@ -45,4 +45,5 @@ export async function openNewCall(page: Page, org: TestOrg) {
   const repApi = await connectApi(org.users.inside);
   const call = await repApi.post('/phone-calls', { accountId: account.id, outcome: 'connected' });
   await signIn(page, org.users.inside, `/calls/${call.id}`);
+  return { call, repApi };
 }
